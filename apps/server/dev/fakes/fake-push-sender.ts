@@ -1,0 +1,3 @@
+export function createFakePushSender(_printLine: (line: string) => void): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createFakeSfuClient(): null {
+  return null;
+}

@@ -1,0 +1,30 @@
+import closeWithGrace from 'close-with-grace';
+import { runMain } from '../src/infra/startup-error';
+import { createDatabaseIfAbsent } from './databases';
+import { loadDevelopmentConfig } from './development-config';
+import { startServerWithFakes } from './fake-server';
+import { describeDemoAccounts } from './seed/accounts.seed';
+import { seedDemoData } from './seed/seed-demo-data';
+
+await runMain(async () => {
+  const config = loadDevelopmentConfig();
+  await createDatabaseIfAbsent(new URL(config.DATABASE_URL).pathname.slice(1));
+
+  let isSeeding = true;
+  const server = await startServerWithFakes(config, {
+    printLine: (line) => {
+      if (!isSeeding) console.log(line);
+    },
+  });
+  closeWithGrace({ delay: 2000, logger: false }, server.stopServer);
+  await seedDemoData(server, console.log);
+  isSeeding = false;
+
+  console.log(`
+Server:  ${server.url}
+Console: ${server.url}/console
+
+Sign in with any email address, or with a demo account. The login code is printed here.
+${describeDemoAccounts()}
+`);
+});

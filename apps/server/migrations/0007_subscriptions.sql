@@ -1,0 +1,13 @@
+create type subscription_status as enum ('active', 'cancelled', 'expired');
+
+create table subscriptions (
+  id uuid primary key default gen_random_uuid(),
+  subscriber_id uuid not null references users on delete cascade,
+  creator_id uuid not null references users on delete cascade,
+  status subscription_status not null,
+  -- Access ends here, whatever the status.
+  renews_at timestamptz not null,
+  unique (subscriber_id, creator_id),
+  check (subscriber_id <> creator_id)
+);
+create index on subscriptions (creator_id);

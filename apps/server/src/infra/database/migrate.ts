@@ -1,0 +1,40 @@
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { runMigrations } from 'graphile-worker';
+import { type Migration, Migrator, sql } from 'kysely';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import { MIGRATIONS_DIRECTORY } from '../../paths';
+import { createJobLogger } from '../jobs/job-logger';
+import { StartupError } from '../startup-error';
+import type { Database } from './database';
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const migrations: Record<string, Migration> = {};
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  for (const fileName of fileNames.filter((name) => name.endsWith('.sql'))) {
+    migrations[path.basename(fileName, '.sql')] = {
+      up: async (db) => {
+        await sql.raw(await readFile(path.join(MIGRATIONS_DIRECTORY, fileName), 'utf8')).execute(db);
+      },
+    };
+  }
+  return migrations;
+}
+
+export async function migrateDatabase({
+  db,
+  pool,
+  logger,
+}: {
+  db: Database;
+  pool: pg.Pool;
+  logger: Logger;
+}): Promise<void> {
+  await pool.query('select').catch((cause: NodeJS.ErrnoException) => {
+    throw new StartupError(`Cannot connect to PostgreSQL (${cause.message || cause.code}). Check DATABASE_URL.`);
+  });
+  await runMigrations({ pgPool: pool, logger: createJobLogger(logger) });
+  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  if (error) throw new Error('database migration failed', { cause: error });
+}

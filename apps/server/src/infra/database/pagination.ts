@@ -1,0 +1,54 @@
+import type { Page, PageQuery } from '@short-video/contract/pagination';
+import { type SelectQueryBuilder, sql, type StringReference } from 'kysely';
+import { z } from 'zod';
+import { decodeCursor, encodeCursor } from './cursor';
+
+const positionSchemas = {
+  // Exact, because every stored time comes from the injected clock and so has whole milliseconds.
+  time: z.tuple([z.iso.datetime().transform((text) => new Date(text)), z.guid()]),
+  integer: z.tuple([z.int(), z.guid()]),
+  float: z.tuple([z.number(), z.guid()]),
+};
+const sqlTypes = { time: sql`timestamptz`, integer: sql`bigint`, float: sql`double precision` };
+
+interface PageOrder<Column> {
+  sortColumn: Column;
+  sortType: keyof typeof positionSchemas;
+  /** A uuid column that breaks ties. */
+  idColumn: Column;
+  /** Defaults to `desc`. */
+  direction?: 'asc' | 'desc';
+}
+
+/** Keyset pagination. An index on (filter columns, sortColumn, idColumn) makes every page equally fast. */
+export async function fetchPage<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  { cursor, limit }: PageQuery,
+  { sortColumn, sortType, idColumn, direction = 'desc' }: PageOrder<StringReference<Tables, Table>>,
+): Promise<Page<Row>> {
+  const sortRef = sql.ref(sortColumn);
+  const idRef = sql.ref(idColumn);
+  let pageQuery = query
+    .orderBy(sortRef, direction)
+    .orderBy(idRef, direction)
+    .limit(sql.lit(limit + 1));
+  if (cursor) {
+    const [sortValue, id] = decodeCursor<[unknown, string]>(cursor, positionSchemas[sortType]);
+    const position = sql`(${sortValue}::${sqlTypes[sortType]}, ${id}::uuid)`;
+    pageQuery = pageQuery.where(sql`(${sortRef}, ${idRef})`, direction === 'desc' ? '<' : '>', position);
+  }
+
+  const rows = await pageQuery
+    .select([sortRef.as('cursorSortValue'), idRef.as('cursorId')])
+    .$castTo<Row & { cursorSortValue: unknown; cursorId: string }>()
+    .execute();
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit) as Row[],
+    nextCursor: lastRow ? encodeCursor([lastRow.cursorSortValue, lastRow.cursorId]) : null,
+  };
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, mapRow: (row: Row) => Item): Page<Item> {
+  return { items: page.items.map(mapRow), nextCursor: page.nextCursor };
+}

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import swagger from '@fastify/swagger';
+import { APP_NAME } from '@short-video/contract/app-links';
+import { ApiError } from '@short-video/contract/errors';
+import { MAX_REQUEST_BODY_BYTE_COUNT } from '@short-video/contract/limits';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
+import type { z } from 'zod';
+import type { Context } from '../../context';
+import type { ServerModule } from '../../server-module';
+import { toApiError } from '../to-api-error';
+import { registerRoute } from './register-route';
+import type { Authenticate } from './route-handler';
+
+/** Fits a percent-encoded hashtag of the maximum length. */
+const MAX_PATH_PARAMETER_LENGTH = 1024;
+
+// A development server on a local network has no TLS, and link previews embed media from other origins.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+});
+
+function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const problem = toApiError(error, request.log).toProblem();
+  if (problem.data?.retryAfterSec) reply.header('Retry-After', problem.data.retryAfterSec);
+  reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem));
+}
+
+export async function createHttpApp(
+  context: Context,
+  modules: ServerModule[],
+  authenticate: Authenticate,
+): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: context.config.TRUST_PROXY,
+    bodyLimit: MAX_REQUEST_BODY_BYTE_COUNT,
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
+    frameworkErrors: sendProblem,
+  });
+  app.decorateRequest('caller', null);
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input, { reportInput: true });
+    return { value: data, error };
+  });
+  // Parsing removes every property that the response schema does not declare.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (response) =>
+        JSON.stringify(schema.parse(response)),
+  );
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `no route for method=${request.method} at this path`);
+  });
+
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
+  // The route pattern is logged instead of the URL, which can hold a token.
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'request');
+    done();
+  });
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: APP_NAME, version: '1' },
+      components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    // Pages, files and the tus protocol have no schema, and stay out of the document.
+    transform: (route) => jsonSchemaTransform({ ...route, schema: route.schema ?? { hide: true } }),
+  });
+  app.get('/v1/openapi.json', () => app.swagger());
+  for (const module of modules) {
+    module.registerRawRoutes?.(app, context);
+    module.routes?.forEach((handler) => registerRoute(app, context, handler, authenticate));
+  }
+  return app;
+}

@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import type { QueryContext } from '../database/database';
+
+/** The payload of each job. Each `<module>.jobs.ts` adds its jobs by module augmentation. */
+export interface JobPayloads {
+  deleteFiles: { keyPrefix: string };
+}
+
+export type JobName = keyof JobPayloads;
+export type EmptyPayload = Record<string, never>;
+
+interface EnqueueOptions {
+  /** Measured by the clock of the database, not by `context.clock`. */
+  delayMs?: number;
+  /** Replaces the pending job that has the same key, and keeps its position in the queue. */
+  jobKey?: string;
+}
+
+/** Inside a transaction, the job exists only if the transaction commits. A job must be safe to run twice. */
+export async function enqueueJob<Name extends JobName>(
+  { db }: QueryContext,
+  name: Name,
+  payload: JobPayloads[Name],
+  { delayMs = 0, jobKey }: EnqueueOptions = {},
+): Promise<void> {
+  await sql`
+    select from graphile_worker.add_job(
+      ${name},
+      ${JSON.stringify(payload)}::json,
+      run_at => now() + ${delayMs} * interval '1 millisecond',
+      job_key => ${jobKey ?? null},
+      job_key_mode => 'preserve_run_at'
+    )`.execute(db);
+}

@@ -1,0 +1,28 @@
+import { createTransport } from 'nodemailer';
+import type { Config } from '../config';
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail: (mail: Mail) => Promise<void>;
+}
+
+export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
+  const transport = createTransport({
+    url: config.SMTP_URL,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    sendMail: async (mail) => {
+      await transport.sendMail({ from: config.MAIL_FROM, ...mail });
+    },
+  };
+}

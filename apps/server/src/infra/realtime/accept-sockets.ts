@@ -1,0 +1,90 @@
+import type { Server as HttpServer } from 'node:http';
+import { ApiError } from '@short-video/contract/errors';
+import { MAX_EVENT_BYTE_COUNT, MAX_EVENTS_PER_10_SEC_PER_SOCKET } from '@short-video/contract/limits';
+import type { Context } from '../../context';
+import type { ServerModule } from '../../server-module';
+import type { Authenticate } from '../http/route-handler';
+import { toApiError } from '../to-api-error';
+import type { EventHandler } from './event-handler';
+import { getSessionChannel, getUserChannel, type RealtimeSocket } from './realtime-server';
+
+type Acknowledge = (response: unknown) => void;
+
+function getByteCount(payload: unknown): number {
+  try {
+    return Buffer.byteLength(JSON.stringify(payload ?? null));
+  } catch {
+    throw new ApiError('validation_failed', 'payload is nested too deeply');
+  }
+}
+
+async function runEventHandler(
+  context: Context,
+  socket: RealtimeSocket,
+  handler: EventHandler | undefined,
+  payload: unknown,
+): Promise<unknown> {
+  try {
+    await context.rateLimiter.consumeQuota(`socket:${socket.data.sessionId}`, {
+      maxCount: MAX_EVENTS_PER_10_SEC_PER_SOCKET,
+      windowSec: 10,
+    });
+    if (!handler) throw new ApiError('not_found', 'no handler for this event name');
+    const byteCount = getByteCount(payload);
+    if (byteCount > MAX_EVENT_BYTE_COUNT) {
+      throw new ApiError('payload_too_large', `byteCount=${byteCount} exceeds ${MAX_EVENT_BYTE_COUNT}`);
+    }
+    const validPayload = handler.event.payload.parse(payload, { reportInput: true });
+    return (await handler.run(context, { ...socket.data, socket, payload: validPayload })) ?? {};
+  } catch (error) {
+    return { error: toApiError(error, context.logger).toProblem() };
+  }
+}
+
+/** Serves the modules' events on `httpServer`, and returns the function that closes this server's sockets. */
+export function acceptSockets(
+  context: Context,
+  httpServer: HttpServer,
+  modules: ServerModule[],
+  authenticate: Authenticate,
+): () => Promise<void> {
+  const { io, logger } = context;
+  const handlers = new Map<string, EventHandler>(
+    modules.flatMap((module) => module.events ?? []).map((handler) => [handler.event.name, handler]),
+  );
+  const pendingDisconnects = new Set<Promise<unknown>>();
+
+  io.use((socket, next) => {
+    authenticate(context, socket.handshake.auth.sessionToken).then(
+      ({ viewerId, sessionId }) => {
+        socket.data = { viewerId, sessionId };
+        next();
+      },
+      (error: unknown) => next(new Error(toApiError(error, logger).code)),
+    );
+  });
+
+  io.on('connection', (socket) => {
+    void socket.join([getUserChannel(socket.data.viewerId), getSessionChannel(socket.data.sessionId)]);
+    socket.onAny((name: string, ...eventArguments: unknown[]) => {
+      const acknowledge = typeof eventArguments.at(-1) === 'function' ? (eventArguments.pop() as Acknowledge) : null;
+      void runEventHandler(context, socket, handlers.get(name), eventArguments[0]).then(acknowledge);
+    });
+    socket.on('disconnect', () => {
+      for (const { handleDisconnect } of modules) {
+        if (!handleDisconnect) continue;
+        const promise: Promise<unknown> = handleDisconnect(context, socket)
+          .catch((error: unknown) => logger.error({ err: error }, 'disconnect handler failed'))
+          .finally(() => pendingDisconnects.delete(promise));
+        pendingDisconnects.add(promise);
+      }
+    });
+  });
+
+  io.attach(httpServer);
+  return async () => {
+    // Closing the transport, unlike socket.disconnect(), makes each client reconnect with a randomized backoff.
+    io.engine.close();
+    await Promise.all(pendingDisconnects);
+  };
+}

@@ -1,0 +1,3 @@
+export interface SfuClient {
+  close: () => Promise<void>;
+}

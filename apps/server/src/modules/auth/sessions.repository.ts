@@ -1,0 +1,37 @@
+import type { Insertable } from 'kysely';
+import type { QueryContext } from '../../infra/database/database';
+import type { Sessions } from '../../infra/database/schema.generated';
+import { isActiveUser } from '../access/access.predicates';
+
+export interface SessionParams {
+  userId: string;
+  sessionId: string;
+}
+
+export async function insertSession({ db }: QueryContext, session: Insertable<Sessions>): Promise<void> {
+  await db.insertInto('sessions').values(session).execute();
+}
+
+export function findCaller(context: QueryContext, tokenHash: string) {
+  return context.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id as viewerId', 'sessions.id as sessionId', 'users.role'])
+    .where('sessions.tokenHash', '=', tokenHash)
+    .where(isActiveUser(context, 'sessions.userId'))
+    .executeTakeFirst();
+}
+
+/** Returns false when the user has no such session. */
+export async function deleteSession({ db }: QueryContext, { userId, sessionId }: SessionParams): Promise<boolean> {
+  const result = await db
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return result.numDeletedRows === 1n;
+}
+
+export async function deleteUserSessions({ db }: QueryContext, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+}

@@ -1,0 +1,85 @@
+import type { Page, PageQuery } from '@short-video/contract/pagination';
+import type { Video } from '@short-video/contract/videos';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { decodeCursor, encodeCursor } from '../../infra/database/cursor';
+import { getInterests } from '../ranking/ranking.repository';
+import type { Interests } from '../ranking/scoring';
+import { GLOBAL_TOPIC } from '../ranking/topics';
+import { toVideoPage } from '../videos/videos.mappers';
+import { arrangeFeed, EXPLORATION_INTERVAL } from './arrange-feed';
+import { listLeastRecentlySeenIds, listUnseenCandidates } from './candidates.repository';
+import { fetchFollowedVideos, getServedVideoIds, listVideoRows, saveServedVideoIds } from './feed.repository';
+
+const MAX_INTEREST_COUNT = 50;
+const CANDIDATE_TOPIC_COUNT = 5;
+/** A longer list starts again. By then its earlier videos are recorded as seen. */
+const MAX_SERVED_VIDEO_COUNT = 2000;
+
+const feedPositionSchema = z.object({ servedCount: z.int().min(0), previousAuthorId: z.string().nullable() });
+
+interface PageParams {
+  viewerId: string;
+  servedVideoIds: string[];
+  previousAuthorId: string | null;
+  limit: number;
+}
+
+function getTopicLimits(interests: Interests, pageSize: number): Map<string, number> {
+  const topics = [...interests.keys()].filter((topic) => topic !== GLOBAL_TOPIC).slice(0, CANDIDATE_TOPIC_COUNT);
+  return new Map(topics.map((topic) => [topic, Math.ceil(pageSize / 2)])).set(GLOBAL_TOPIC, pageSize + 10);
+}
+
+/** Unseen videos by score, then the least recently seen. */
+async function chooseVideoIds(
+  context: Context,
+  { limit, previousAuthorId, ...eligibility }: PageParams,
+): Promise<string[]> {
+  const interests = await getInterests(context, eligibility.viewerId, MAX_INTEREST_COUNT);
+  const candidates = await listUnseenCandidates(context, {
+    ...eligibility,
+    topicLimits: getTopicLimits(interests, limit),
+    underexposedLimit: 3 * Math.ceil(limit / EXPLORATION_INTERVAL),
+  });
+  const startPosition = eligibility.servedVideoIds.length;
+  const unseenIds = arrangeFeed(candidates, { interests, limit, startPosition, previousAuthorId }).map(({ id }) => id);
+  if (unseenIds.length === limit) return unseenIds;
+
+  return [
+    ...unseenIds,
+    ...(await listLeastRecentlySeenIds(context, { ...eligibility, limit: limit - unseenIds.length })),
+  ];
+}
+
+/** Scores change between pages, so the cursor refers to the videos already served and not to a score. */
+export async function getForYouFeed(
+  context: Context,
+  { viewerId, sessionId, query }: { viewerId: string; sessionId: string; query: PageQuery },
+): Promise<Page<Video>> {
+  const position = query.cursor ? decodeCursor(query.cursor, feedPositionSchema) : null;
+  const pageParams = { viewerId, limit: query.limit, previousAuthorId: position?.previousAuthorId ?? null };
+  const isContinued = position !== null && position.servedCount < MAX_SERVED_VIDEO_COUNT;
+
+  // Cutting at servedCount makes a repeated request, after a lost response, skip no video.
+  let servedVideoIds = isContinued ? (await getServedVideoIds(context, sessionId)).slice(0, position.servedCount) : [];
+  let videoIds = await chooseVideoIds(context, { ...pageParams, servedVideoIds });
+  if (videoIds.length === 0 && servedVideoIds.length > 0) {
+    // Every video has been served. The list starts again, so that the feed of a small community never ends.
+    servedVideoIds = [];
+    videoIds = await chooseVideoIds(context, { ...pageParams, servedVideoIds });
+  }
+
+  await saveServedVideoIds(context, sessionId, [...servedVideoIds, ...videoIds]);
+  const items = await listVideoRows(context, viewerId, videoIds);
+  const lastItem = items.at(-1);
+  const servedCount = servedVideoIds.length + videoIds.length;
+  const nextCursor = lastItem ? encodeCursor({ servedCount, previousAuthorId: lastItem.author.id }) : null;
+  return toVideoPage(context, viewerId, { items, nextCursor });
+}
+
+export async function getFollowingFeed(
+  context: Context,
+  params: { viewerId: string; query: PageQuery },
+): Promise<Page<Video>> {
+  return toVideoPage(context, params.viewerId, await fetchFollowedVideos(context, params));
+}

@@ -1,0 +1,23 @@
+import { MIN_COUNTED_VIEW_MS } from '@short-video/contract/feed';
+import type { Context } from '../../context';
+import { requireVisibleVideo } from '../access/access.repository';
+import { recordInterest } from '../ranking/ranking.service';
+import { getViewInterestWeight } from '../ranking/scoring';
+import type { VideoParams } from '../videos/videos.repository';
+import { upsertView } from './views.repository';
+
+export async function recordView(
+  context: Context,
+  { viewerId, videoId, watchedMs }: VideoParams & { watchedMs: number },
+): Promise<void> {
+  const video = await requireVisibleVideo(context, { viewerId, videoId });
+  const watchedSec = watchedMs / 1000;
+  const isView = watchedMs >= MIN_COUNTED_VIEW_MS && video.authorId !== viewerId;
+
+  const completion = isView ? Math.min(1, watchedSec / video.durationSec) : null;
+  const isCounted = await upsertView(context, { viewerId, videoId, completion });
+  if (!isCounted) return;
+
+  const weight = getViewInterestWeight({ watchedSec, durationSec: video.durationSec });
+  await recordInterest(context, { viewerId, video, weight });
+}

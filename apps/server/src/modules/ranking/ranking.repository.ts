@@ -1,0 +1,79 @@
+import { type NotNull, type Selectable, sql } from 'kysely';
+import type { QueryContext } from '../../infra/database/database';
+import type { VideoTopics } from '../../infra/database/schema.generated';
+
+/** The columns that scoring reads, for published videos. */
+export function selectScoredVideos({ db }: QueryContext) {
+  return db
+    .selectFrom('videos')
+    .innerJoin('videoStats', 'videoStats.videoId', 'videos.id')
+    .select(['videos.id', 'authorId', 'audience', 'publishedAt', 'durationSec', 'hashtags', 'soundId'])
+    .select(['impressionCount', 'completionSum', 'likeCount', 'commenterCount', 'shareCount'])
+    .where('videos.status', '=', 'published')
+    .$narrowType<{ publishedAt: NotNull }>();
+}
+
+export function listScoredVideos(context: QueryContext, videoIds: string[]) {
+  return selectScoredVideos(context)
+    .where('videos.id', '=', sql<string>`any(${videoIds})`)
+    .execute();
+}
+
+export async function replaceVideoTopics(
+  { db }: QueryContext,
+  videoId: string,
+  rows: Selectable<VideoTopics>[],
+): Promise<void> {
+  await db.deleteFrom('videoTopics').where('videoId', '=', videoId).execute();
+  await db.insertInto('videoTopics').values(rows).execute();
+}
+
+/** Clears the stale flag of at most `limit` videos, and returns their ids. */
+export async function claimStaleVideoIds({ db }: QueryContext, limit: number): Promise<string[]> {
+  const staleIds = db
+    .selectFrom('videoStats')
+    .select('videoId')
+    .where(sql.ref<boolean>('isRankStale'))
+    .limit(limit)
+    .forUpdate()
+    .skipLocked();
+  const rows = await db
+    .updateTable('videoStats')
+    .set({ isRankStale: false })
+    .where('videoId', '=', sql<string>`any(array(${staleIds}))`)
+    .returning('videoId')
+    .execute();
+  return rows.map((row) => row.videoId);
+}
+
+export async function updateRankKeys(
+  { db }: QueryContext,
+  ranks: { videoId: string; rankKey: number }[],
+): Promise<void> {
+  await sql`
+    update video_topics set rank_key = ranks.rank_key
+    from unnest(${ranks.map((rank) => rank.videoId)}::uuid[], ${ranks.map((rank) => rank.rankKey)}::float8[])
+      as ranks (video_id, rank_key)
+    where video_topics.video_id = ranks.video_id`.execute(db);
+}
+
+export async function addInterestWeight(
+  { db }: QueryContext,
+  { userId, topics, weight }: { userId: string; topics: string[]; weight: number },
+): Promise<void> {
+  await sql`
+    insert into user_interests (user_id, topic, weight) select ${userId}, unnest(${topics}::text[]), ${weight}
+    on conflict (user_id, topic) do update set weight = user_interests.weight + excluded.weight`.execute(db);
+}
+
+/** In descending order of weight. */
+export async function getInterests({ db }: QueryContext, userId: string, limit: number): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom('userInterests')
+    .select(['topic', 'weight'])
+    .where('userId', '=', userId)
+    .orderBy('weight', 'desc')
+    .limit(limit)
+    .execute();
+  return new Map(rows.map(({ topic, weight }) => [topic, weight]));
+}

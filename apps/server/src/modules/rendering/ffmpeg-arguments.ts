@@ -1,0 +1,78 @@
+import { UNTRUSTED_INPUT_OPTIONS } from '../../infra/ffmpeg/ffmpeg';
+import { createFilterGraph } from './filter-graph';
+import { FRAME_RATE, type PlannedSegment, type RenderPlan } from './render-plan';
+
+/** `initial` is fast to encode and is published first. `optimized` is smaller and replaces it later. */
+export type Rendition = 'initial' | 'optimized';
+
+const MAX_COPIED_BITS_PER_SEC = 8_000_000;
+
+const ENCODER_OPTIONS: Record<Rendition, string> = {
+  initial: '-preset superfast -crf 21 -maxrate 5M -bufsize 10M',
+  optimized: '-preset slow -crf 23 -maxrate 2500k -bufsize 5M',
+};
+const VIDEO_OPTIONS = `-c:v libx264 -r ${FRAME_RATE} -g 60 -colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv`;
+const AUDIO_OPTIONS = '-c:a aac -aac_coder fast -b:a 128k';
+// GPS tags survive both a stream copy and an encode unless metadata is dropped.
+const CONTAINER_OPTIONS = '-map_metadata -1 -map_chapters -1 -movflags +faststart';
+
+/** Whether `segment` is the whole edit, and every phone can play its streams as they are. */
+function canCopyStreams(segment: PlannedSegment, plan: RenderPlan): boolean {
+  const { video, audio } = segment;
+  const isUnedited =
+    plan.segments.length === 1 && segment.speedFactor === 1 && plan.durationSec === segment.durationSec;
+  const isConformantFormat = video.codec === 'h264' && video.pixelFormat === 'yuv420p' && !video.isHdr;
+  const isConformantSize = video.hasSquarePixels && video.width === plan.width && video.height === plan.height;
+  const isConformantRate = video.frameRate <= FRAME_RATE + 1 && segment.bitsPerSec <= MAX_COPIED_BITS_PER_SEC;
+  const isConformantAudio = audio?.codec === 'aac' && audio.channelCount <= 2;
+  return isUnedited && isConformantFormat && isConformantSize && isConformantRate && isConformantAudio;
+}
+
+function createInputArguments({ localPath, sourceStartSec }: PlannedSegment): string[] {
+  // Without accurate seeking the frame before sourceStartSec is kept, which a variable frame rate needs.
+  const seekOptions = sourceStartSec > 0 ? ['-noaccurate_seek', '-ss', sourceStartSec.toFixed(6)] : [];
+  return [...UNTRUSTED_INPUT_OPTIONS, ...seekOptions, '-i', localPath];
+}
+
+function createStreamArguments(plan: RenderPlan, rendition: Rendition): string[] {
+  const [segment] = plan.segments;
+  if (rendition === 'initial' && segment?.audio && canCopyStreams(segment, plan)) {
+    return ['-map', `0:${segment.video.index}`, '-map', `0:${segment.audio.index}`, '-c', 'copy'];
+  }
+  const options = `-map [video] -map [audio] ${VIDEO_OPTIONS} ${ENCODER_OPTIONS[rendition]} ${AUDIO_OPTIONS}`;
+  return ['-filter_complex', createFilterGraph(plan), ...options.split(' ')];
+}
+
+export function createRenderArguments(plan: RenderPlan, rendition: Rendition, outputPath: string): string[] {
+  return [
+    ...plan.segments.flatMap(createInputArguments),
+    ...createStreamArguments(plan, rendition),
+    ...CONTAINER_OPTIONS.split(' '),
+    outputPath,
+  ];
+}
+
+export function createCoverArguments(videoPath: string, timeSec: number, outputPath: string): string[] {
+  const filters = [
+    // Repeats the last frame, so that a time after its start still gives an image.
+    'tpad=stop_mode=clone:stop=-1',
+    `fps=${FRAME_RATE}:start_time=0`,
+    // JPEG is full-range BT.601.
+    'scale=out_color_matrix=bt601:out_range=pc',
+    'format=yuvj420p',
+  ];
+  return [
+    '-noaccurate_seek',
+    '-ss',
+    timeSec.toFixed(3),
+    '-i',
+    videoPath,
+    '-vf',
+    filters.join(','),
+    '-frames:v',
+    '1',
+    '-q:v',
+    '4',
+    outputPath,
+  ];
+}

@@ -1,0 +1,74 @@
+import path from 'node:path';
+import type { EditSpec } from '@short-video/contract/edit-spec';
+import pMap from 'p-map';
+import type { Context } from '../../context';
+import { runFfmpeg } from '../../infra/ffmpeg/ffmpeg';
+import { runInTemporaryDirectory } from '../../infra/temporary-directory';
+import { createMediaKey, type MediaLocation } from '../media/media-keys';
+import { openVideoUpload } from '../uploads/uploaded-media.service';
+import { createCoverArguments, createRenderArguments, type Rendition } from './ffmpeg-arguments';
+import { createRenderPlan, type RenderPlan } from './render-plan';
+
+const PROBE_CONCURRENCY = 4;
+const NICENESS: Record<Rendition, number> = { initial: 15, optimized: 19 };
+
+interface EditParams {
+  ownerId: string;
+  editSpec: EditSpec;
+}
+
+interface RenderParams extends EditParams {
+  location: MediaLocation;
+  rendition: Rendition;
+  signal?: AbortSignal;
+}
+
+export type EditProperties = Pick<RenderPlan, 'durationSec' | 'width' | 'height'>;
+
+export interface RenderedFiles {
+  mediaKey: string;
+  coverKey: string;
+}
+
+async function planRender(
+  context: Context,
+  { ownerId, editSpec }: EditParams,
+  workDirectory: string,
+): Promise<RenderPlan> {
+  const sources = await pMap(
+    editSpec.segments,
+    async ({ uploadId, speedFactor }) => ({
+      ...(await openVideoUpload(context, { ownerId, uploadId }, workDirectory)),
+      speedFactor,
+    }),
+    { concurrency: PROBE_CONCURRENCY },
+  );
+  return createRenderPlan(sources, editSpec);
+}
+
+/** Probes the uploads of an edit without rendering it. Throws an ApiError that names the cause. */
+export function validateEdit(context: Context, params: EditParams): Promise<EditProperties> {
+  return runInTemporaryDirectory(async (directory) => {
+    const { durationSec, width, height } = await planRender(context, params, directory);
+    return { durationSec, width, height };
+  });
+}
+
+/** Renders an edit to faststart H.264 and AAC with a cover, and stores both under new keys. */
+export function renderEdit(context: Context, params: RenderParams): Promise<RenderedFiles> {
+  const { location, rendition, signal } = params;
+  return runInTemporaryDirectory(async (directory) => {
+    const plan = await planRender(context, params, directory);
+    const videoPath = path.join(directory, 'video.mp4');
+    const coverPath = path.join(directory, 'cover.jpg');
+    await runFfmpeg(createRenderArguments(plan, rendition, videoPath), { niceness: NICENESS[rendition], signal });
+    await runFfmpeg(createCoverArguments(videoPath, plan.coverTimeSec, coverPath), { signal });
+
+    const files = { mediaKey: createMediaKey(location, 'mp4'), coverKey: createMediaKey(location, 'jpg') };
+    await Promise.all([
+      context.storage.putFile(files.mediaKey, videoPath),
+      context.storage.putFile(files.coverKey, coverPath),
+    ]);
+    return files;
+  });
+}

@@ -1,0 +1,60 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { ApiError } from '@short-video/contract/errors';
+import { MAX_IMAGE_PIXEL_COUNT } from '@short-video/contract/uploads';
+import type { ResizeOptions, Sharp } from 'sharp';
+import type { Context } from '../../context';
+import { runInTemporaryDirectory } from '../../infra/temporary-directory';
+import { createMediaKey, type MediaLocation } from '../media/media-keys';
+import { openUpload, type UploadParams } from './uploads.service';
+
+const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+
+export interface StoredImage {
+  key: string;
+  width: number;
+  height: number;
+}
+
+async function openImage(localPath: string, label: string): Promise<Sharp> {
+  // Loaded on first use: libvips adds about 25 MiB to the resident set.
+  const { default: sharp } = await import('sharp');
+  const image = sharp(localPath, { limitInputPixels: false, failOn: 'truncated' });
+  const metadata = await image.metadata().catch(() => undefined);
+  if (!metadata || !SUPPORTED_FORMATS.includes(metadata.format)) {
+    throw new ApiError('format_unsupported', `${label} is not a JPEG, PNG, WebP, GIF or AVIF image`);
+  }
+  if (metadata.compression === 'hevc') throw new ApiError('heic_unsupported', `${label} is HEIC; convert it to JPEG`);
+  if (metadata.width * metadata.height > MAX_IMAGE_PIXEL_COUNT) {
+    throw new ApiError(
+      'resolution_too_large',
+      `${label} has ${metadata.width}x${metadata.height} pixels, above ${MAX_IMAGE_PIXEL_COUNT}`,
+    );
+  }
+  return image;
+}
+
+/** Stores an uploaded image as an upright JPEG without metadata. */
+export async function storeImage(
+  context: Context,
+  { location, resize, ...params }: UploadParams & { location: MediaLocation; resize: ResizeOptions },
+): Promise<StoredImage> {
+  return runInTemporaryDirectory(async (directory) => {
+    const upload = await openUpload(context, { ...params, mediaType: 'image' }, directory);
+    const image = await openImage(upload.localPath, `uploadId=${upload.id}`);
+    const { data, info } = await image
+      .autoOrient()
+      .resize(resize)
+      .jpeg({ quality: 85 })
+      .toBuffer({ resolveWithObject: true })
+      .catch(() => {
+        throw new ApiError('file_truncated', `uploadId=${upload.id} is truncated or corrupt`);
+      });
+
+    const outputPath = path.join(directory, 'image.jpg');
+    const key = createMediaKey(location, 'jpg');
+    await writeFile(outputPath, data);
+    await context.storage.putFile(key, outputPath);
+    return { key, width: info.width, height: info.height };
+  });
+}

@@ -1,0 +1,59 @@
+import { ApiError } from '@short-video/contract/errors';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import { isConstraintViolation, type QueryContext } from '../../infra/database/database';
+import type { Users } from '../../infra/database/schema.generated';
+import { isVisibleUser, type ViewerId } from '../access/access.predicates';
+import { selectUserSummary } from '../access/access.selections';
+
+export type UserRow = Selectable<Users>;
+export type ProfileRow = Awaited<ReturnType<typeof requireProfile>>;
+
+function rethrowHandleConflict(error: unknown, handle: string | undefined): never {
+  throw isConstraintViolation(error, 'users_handle_key')
+    ? new ApiError('handle_taken', `handle=${handle} is taken`)
+    : error;
+}
+
+export function insertUser({ db }: QueryContext, user: Insertable<Users>): Promise<UserRow> {
+  return db
+    .insertInto('users')
+    .values(user)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch((error: unknown) => rethrowHandleConflict(error, user.handle));
+}
+
+/** Skips the properties of `changes` that are undefined. */
+export async function updateUser({ db }: QueryContext, id: string, changes: Updateable<Users>): Promise<void> {
+  // `id` keeps the SET clause from being empty.
+  await db
+    .updateTable('users')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .execute()
+    .catch((error: unknown) => rethrowHandleConflict(error, changes.handle));
+}
+
+/** Applies no access check. */
+export function getUser({ db }: QueryContext, id: string): Promise<UserRow> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `userId=${id} not found`));
+}
+
+export function findUserByEmail({ db }: QueryContext, email: string): Promise<UserRow | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export function requireProfile(context: QueryContext, { viewerId, userId }: { viewerId: ViewerId; userId: string }) {
+  return context.db
+    .selectFrom('users')
+    .innerJoin('userStats', 'userStats.userId', 'users.id')
+    .selectAll('users')
+    .select(['followerCount', 'followingCount', 'likeCount', selectUserSummary(viewerId, 'users.id').as('summary')])
+    .where('users.id', '=', userId)
+    .where(isVisibleUser(context, viewerId, 'users.id'))
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `userId=${userId} not found`));
+}

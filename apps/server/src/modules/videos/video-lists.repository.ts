@@ -1,0 +1,55 @@
+import type { Page, PageQuery } from '@short-video/contract/pagination';
+import type { Hashtag } from '@short-video/contract/videos';
+import { sql } from 'kysely';
+import type { QueryContext } from '../../infra/database/database';
+import { fetchPage } from '../../infra/database/pagination';
+import type { ViewerId } from '../access/access.predicates';
+import { selectVisibleVideos, type VideoRow } from '../access/access.selections';
+
+export interface VideoListParams {
+  viewerId: ViewerId;
+  query: PageQuery;
+}
+
+export const NEWEST_VIDEOS_FIRST = {
+  sortColumn: 'videos.publishedAt',
+  sortType: 'time',
+  idColumn: 'videos.id',
+} as const;
+
+export function fetchAuthorVideos(
+  context: QueryContext,
+  { viewerId, userId, query }: VideoListParams & { userId: string },
+): Promise<Page<VideoRow>> {
+  return fetchPage(
+    selectVisibleVideos(context, viewerId).where('videos.authorId', '=', userId),
+    query,
+    NEWEST_VIDEOS_FIRST,
+  );
+}
+
+/** The videos of a hashtag or a Sound, by rank. */
+export function fetchTopicVideos(
+  context: QueryContext,
+  { viewerId, topic, query }: VideoListParams & { topic: string },
+): Promise<Page<VideoRow>> {
+  const videos = selectVisibleVideos(context, viewerId)
+    .innerJoin('videoTopics', 'videoTopics.videoId', 'videos.id')
+    .where('videoTopics.topic', '=', topic);
+  return fetchPage(videos, query, {
+    sortColumn: 'videoTopics.rankKey',
+    sortType: 'float',
+    idColumn: 'videoTopics.videoId',
+  });
+}
+
+export function listHashtagsByPrefix({ db }: QueryContext, prefix: string, limit: number): Promise<Hashtag[]> {
+  return db
+    .selectFrom('hashtags')
+    .select(['name', 'videoCount'])
+    .where(sql<boolean>`starts_with(name, ${prefix})`)
+    .where('videoCount', '>', 0)
+    .orderBy('videoCount', 'desc')
+    .limit(limit)
+    .execute();
+}

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { editSpecSchema } from './edit-spec';
+import { hashtagNameSchema, MAX_HASHTAG_LENGTH, normalizeHashtag } from './hashtags';
+import { createPageSchema, pageQuerySchema } from './pagination';
+import { defineRoute, idParamsSchema, idSchema, timestampSchema } from './route';
+import { createTextSchema } from './text';
+import { audienceSchema, userSummarySchema } from './users';
+
+export const MAX_CAPTION_LENGTH = 2200;
+const MAX_POSTS_PER_MINUTE = 60;
+
+export const captionSchema = createTextSchema(MAX_CAPTION_LENGTH);
+
+export const geoSchema = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
+export type Geo = z.infer<typeof geoSchema>;
+
+export const videoSchema = z.object({
+  id: z.string(),
+  authorId: z.string(),
+  author: userSummarySchema,
+  status: z.enum(['processing', 'published', 'failed', 'removed']),
+  /** null until the status is `published`, as is `coverUrl`. */
+  mediaUrl: z.string().nullable(),
+  coverUrl: z.string().nullable(),
+  durationSec: z.number(),
+  width: z.number(),
+  height: z.number(),
+  caption: z.string(),
+  hashtags: z.array(z.string()),
+  soundId: z.string().nullable(),
+  audience: audienceSchema,
+  commentsOn: z.boolean(),
+  /** Returned to the author only. */
+  geo: geoSchema.nullable(),
+  counts: z.object({
+    views: z.number(),
+    likes: z.number(),
+    comments: z.number(),
+    saves: z.number(),
+    shares: z.number(),
+  }),
+  isLiked: z.boolean(),
+  isSaved: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type Video = z.infer<typeof videoSchema>;
+
+export const videoPageSchema = createPageSchema(videoSchema);
+
+const newVideoSchema = z.object({
+  id: idSchema,
+  caption: captionSchema,
+  editSpec: editSpecSchema,
+  /** Defaults to the author's `privacy.postDefault`. */
+  audience: audienceSchema.optional(),
+  commentsOn: z.boolean().optional(),
+  geo: geoSchema.nullish(),
+});
+export type NewVideo = z.infer<typeof newVideoSchema>;
+
+const videoUpdateSchema = newVideoSchema.pick({ caption: true, audience: true, commentsOn: true, geo: true }).partial();
+export type VideoUpdate = z.infer<typeof videoUpdateSchema>;
+
+export const hashtagSchema = z.object({ name: z.string(), videoCount: z.number() });
+export type Hashtag = z.infer<typeof hashtagSchema>;
+
+export const videoRoutes = {
+  createVideo: defineRoute({
+    method: 'POST',
+    path: '/v1/videos',
+    body: newVideoSchema,
+    response: videoSchema,
+    maxRequestsPerMinute: MAX_POSTS_PER_MINUTE,
+  }),
+  getVideo: defineRoute({ method: 'GET', path: '/v1/videos/:id', params: idParamsSchema, response: videoSchema }),
+  updateVideo: defineRoute({
+    method: 'PATCH',
+    path: '/v1/videos/:id',
+    params: idParamsSchema,
+    body: videoUpdateSchema,
+    response: videoSchema,
+  }),
+  deleteVideo: defineRoute({ method: 'DELETE', path: '/v1/videos/:id', params: idParamsSchema }),
+  likeVideo: defineRoute({ method: 'PUT', path: '/v1/videos/:id/like', params: idParamsSchema }),
+  unlikeVideo: defineRoute({ method: 'DELETE', path: '/v1/videos/:id/like', params: idParamsSchema }),
+  saveVideo: defineRoute({ method: 'PUT', path: '/v1/videos/:id/save', params: idParamsSchema }),
+  unsaveVideo: defineRoute({ method: 'DELETE', path: '/v1/videos/:id/save', params: idParamsSchema }),
+  listUserVideos: defineRoute({
+    method: 'GET',
+    path: '/v1/users/:id/videos',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: videoPageSchema,
+  }),
+  listHashtagVideos: defineRoute({
+    method: 'GET',
+    path: '/v1/hashtags/:name/videos',
+    params: z.object({ name: hashtagNameSchema }),
+    query: pageQuerySchema,
+    response: videoPageSchema,
+  }),
+  suggestHashtags: defineRoute({
+    method: 'GET',
+    path: '/v1/hashtag-suggestions',
+    query: z.object({ prefix: createTextSchema(MAX_HASHTAG_LENGTH).overwrite(normalizeHashtag) }),
+    response: z.object({ items: z.array(hashtagSchema) }),
+  }),
+};
