@@ -1,0 +1,37 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import type { AppDependencies } from '../src/dependencies/app-dependencies';
+import { openDeviceDatabase } from '../src/dependencies/device-database';
+import { createServerClients } from '../src/dependencies/server-clients';
+import { createFakeDevice } from './fakes/fake-device';
+import { createFakeFileSystem } from './fakes/fake-file-system';
+import { createFakeSecureStore } from './fakes/fake-secure-store';
+import { getDevelopmentServerUrl } from './server-url';
+
+export function createBrowserDependencies(): AppDependencies {
+  const fetch = window.fetch.bind(window);
+  const clients = createServerClients(fetch);
+  const fileSystem = createFakeFileSystem({ fetch, createUri: (bytes) => URL.createObjectURL(new Blob([bytes])) });
+  const device = createFakeDevice({ fileSystem, ...clients });
+  return {
+    ...clients,
+    ...device,
+    // The screenshot script stores the address of its own server.
+    defaultServerUrl: localStorage.getItem('defaultServerUrl') ?? getDevelopmentServerUrl(location.host),
+    openDatabase: openDeviceDatabase,
+    secureStore: createFakeSecureStore({
+      get: (key) => localStorage.getItem(key),
+      set: (key, value) => localStorage.setItem(key, value),
+    }),
+    mediaLibrary: {
+      ...device.mediaLibrary,
+      pickMedia: async (types) => {
+        const asset = (await launchImageLibraryAsync({ mediaTypes: types.map((type) => `${type}s` as const) }))
+          .assets?.[0];
+        if (!asset?.file) return null;
+        const uri = fileSystem.addCacheFile(new Uint8Array(await asset.file.arrayBuffer()));
+        // In a browser the picker reports seconds, where a phone reports milliseconds.
+        return { ...asset, uri, type: asset.type === 'video' ? 'video' : 'image', durationSec: asset.duration ?? 0 };
+      },
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import type { AppDependencies } from '../src/dependencies/app-dependencies';
+import type * as DeviceDependencies from '../src/dependencies/device-dependencies';
+import { createExpoDependencies } from '../src/dependencies/expo-dependencies';
+import { registerApp } from '../src/register-app';
+import { getDevelopmentServerUrl } from './server-url';
+
+function createDependencies(): AppDependencies {
+  if (isRunningInExpoGo()) return { ...createExpoDependencies() };
+
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- These native modules throw on import in Expo Go.
+  const { createDeviceDependencies } = require('../src/dependencies/device-dependencies') as typeof DeviceDependencies;
+  return createDeviceDependencies();
+}
+
+registerApp({ ...createDependencies(), defaultServerUrl: getDevelopmentServerUrl(Constants.expoConfig?.hostUri) });

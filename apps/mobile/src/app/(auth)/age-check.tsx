@@ -1,0 +1,1 @@
+export { AgeCheckScreen as default } from '../../features/auth/AgeCheckScreen';

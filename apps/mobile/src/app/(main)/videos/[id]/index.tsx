@@ -1,0 +1,1 @@
+export { SingleVideoScreen as default } from '../../../../features/videos/WatchScreens';

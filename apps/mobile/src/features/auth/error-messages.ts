@@ -1,0 +1,9 @@
+export const authErrorMessages = {
+  code_incorrect: 'That code isn’t right. Check it and try again.',
+  code_expired: 'Link expired, send again.',
+  signup_token_invalid: 'Your sign-up timed out. Go back and enter your email again.',
+  under_minimum_age: 'Sorry, you’re not old enough to join yet.',
+  account_suspended: 'This account is suspended.',
+  age_check_required: 'Enter your birthday first.',
+  birth_date_in_future: 'That date is in the future.',
+};

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useMe } from '../../session/MeProvider';
+import { showPermissionAlert } from '../../ui/confirm-action';
+import { RadioGroup, SectionHeader, SwitchRow } from '../../ui/ListRow';
+import { useMutation } from '@tanstack/react-query';
+import { AUDIENCE_OPTIONS } from './audience-options';
+import { CaptionField } from './CaptionField';
+import type { PostSettings } from './draft';
+import { requestLocation } from './request-location';
+
+export function PostSettingsFields({
+  settings,
+  onChange,
+}: {
+  settings: PostSettings;
+  onChange: (changes: Partial<PostSettings>) => void;
+}): ReactNode {
+  const isAdult = useMe().ageBand === 'adult';
+  const locationRequest = useMutation({
+    mutationFn: requestLocation,
+    onSuccess: (geo) =>
+      geo
+        ? onChange({ geo })
+        : showPermissionAlert('Location is off', 'Allow location access so people nearby can find this video.'),
+  });
+
+  return (
+    <>
+      <CaptionField caption={settings.caption} onChange={(caption) => onChange({ caption })} />
+      <SectionHeader title="Who can watch" />
+      <RadioGroup
+        options={AUDIENCE_OPTIONS}
+        value={settings.audience}
+        onChange={(audience) => onChange({ audience })}
+      />
+      <SectionHeader title="Options" />
+      <SwitchRow
+        icon="chatbubble-outline"
+        label="Allow comments"
+        isOn={settings.commentsOn}
+        onChange={(commentsOn) => onChange({ commentsOn })}
+      />
+      {isAdult && (
+        <SwitchRow
+          icon="location-outline"
+          label="Add location"
+          description="People see only a rough distance"
+          isOn={settings.geo !== null || locationRequest.isPending}
+          onChange={(isOn) => (isOn ? locationRequest.mutate() : onChange({ geo: null }))}
+        />
+      )}
+    </>
+  );
+}

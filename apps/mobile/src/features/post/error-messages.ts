@@ -1,0 +1,16 @@
+export const postErrorMessages = {
+  upload_incomplete: 'The upload didn’t finish. Try again.',
+  upload_not_found: 'The upload was lost. Try again.',
+  upload_quota_exceeded: 'You’ve reached today’s upload limit. Try again tomorrow.',
+  file_too_large: 'That file is too large. Videos can be up to 1 GB, audio 50 MB and photos 30 MB.',
+  file_empty: 'That file is empty.',
+  file_truncated: 'That file is incomplete. It may not have finished saving or downloading.',
+  format_unsupported: 'That file isn’t in a format we can open.',
+  heic_unsupported: 'HEIC photos aren’t supported. Choose a JPEG or PNG.',
+  video_stream_missing: 'That file has sound but no picture.',
+  audio_stream_missing: 'That file has no sound.',
+  duration_too_long: 'That’s too long. A post can run for 3 minutes, cut from a file of up to 10.',
+  resolution_too_large: 'That file’s resolution is too high. Videos can be up to 8K.',
+  trim_out_of_range: 'That trim is longer than your clip.',
+  render_failed: 'We couldn’t process that video.',
+};

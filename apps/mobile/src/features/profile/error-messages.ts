@@ -1,0 +1,3 @@
+export const profileErrorMessages = {
+  handle_taken: 'That username is taken. Try another.',
+};

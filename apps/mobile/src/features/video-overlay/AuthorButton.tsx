@@ -1,0 +1,48 @@
+import type { UserSummary } from '@short-video/contract/users';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMe } from '../../session/MeProvider';
+import { Avatar } from '../../ui/Avatar';
+import { Icon } from '../../ui/Icon';
+import { colors, radii } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useToggleFollow } from '../profile/use-follow';
+
+/** The author's avatar, with a follow button on its lower edge. */
+export function AuthorButton({ author }: { author: UserSummary }): ReactNode {
+  const canFollow = useMe().id !== author.id && author.followState === 'none';
+  const toggleFollow = useToggleFollow(author);
+  return (
+    <View style={styles.container}>
+      <Touchable
+        aria-label={`Open ${author.name}’s profile`}
+        onPress={() => router.push(`/users/${author.id}`)}
+        style={styles.avatar}
+      >
+        <Avatar user={author} size={46} />
+      </Touchable>
+      {canFollow && (
+        <Touchable aria-label={`Follow ${author.name}`} onPress={toggleFollow} style={styles.followTarget}>
+          <View style={styles.followBadge}>
+            <Icon name="add" size={18} color="onAccent" />
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { height: 82, marginBottom: -12, alignItems: 'center' },
+  avatar: { borderWidth: 1.5, borderColor: colors.text, borderRadius: radii.full },
+  followTarget: { position: 'absolute', bottom: 0, alignItems: 'center' },
+  followBadge: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
+});

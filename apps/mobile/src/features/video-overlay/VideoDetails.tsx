@@ -1,0 +1,59 @@
+import type { Video } from '@short-video/contract/videos';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { formatAge } from '../../ui/format';
+import { Text } from '../../ui/Text';
+import { colors, radii, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { UserName } from '../../ui/UserName';
+
+export function VideoDetails({ video, maxCaptionHeight }: { video: Video; maxCaptionHeight: number }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <View style={styles.details}>
+      <Touchable
+        role="link"
+        aria-label={video.author.name}
+        onPress={() => router.push(`/users/${video.authorId}`)}
+        style={styles.author}
+      >
+        <UserName user={video.author} variant="heading" isOverVideo />
+        <Text variant="caption" isOverVideo>
+          {formatAge(video.createdAt)}
+        </Text>
+      </Touchable>
+      {video.caption !== '' && (
+        <ScrollView
+          nestedScrollEnabled
+          scrollEnabled={isExpanded}
+          style={[{ maxHeight: maxCaptionHeight }, isExpanded && styles.expandedCaption]}
+        >
+          <Text
+            isOverVideo
+            aria-expanded={isExpanded}
+            numberOfLines={isExpanded ? undefined : 2}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={isExpanded && styles.expandedText}
+          >
+            {video.caption}
+          </Text>
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flex: 1, pointerEvents: 'box-none' },
+  author: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+  },
+  expandedCaption: { borderRadius: radii.md, backgroundColor: colors.scrimStrong },
+  expandedText: { padding: spacing.md },
+});

@@ -1,0 +1,42 @@
+import type { Video } from '@short-video/contract/videos';
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../ui/theme';
+import { VideoActions } from './VideoActions';
+import { VideoDetails } from './VideoDetails';
+
+/** Darkens the bottom of a video, so that the text of the overlay stays legible. */
+export function OverlayGradient(): ReactNode {
+  return <LinearGradient colors={[colors.transparent, colors.scrim]} style={styles.gradient} />;
+}
+
+/** The caption and the buttons over a video. */
+export const VideoOverlay = memo(function VideoOverlay({
+  video,
+  rowHeight,
+}: {
+  video: Video;
+  rowHeight: number;
+}): ReactNode {
+  return (
+    <View style={styles.overlay}>
+      <VideoDetails video={video} maxCaptionHeight={0.4 * rowHeight} />
+      <VideoActions video={video} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  gradient: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '40%', pointerEvents: 'none' },
+  overlay: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.xs,
+    bottom: spacing.xl,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,37 @@
+import { type NativeStackNavigationOptions, Stack } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useSnapshot } from 'valtio';
+import { useDependencies } from '../dependencies/app-dependencies';
+import { DraftsProvider } from '../features/post/DraftsProvider';
+import { MeProvider } from '../session/MeProvider';
+import { sessionStore } from '../session/session-store';
+import { colors } from '../ui/theme';
+
+function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
+  if (!route.name.startsWith('sheets/')) return { headerShown: false };
+  return {
+    headerShown: false,
+    presentation: 'containedTransparentModal',
+    animation: 'fade',
+    contentStyle: { backgroundColor: colors.transparent },
+  };
+}
+
+/** The layout of every signed-in screen. */
+export function MainLayout(): ReactNode {
+  const { realtime } = useDependencies();
+  const { session } = useSnapshot(sessionStore);
+  useEffect(() => {
+    if (session) realtime.connect();
+    return realtime.disconnect;
+  }, [realtime, session]);
+
+  if (!session) return null;
+  return (
+    <MeProvider initialUser={session.user}>
+      <DraftsProvider>
+        <Stack screenOptions={getScreenOptions} />
+      </DraftsProvider>
+    </MeProvider>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { colors, radii, spacing } from './theme';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { background: 'accent', foreground: 'onAccent' },
+  secondary: { background: 'surfaceRaised', foreground: 'text' },
+  danger: { background: 'surfaceRaised', foreground: 'danger' },
+  plain: { background: 'transparent', foreground: 'accent' },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  /** For a label that is ambiguous without the surrounding row. */
+  accessibilityLabel?: string;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isLoading,
+  isDisabled,
+  style,
+}: ButtonProps): ReactNode {
+  const { background, foreground } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => void onPress()}
+      style={[styles.button, { backgroundColor: colors[background] }, style]}
+    >
+      {isLoading ? (
+        <ActivityIndicator color={colors[foreground]} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={foreground} />
+      )}
+      <Text variant="label" color={foreground} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+  },
+  label: { flexShrink: 1 },
+});
