@@ -17,7 +17,11 @@ await runMain(async () => {
     },
   });
   closeWithGrace({ delay: 2000, logger: false }, server.stopServer);
-  await seedDemoData(server, console.log);
+  const existingUser = await server.context.db.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  if (!existingUser) {
+    console.log('Creating demo accounts and videos. This happens once and takes about a minute.');
+    await seedDemoData(server);
+  }
   isSeeding = false;
 
   console.log(`

@@ -9,6 +9,8 @@ import { serverModules } from './modules';
 import { authenticateSession } from './modules/auth/sessions.service';
 import type { ServerModule } from './server-module';
 
+const IDLE_CHECK_INTERVAL_MS = 50;
+
 export interface RunningServer {
   context: Context;
   stopServer: () => Promise<void>;
@@ -32,7 +34,10 @@ export async function startServer(
 
   const stopServer = async (): Promise<void> => {
     await closeSockets();
+    // A keep-alive connection that is busy now would otherwise stay open for its whole idle timeout.
+    const idleTimer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await app.close();
+    clearInterval(idleTimer);
     await stopJobRunners();
     await closeContext();
   };

@@ -20,7 +20,7 @@ interface RequestInput {
   body?: unknown;
 }
 
-function formatPath(path: string, { params = {}, query = {} }: RequestInput): string {
+export function formatPath(path: string, { params = {}, query = {} }: RequestInput): string {
   const pathname = path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(params[name] ?? ''));
   const queryString = Object.entries(query)
     .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))

@@ -92,6 +92,18 @@ export const videoRoutes = {
     query: pageQuerySchema,
     response: videoPageSchema,
   }),
+  listLikedVideos: defineRoute({
+    method: 'GET',
+    path: '/v1/me/liked-videos',
+    query: pageQuerySchema,
+    response: videoPageSchema,
+  }),
+  listSavedVideos: defineRoute({
+    method: 'GET',
+    path: '/v1/me/saved-videos',
+    query: pageQuerySchema,
+    response: videoPageSchema,
+  }),
   listHashtagVideos: defineRoute({
     method: 'GET',
     path: '/v1/hashtags/:name/videos',

@@ -14,6 +14,8 @@ export function createVideosApi(sendRequest: SendRequest) {
     unsaveVideo: (id: string) => sendRequest(videoRoutes.unsaveVideo, { params: { id } }),
     listUserVideos: (id: string, query: PageQueryInput = {}) =>
       sendRequest(videoRoutes.listUserVideos, { params: { id }, query }),
+    listLikedVideos: (query: PageQueryInput = {}) => sendRequest(videoRoutes.listLikedVideos, { query }),
+    listSavedVideos: (query: PageQueryInput = {}) => sendRequest(videoRoutes.listSavedVideos, { query }),
     listHashtagVideos: (name: string, query: PageQueryInput = {}) =>
       sendRequest(videoRoutes.listHashtagVideos, { params: { name }, query }),
     suggestHashtags: (prefix: string) => sendRequest(videoRoutes.suggestHashtags, { query: { prefix } }),

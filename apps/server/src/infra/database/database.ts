@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock';
+import { enablePreparedStatements } from './prepared-statements';
 import type { DB } from './schema.generated';
 
 const MAX_TRANSACTION_ATTEMPTS = 3;
@@ -22,8 +23,8 @@ export interface QueryContext {
 }
 
 export function createPool(connectionString: string, logger: Logger): pg.Pool {
-  // JIT compilation takes longer than any query here.
-  const pool = new pg.Pool({ connectionString, options: '-c jit=off' });
+  // JIT compilation takes longer than any query here, and the default page cost assumes a rotating disk.
+  const pool = new pg.Pool({ connectionString, options: '-c jit=off -c random_page_cost=1.1' });
   // An 'error' event without a listener ends the process when PostgreSQL restarts.
   const logError = (error: Error): void => logger.warn({ reason: error.message }, 'database connection lost');
   pool.on('error', logError);
@@ -33,7 +34,7 @@ export function createPool(connectionString: string, logger: Logger): pg.Pool {
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -20,31 +20,40 @@ interface PageOrder<Column> {
   direction?: 'asc' | 'desc';
 }
 
-/** Keyset pagination. An index on (filter columns, sortColumn, idColumn) makes every page equally fast. */
-export async function fetchPage<Tables, Table extends keyof Tables, Row>(
+/** Restricts `query` to the rows of one page and the first row of the next. */
+export function limitToPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
   { cursor, limit }: PageQuery,
   { sortColumn, sortType, idColumn, direction = 'desc' }: PageOrder<StringReference<Tables, Table>>,
-): Promise<Page<Row>> {
+): SelectQueryBuilder<Tables, Table, Row> {
   const sortRef = sql.ref(sortColumn);
   const idRef = sql.ref(idColumn);
-  let pageQuery = query
+  // A literal limit lets PostgreSQL reuse the plan.
+  const orderedQuery = query
     .orderBy(sortRef, direction)
     .orderBy(idRef, direction)
     .limit(sql.lit(limit + 1));
-  if (cursor) {
-    const [sortValue, id] = decodeCursor<[unknown, string]>(cursor, positionSchemas[sortType]);
-    const position = sql`(${sortValue}::${sqlTypes[sortType]}, ${id}::uuid)`;
-    pageQuery = pageQuery.where(sql`(${sortRef}, ${idRef})`, direction === 'desc' ? '<' : '>', position);
-  }
+  if (!cursor) return orderedQuery;
 
-  const rows = await pageQuery
-    .select([sortRef.as('cursorSortValue'), idRef.as('cursorId')])
+  const [sortValue, id] = decodeCursor<[unknown, string]>(cursor, positionSchemas[sortType]);
+  const position = sql`(${sortValue}::${sqlTypes[sortType]}, ${id}::uuid)`;
+  return orderedQuery.where(sql`(${sortRef}, ${idRef})`, direction === 'desc' ? '<' : '>', position);
+}
+
+/** Keyset pagination. An index on (filter columns, sortColumn, idColumn) makes every page equally fast. */
+export async function fetchPage<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  pageQuery: PageQuery,
+  order: PageOrder<StringReference<Tables, Table>>,
+): Promise<Page<Row>> {
+  const { limit } = pageQuery;
+  const rows = await limitToPage(query, pageQuery, order)
+    .select([sql.ref(order.sortColumn).as('cursorSortValue'), sql.ref(order.idColumn).as('cursorId')])
     .$castTo<Row & { cursorSortValue: unknown; cursorId: string }>()
     .execute();
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    items: rows.slice(0, limit) as Row[],
+    items: rows.slice(0, limit),
     nextCursor: lastRow ? encodeCursor([lastRow.cursorSortValue, lastRow.cursorId]) : null,
   };
 }

@@ -67,3 +67,10 @@ export type VideoRow = InferResult<ReturnType<typeof selectVideos>>[number];
 export function selectVisibleVideos(context: QueryContext, viewerId: ViewerId) {
   return selectVideos(context, viewerId).where(isVisibleVideo(context, viewerId));
 }
+
+/** Keeps the videos of `videoIds`, in that order. */
+export function filterByIds(videos: ReturnType<typeof selectVideos>, videoIds: string[]) {
+  return videos
+    .where('videos.id', '=', sql<string>`any(${videoIds})`)
+    .orderBy(sql`array_position(${videoIds}, videos.id)`);
+}

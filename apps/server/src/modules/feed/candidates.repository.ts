@@ -41,12 +41,12 @@ export async function listUnseenCandidates(context: QueryContext, params: Candid
 
   const { rows } = await sql<Candidate>`
     select ranked.*
-    from unnest(${[...topicLimits.keys()]}::text[], ${[...topicLimits.values()]}::int[]) as topics (name, video_count)
+    from json_each_text(${JSON.stringify(Object.fromEntries(topicLimits))}) as topics (name, video_count)
     cross join lateral (
       select candidate.*
       from video_topics cross join lateral (${selectCandidate(sql`video_topics.video_id`)}) candidate
       where video_topics.topic = topics.name
-      order by video_topics.rank_key desc limit topics.video_count
+      order by video_topics.rank_key desc limit topics.video_count::int
     ) ranked
     union (
       select candidate.*
@@ -55,7 +55,7 @@ export async function listUnseenCandidates(context: QueryContext, params: Candid
         order by published_at desc limit ${sql.lit(NEWEST_VIDEO_WINDOW_SIZE)}
       ) newest
       cross join lateral (${selectCandidate(sql`newest.id`)}) candidate
-      where candidate.is_underexposed limit ${underexposedLimit}
+      where candidate.is_underexposed limit ${sql.lit(underexposedLimit)}
     )`.execute(context.db);
   return rows;
 }

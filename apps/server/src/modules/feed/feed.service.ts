@@ -9,7 +9,8 @@ import { GLOBAL_TOPIC } from '../ranking/topics';
 import { toVideoPage } from '../videos/videos.mappers';
 import { arrangeFeed, EXPLORATION_INTERVAL } from './arrange-feed';
 import { listLeastRecentlySeenIds, listUnseenCandidates } from './candidates.repository';
-import { fetchFollowedVideos, getServedVideoIds, listVideoRows, saveServedVideoIds } from './feed.repository';
+import { getServedVideoIds, listVideoRows, saveServedVideoIds } from './feed.repository';
+import { fetchFollowedVideos } from './following.repository';
 
 const MAX_INTEREST_COUNT = 50;
 const CANDIDATE_TOPIC_COUNT = 5;

@@ -28,6 +28,21 @@ export function fetchAuthorVideos(
   );
 }
 
+/** The videos that the viewer has liked or saved, latest reaction first. */
+export function fetchReactedVideos(
+  context: QueryContext,
+  { viewerId, table, query }: VideoListParams & { table: 'likes' | 'saves' },
+): Promise<Page<VideoRow>> {
+  const videos = selectVisibleVideos(context, viewerId)
+    .innerJoin(`${table} as reactions`, 'reactions.videoId', 'videos.id')
+    .where('reactions.userId', '=', viewerId);
+  return fetchPage(videos, query, {
+    sortColumn: 'reactions.createdAt',
+    sortType: 'time',
+    idColumn: 'reactions.videoId',
+  });
+}
+
 /** The videos of a hashtag or a Sound, by rank. */
 export function fetchTopicVideos(
   context: QueryContext,

@@ -5,6 +5,7 @@ import { requireVisibleUser } from '../access/access.repository';
 import { getHashtagTopic } from '../ranking/topics';
 import {
   fetchAuthorVideos,
+  fetchReactedVideos,
   fetchTopicVideos,
   listHashtagsByPrefix,
   type VideoListParams,
@@ -19,6 +20,13 @@ export async function listUserVideos(
 ): Promise<Page<Video>> {
   await requireVisibleUser(context, params);
   return toVideoPage(context, params.viewerId, await fetchAuthorVideos(context, params));
+}
+
+export async function listReactedVideos(
+  context: Context,
+  params: VideoListParams & { table: 'likes' | 'saves' },
+): Promise<Page<Video>> {
+  return toVideoPage(context, params.viewerId, await fetchReactedVideos(context, params));
 }
 
 export async function listHashtagVideos(

@@ -3,7 +3,7 @@ import { handleRoute } from '../../infra/http/route-handler';
 import { requireVisibleVideo } from '../access/access.repository';
 import { createMediaRoute } from '../media/media.routes';
 import { likeVideo, saveVideo, unlikeVideo, unsaveVideo } from './reactions.service';
-import { listHashtagVideos, listUserVideos, suggestHashtags } from './video-lists.service';
+import { listHashtagVideos, listReactedVideos, listUserVideos, suggestHashtags } from './video-lists.service';
 import { createVideo, deleteVideo, getVideo, updateVideo } from './videos.service';
 
 export const videoHandlers = [
@@ -31,6 +31,12 @@ export const videoHandlers = [
   ),
   handleRoute(videoRoutes.listUserVideos, (context, { viewerId, params, query }) =>
     listUserVideos(context, { viewerId, userId: params.id, query }),
+  ),
+  handleRoute(videoRoutes.listLikedVideos, (context, { viewerId, query }) =>
+    listReactedVideos(context, { viewerId, table: 'likes', query }),
+  ),
+  handleRoute(videoRoutes.listSavedVideos, (context, { viewerId, query }) =>
+    listReactedVideos(context, { viewerId, table: 'saves', query }),
   ),
   handleRoute(videoRoutes.listHashtagVideos, (context, { viewerId, params, query }) =>
     listHashtagVideos(context, { viewerId, hashtag: params.name, query }),

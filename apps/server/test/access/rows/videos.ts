@@ -25,7 +25,15 @@ async function requestRenewalOfOwnerUpload({ owner }) {
   return { body };
 }
 
+async function likeAndSaveOwnerVideo({ owner, caller }) {
+  const video = await createPublishedVideo({ author: owner });
+  await Promise.all([caller.api.likeVideo(video.id), caller.api.saveVideo(video.id)]);
+  return {};
+}
+
 export const rows: AccessRow[] = [
+  { route: videoRoutes.listLikedVideos, createRequest: likeAndSaveOwnerVideo, unrelated: 200, blocked: 200 },
+  { route: videoRoutes.listSavedVideos, createRequest: likeAndSaveOwnerVideo, unrelated: 200, blocked: 200 },
   { route: uploadRoutes.createUpload, createRequest: requestRenewalOfOwnerUpload, unrelated: 409, blocked: 409 },
   { route: videoRoutes.createVideo, createRequest: requestPostOfOwnerUpload, unrelated: 422, blocked: 422 },
   { route: videoRoutes.getVideo, createRequest: requestOwnerVideo(), unrelated: 200, blocked: 404 },

@@ -1,0 +1,53 @@
+/** Usage: npm run screenshots -- [TOUR_NAME...] */
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+import { execa } from 'execa';
+import Fastify from 'fastify';
+import { launchChromium } from '../../apps/server/dev/chromium';
+import { seedDemoData } from '../../apps/server/dev/seed/seed-demo-data';
+import { startTemporaryServer } from '../../apps/server/dev/temporary-server';
+import { runMain } from '../../apps/server/src/infra/startup-error';
+import { runTour } from './run-tour';
+import type { Tour } from './tour';
+
+const DEV_ENTRY_DIRECTORY = fileURLToPath(new URL('../../apps/mobile/dev', import.meta.url));
+const TOURS_URL = new URL('tours/', import.meta.url);
+
+/** Returns the URL of the dev entry's browser build. */
+async function servePreview(): Promise<string> {
+  await execa('expo', ['export', '--platform', 'web', '--no-minify'], {
+    cwd: DEV_ENTRY_DIRECTORY,
+    preferLocal: true,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  const app = Fastify();
+  await app.register(fastifyStatic, { root: path.join(DEV_ENTRY_DIRECTORY, 'dist') });
+  app.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
+  return app.listen({ host: '127.0.0.1', port: 0 });
+}
+
+await runMain(async () => {
+  const requestedNames = process.argv.slice(2);
+  const tourNames =
+    requestedNames.length > 0 ? requestedNames : (await readdir(TOURS_URL)).map((name) => path.parse(name).name);
+
+  const previewUrl = await servePreview();
+  const browser = await launchChromium([
+    '--autoplay-policy=no-user-gesture-required',
+    '--use-fake-device-for-media-stream',
+  ]);
+  const server = await startTemporaryServer();
+  try {
+    const demoData = await seedDemoData(server);
+    for (const name of tourNames) {
+      const { tour } = (await import(new URL(`${name}.ts`, TOURS_URL).href)) as { tour: Tour };
+      await runTour({ name, tour, browser, previewUrl, demoData });
+    }
+  } finally {
+    await browser.close();
+    await server.stopServer();
+  }
+  process.exit();
+});
