@@ -1,8 +1,15 @@
 import { z } from 'zod';
+import { accountErrorStatuses } from './account';
 import { authErrorStatuses } from './auth';
+import { commentErrorStatuses } from './comments';
 import { editErrorStatuses } from './edit-spec';
+import { messagingErrorStatuses } from './messaging';
+import { moderationErrorStatuses } from './moderation';
+import { roomErrorStatuses } from './rooms';
+import { soundErrorStatuses } from './sounds';
 import { uploadErrorStatuses } from './uploads';
 import { userErrorStatuses } from './users';
+import { walletErrorStatuses } from './wallet';
 
 /** The HTTP status of each error code. */
 export const errorStatuses = {
@@ -23,6 +30,13 @@ export const errorStatuses = {
   ...editErrorStatuses,
   ...uploadErrorStatuses,
   ...userErrorStatuses,
+  ...accountErrorStatuses,
+  ...commentErrorStatuses,
+  ...messagingErrorStatuses,
+  ...moderationErrorStatuses,
+  ...roomErrorStatuses,
+  ...soundErrorStatuses,
+  ...walletErrorStatuses,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

@@ -1,8 +1,9 @@
 import type { AppDependencies } from './app-dependencies';
+import { createDeviceRooms } from './device-rooms';
 import { createExpoDependencies } from './expo-dependencies';
+import { devicePush } from './push';
 
 export function createDeviceDependencies(): AppDependencies {
-  return {
-    ...createExpoDependencies(),
-  };
+  const expoDependencies = createExpoDependencies();
+  return { ...expoDependencies, push: devicePush, rooms: createDeviceRooms(expoDependencies) };
 }

@@ -1,9 +1,12 @@
 import { fetch } from 'expo/fetch';
+import { deviceAudio } from './audio';
+import { deviceCamera } from './camera';
 import { openDeviceDatabase } from './device-database';
 import { deviceFileSystem } from './file-system';
 import { deviceMediaLibrary } from './media-library';
 import { deviceSecureStore } from './secure-store';
 import { createServerClients } from './server-clients';
+import { deviceSharing } from './sharing';
 
 /** The dependencies whose native modules are part of every Expo runtime. */
 export function createExpoDependencies() {
@@ -14,5 +17,8 @@ export function createExpoDependencies() {
     fileSystem: deviceFileSystem,
     mediaLibrary: deviceMediaLibrary,
     secureStore: deviceSecureStore,
+    audio: deviceAudio,
+    camera: deviceCamera,
+    sharing: deviceSharing,
   };
 }

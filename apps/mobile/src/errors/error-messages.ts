@@ -1,8 +1,15 @@
 import { NetworkError } from '@short-video/client/http';
 import { ApiError, type ErrorCode } from '@short-video/contract/errors';
+import { accountErrorMessages } from '../features/account/error-messages';
 import { authErrorMessages } from '../features/auth/error-messages';
+import { commentErrorMessages } from '../features/comments/error-messages';
+import { messagingErrorMessages } from '../features/messaging/error-messages';
+import { moderationErrorMessages } from '../features/moderation/error-messages';
 import { postErrorMessages } from '../features/post/error-messages';
 import { profileErrorMessages } from '../features/profile/error-messages';
+import { roomErrorMessages } from '../features/rooms/error-messages';
+import { soundErrorMessages } from '../features/sounds/error-messages';
+import { walletErrorMessages } from '../features/wallet/error-messages';
 
 /** The user's words for each error code. */
 const errorMessages: Record<ErrorCode, string> = {
@@ -22,6 +29,13 @@ const errorMessages: Record<ErrorCode, string> = {
   ...authErrorMessages,
   ...postErrorMessages,
   ...profileErrorMessages,
+  ...accountErrorMessages,
+  ...commentErrorMessages,
+  ...messagingErrorMessages,
+  ...moderationErrorMessages,
+  ...roomErrorMessages,
+  ...soundErrorMessages,
+  ...walletErrorMessages,
 };
 
 export function getErrorMessage(error: unknown): string {

@@ -2,6 +2,8 @@ import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 import { useDependencies } from '../dependencies/app-dependencies';
+import { CallsProvider } from '../features/calls/CallsProvider';
+import { MessagingProvider } from '../features/messaging/MessagingProvider';
 import { DraftsProvider } from '../features/post/DraftsProvider';
 import { MeProvider } from '../session/MeProvider';
 import { sessionStore } from '../session/session-store';
@@ -30,7 +32,11 @@ export function MainLayout(): ReactNode {
   return (
     <MeProvider initialUser={session.user}>
       <DraftsProvider>
-        <Stack screenOptions={getScreenOptions} />
+        <MessagingProvider>
+          <CallsProvider>
+            <Stack screenOptions={getScreenOptions} />
+          </CallsProvider>
+        </MessagingProvider>
       </DraftsProvider>
     </MeProvider>
   );

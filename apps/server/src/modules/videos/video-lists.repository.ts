@@ -33,9 +33,12 @@ export function fetchReactedVideos(
   context: QueryContext,
   { viewerId, table, query }: VideoListParams & { table: 'likes' | 'saves' },
 ): Promise<Page<VideoRow>> {
-  const videos = selectVisibleVideos(context, viewerId)
-    .innerJoin(`${table} as reactions`, 'reactions.videoId', 'videos.id')
-    .where('reactions.userId', '=', viewerId);
+  const reactions = context.db
+    .selectFrom(table)
+    .select(['videoId', 'createdAt'])
+    .where('userId', '=', viewerId)
+    .as('reactions');
+  const videos = selectVisibleVideos(context, viewerId).innerJoin(reactions, 'reactions.videoId', 'videos.id');
   return fetchPage(videos, query, {
     sortColumn: 'reactions.createdAt',
     sortType: 'time',

@@ -1,0 +1,3 @@
+export type Audio = object;
+
+export const deviceAudio: Audio = {};

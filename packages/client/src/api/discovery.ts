@@ -1,0 +1,5 @@
+import type { SendRequest } from '../send-request';
+
+export function createDiscoveryApi(_sendRequest: SendRequest) {
+  return {};
+}

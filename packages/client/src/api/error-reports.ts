@@ -1,0 +1,5 @@
+import type { SendRequest } from '../send-request';
+
+export function createErrorReportsApi(_sendRequest: SendRequest) {
+  return {};
+}

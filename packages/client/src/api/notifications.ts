@@ -1,0 +1,5 @@
+import type { SendRequest } from '../send-request';
+
+export function createNotificationsApi(_sendRequest: SendRequest) {
+  return {};
+}

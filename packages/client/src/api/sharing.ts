@@ -1,0 +1,5 @@
+import type { SendRequest } from '../send-request';
+
+export function createSharingApi(_sendRequest: SendRequest) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SendRequest } from '../send-request';
+
+export function createStaffApi(_sendRequest: SendRequest) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SendRequest } from '../send-request';
+
+export function createSubscriptionsApi(_sendRequest: SendRequest) {
+  return {};
+}

@@ -1,0 +1,1 @@
+export const messagingErrorStatuses = {} as const;
