@@ -12,5 +12,6 @@ export const postErrorMessages = {
   duration_too_long: 'That’s too long. A post can run for 3 minutes, cut from a file of up to 10.',
   resolution_too_large: 'That file’s resolution is too high. Videos can be up to 8K.',
   trim_out_of_range: 'That trim is longer than your clip.',
+  overlay_too_large: 'Your text, stickers and drawing are too large to add.',
   render_failed: 'We couldn’t process that video.',
 };
