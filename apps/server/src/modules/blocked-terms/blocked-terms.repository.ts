@@ -1,0 +1,38 @@
+import type { PageQuery } from '@short-video/contract/pagination';
+import { type Insertable, type Selectable, sql } from 'kysely';
+import type { QueryContext } from '../../infra/database/database';
+import { fetchPage } from '../../infra/database/pagination';
+import type { DB } from '../../infra/database/schema.generated';
+
+export type StoredTerm = Selectable<DB['blockedTerms']>;
+
+export function listTermsStartingWith({ db }: QueryContext, words: string[]) {
+  return db
+    .selectFrom('blockedTerms')
+    .select('term')
+    .where('firstWord', '=', sql<string>`any(${words})`)
+    .execute();
+}
+
+export function listStoredTerms({ db }: QueryContext, query: PageQuery) {
+  const terms = db.selectFrom('blockedTerms').selectAll();
+  return fetchPage(terms, query, { sortColumn: 'createdAt', sortType: 'time', idColumn: 'id' });
+}
+
+export function findStoredTerm({ db }: QueryContext, term: string): Promise<StoredTerm | undefined> {
+  return db.selectFrom('blockedTerms').selectAll().where('term', '=', term).executeTakeFirst();
+}
+
+/** Returns false when the id or the term exists. */
+export async function insertTerm({ db }: QueryContext, values: Insertable<DB['blockedTerms']>): Promise<boolean> {
+  const result = await db
+    .insertInto('blockedTerms')
+    .values(values)
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return result.numInsertedOrUpdatedRows === 1n;
+}
+
+export function deleteStoredTerm({ db }: QueryContext, termId: string): Promise<StoredTerm | undefined> {
+  return db.deleteFrom('blockedTerms').where('id', '=', termId).returningAll().executeTakeFirst();
+}

@@ -1,0 +1,82 @@
+import type { Notice } from '@short-video/contract/moderation';
+import type { Page, PageQuery } from '@short-video/contract/pagination';
+import { type InferResult, type Insertable, sql } from 'kysely';
+import type { QueryContext } from '../../infra/database/database';
+import { fetchPage, mapPage } from '../../infra/database/pagination';
+import type { DB } from '../../infra/database/schema.generated';
+
+function selectNotices({ db }: QueryContext, userId: string) {
+  return db
+    .selectFrom('notices')
+    .leftJoin('reportCases', 'reportCases.id', 'notices.caseId')
+    .select([
+      'notices.id',
+      'notices.type',
+      'notices.reason',
+      'notices.note',
+      'notices.suspendedUntil',
+      'notices.appealToken',
+      'notices.createdAt',
+      'reportCases.targetType',
+      sql<string>`case
+        when report_cases.author_id = notices.user_id then report_cases.evidence ->> 'text' else ''
+      end`.as('contentText'),
+      sql<Notice['appeal']>`(
+        select json_build_object('status', status, 'response', response) from appeals where notice_id = notices.id
+      )`.as('appeal'),
+    ])
+    .where('notices.userId', '=', userId);
+}
+
+function toNotice(row: InferResult<ReturnType<typeof selectNotices>>[number]): Notice {
+  return { ...row, suspendedUntil: row.suspendedUntil?.toISOString() ?? null, createdAt: row.createdAt.toISOString() };
+}
+
+export async function listNotices(
+  context: QueryContext,
+  { viewerId, query }: { viewerId: string; query: PageQuery },
+): Promise<Page<Notice>> {
+  const page = await fetchPage(selectNotices(context, viewerId), query, {
+    sortColumn: 'notices.createdAt',
+    sortType: 'time',
+    idColumn: 'notices.id',
+  });
+  return mapPage(page, toNotice);
+}
+
+/** The notice of the user's latest suspension. It is the `data` of the error `account_suspended`. */
+export async function getSuspensionNotice(context: QueryContext, userId: string): Promise<Notice | undefined> {
+  const row = await selectNotices(context, userId)
+    .where('notices.type', '=', 'account_suspended')
+    .orderBy('notices.createdAt', 'desc')
+    .limit(sql.lit(1))
+    .executeTakeFirst();
+  return row && toNotice(row);
+}
+
+export async function insertNotice(
+  { db, clock }: QueryContext,
+  notice: Omit<Insertable<DB['notices']>, 'createdAt'>,
+): Promise<void> {
+  await db
+    .insertInto('notices')
+    .values({ ...notice, createdAt: clock.now() })
+    .execute();
+}
+
+/** Inserts one notice for each reporter of the case. */
+export function insertReporterNotices(
+  { db, clock }: QueryContext,
+  { caseId, type }: { caseId: string; type: 'report_actioned' | 'report_dismissed' },
+): Promise<{ userId: string }[]> {
+  const reporterRows = db
+    .selectFrom('reports')
+    .select(['reporterId', 'caseId', 'reason', sql.lit(type).as('type'), sql.val(clock.now()).as('createdAt')])
+    .where('caseId', '=', caseId);
+  return db
+    .insertInto('notices')
+    .columns(['userId', 'caseId', 'reason', 'type', 'createdAt'])
+    .expression(reporterRows)
+    .returning('userId')
+    .execute();
+}

@@ -1,0 +1,33 @@
+/** The words that the phone app and the console both show. */
+import type { ReportReason, ReportTargetType } from './moderation';
+
+export const reasonLabels: Record<ReportReason, string> = {
+  spam: 'Spam or scam',
+  harassment: 'Harassment or bullying',
+  hate: 'Hate speech',
+  violence: 'Violence or dangerous acts',
+  sexual: 'Nudity or sexual content',
+  self_harm: 'Suicide or self-harm',
+  minor_safety: 'Child safety',
+  misinformation: 'Misinformation',
+  impersonation: 'Impersonation or stolen work',
+  illegal: 'Illegal goods or activity',
+  other: 'Something else',
+};
+
+export const targetTypeLabels: Record<ReportTargetType, string> = {
+  video: 'Video',
+  comment: 'Comment',
+  user: 'Account',
+  stream: 'Live stream',
+  message: 'Message',
+  listing: 'Listing',
+  story: 'Story',
+};
+
+export const suspensionPeriods = [
+  { label: '1 day', durationDays: 1 },
+  { label: '7 days', durationDays: 7 },
+  { label: '30 days', durationDays: 30 },
+  { label: 'Indefinitely', durationDays: null },
+];
