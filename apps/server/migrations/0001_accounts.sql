@@ -27,6 +27,8 @@ create table users (
   deletion_requested_at timestamptz,
   created_at timestamptz not null
 );
+-- For the prefix search of mention suggestions.
+create index on users (handle collate "C");
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
@@ -35,7 +37,7 @@ create table sessions (
   device_name text not null default '',
   created_at timestamptz not null
 );
-create index on sessions (user_id);
+create index on sessions (user_id, created_at, id);
 
 create table login_codes (
   email text primary key,

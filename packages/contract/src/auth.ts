@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { defineRoute } from './route';
+import { createPageSchema, pageQuerySchema } from './pagination';
+import { defineRoute, idParamsSchema, timestampSchema } from './route';
 import { createTextSchema } from './text';
 import { handleSchema, nameSchema, userSchema } from './users';
 
@@ -12,6 +13,7 @@ export const LOGIN_CODE_RESEND_DELAY_SEC = 30;
 export const MAX_ATTEMPTS_PER_LOGIN_CODE = 5;
 export const MAX_LOGIN_CODES_PER_HOUR = 10;
 export const MAX_FAILED_LOGINS_PER_HOUR = 15;
+const MAX_EMAIL_CHANGE_CODES_PER_MINUTE = 5;
 const MAX_DEVICE_NAME_LENGTH = 100;
 
 export const authErrorStatuses = {
@@ -21,6 +23,7 @@ export const authErrorStatuses = {
   under_minimum_age: 403,
   account_suspended: 403,
   age_check_required: 409,
+  email_taken: 409,
   birth_date_in_future: 422,
 } as const;
 
@@ -37,8 +40,11 @@ export const birthDateSchema = z.iso.date('Enter a real date').refine((date) => 
 
 const deviceNameSchema = createTextSchema(MAX_DEVICE_NAME_LENGTH).optional();
 
+const emailCodeSchema = z.object({ email: emailSchema, code: loginCodeSchema });
+export type EmailCode = z.infer<typeof emailCodeSchema>;
+
 const credentialsSchema = z.union([
-  z.object({ email: emailSchema, code: loginCodeSchema, deviceName: deviceNameSchema }),
+  emailCodeSchema.extend({ deviceName: deviceNameSchema }),
   z.object({ linkToken: tokenSchema, deviceName: deviceNameSchema }),
 ]);
 export type Credentials = z.infer<typeof credentialsSchema>;
@@ -65,6 +71,15 @@ export const signupSchema = z.object({
 });
 export type Signup = z.infer<typeof signupSchema>;
 
+const deviceSchema = z.object({
+  /** The id of the device's session. */
+  id: z.string(),
+  deviceName: z.string(),
+  isCurrent: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type Device = z.infer<typeof deviceSchema>;
+
 export const authRoutes = {
   requestLoginCode: defineRoute({
     method: 'POST',
@@ -80,6 +95,20 @@ export const authRoutes = {
     response: signInResultSchema,
   }),
   deleteCurrentSession: defineRoute({ method: 'DELETE', path: '/v1/auth/sessions/current' }),
+  listDevices: defineRoute({
+    method: 'GET',
+    path: '/v1/auth/sessions',
+    query: pageQuerySchema,
+    response: createPageSchema(deviceSchema),
+  }),
+  deleteSession: defineRoute({ method: 'DELETE', path: '/v1/auth/sessions/:id', params: idParamsSchema }),
+  requestEmailChange: defineRoute({
+    method: 'POST',
+    path: '/v1/me/email-codes',
+    body: z.object({ email: emailSchema }),
+    maxRequestsPerMinute: MAX_EMAIL_CHANGE_CODES_PER_MINUTE,
+  }),
+  changeEmail: defineRoute({ method: 'PUT', path: '/v1/me/email', body: emailCodeSchema, response: userSchema }),
   checkAge: defineRoute({ method: 'POST', path: '/v1/auth/age-checks', access: 'anonymous', body: ageCheckSchema }),
   createUser: defineRoute({
     method: 'POST',

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { linkSchema } from './links';
+import { createPageSchema } from './pagination';
 import { defineRoute, idParamsSchema, idSchema, timestampSchema } from './route';
 import { createRequiredTextSchema, createTextSchema } from './text';
 
 export const MAX_NAME_LENGTH = 50;
 export const MAX_BIO_LENGTH = 80;
+export const MAX_LINK_COUNT = 3;
 
 export const userErrorStatuses = { handle_taken: 409 } as const;
 
@@ -45,9 +48,15 @@ export const userSummarySchema = z.object({
 });
 export type UserSummary = z.infer<typeof userSummarySchema>;
 
+export const userPageSchema = createPageSchema(userSummarySchema);
+
 export const profileSchema = userSummarySchema.extend({
   bio: z.string(),
   links: z.array(z.string()),
+  isBusiness: z.boolean(),
+  /** This user follows the caller. */
+  isFollower: z.boolean(),
+  isFollowingListVisible: z.boolean(),
   counts: z.object({ followers: z.number(), following: z.number(), likes: z.number() }),
 });
 export type Profile = z.infer<typeof profileSchema>;
@@ -71,6 +80,9 @@ export const userUpdateSchema = z
     handle: handleSchema,
     name: nameSchema,
     bio: createTextSchema(MAX_BIO_LENGTH),
+    links: z.array(linkSchema).max(MAX_LINK_COUNT),
+    /** Switches the role between `user` and `business`. */
+    isBusiness: z.boolean(),
     /** null removes the photo. */
     photoUploadId: idSchema.nullable(),
     privacy: privacySchema.partial(),
@@ -82,4 +94,16 @@ export const userRoutes = {
   getMe: defineRoute({ method: 'GET', path: '/v1/me', response: userSchema }),
   updateMe: defineRoute({ method: 'PATCH', path: '/v1/me', body: userUpdateSchema, response: userSchema }),
   getProfile: defineRoute({ method: 'GET', path: '/v1/users/:id', params: idParamsSchema, response: profileSchema }),
+  getProfileByHandle: defineRoute({
+    method: 'GET',
+    path: '/v1/handles/:handle',
+    params: z.object({ handle: handleSchema }),
+    response: profileSchema,
+  }),
+  suggestMentions: defineRoute({
+    method: 'GET',
+    path: '/v1/mention-suggestions',
+    query: z.object({ prefix: createTextSchema(MAX_NAME_LENGTH).toLowerCase() }),
+    response: z.object({ items: z.array(userSummarySchema) }),
+  }),
 };

@@ -1,5 +1,8 @@
+import { sharingRoutes } from '@short-video/contract/sharing';
 import type { SendRequest } from '../send-request';
 
-export function createSharingApi(_sendRequest: SendRequest) {
-  return {};
+export function createSharingApi(sendRequest: SendRequest) {
+  return {
+    recordShare: (id: string) => sendRequest(sharingRoutes.recordShare, { params: { id } }),
+  };
 }

@@ -3,8 +3,9 @@ import { authRoutes, tokenSchema } from '@short-video/contract/auth';
 import type { FastifyInstance } from 'fastify';
 import { html, sendHtmlPage } from '../../infra/http/html-page';
 import { handleRoute } from '../../infra/http/route-handler';
+import { changeEmail, requestEmailChange } from './email-change.service';
 import { sendLoginCode } from './login-codes.service';
-import { revokeSession } from './sessions.service';
+import { listDevices, revokeSession } from './sessions.service';
 import { signIn } from './sign-in.service';
 import { checkAge, completeSignup } from './signups.service';
 
@@ -14,6 +15,16 @@ export const authHandlers = [
   handleRoute(authRoutes.deleteCurrentSession, (context, { viewerId, sessionId }) =>
     revokeSession(context, { userId: viewerId, sessionId }),
   ),
+  handleRoute(authRoutes.listDevices, (context, { viewerId, sessionId, query }) =>
+    listDevices(context, { userId: viewerId, sessionId, query }),
+  ),
+  handleRoute(authRoutes.deleteSession, (context, { viewerId, params }) =>
+    revokeSession(context, { userId: viewerId, sessionId: params.id }),
+  ),
+  handleRoute(authRoutes.requestEmailChange, (context, { viewerId, body }) =>
+    requestEmailChange(context, { viewerId, ...body }),
+  ),
+  handleRoute(authRoutes.changeEmail, (context, { viewerId, body }) => changeEmail(context, { viewerId, ...body })),
   handleRoute(authRoutes.checkAge, (context, { body }) => checkAge(context, body)),
   handleRoute(authRoutes.createUser, (context, { body }) => completeSignup(context, body)),
 ];

@@ -1,5 +1,7 @@
+import type { PageQuery } from '@short-video/contract/pagination';
 import type { Insertable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { fetchPage } from '../../infra/database/pagination';
 import type { Sessions } from '../../infra/database/schema.generated';
 import { isActiveUser } from '../access/access.predicates';
 
@@ -20,6 +22,11 @@ export function findCaller(context: QueryContext, tokenHash: string) {
     .where('sessions.tokenHash', '=', tokenHash)
     .where(isActiveUser(context, 'sessions.userId'))
     .executeTakeFirst();
+}
+
+export function fetchSessions({ db }: QueryContext, userId: string, query: PageQuery) {
+  const sessions = db.selectFrom('sessions').select(['id', 'deviceName', 'createdAt']).where('userId', '=', userId);
+  return fetchPage(sessions, query, { sortColumn: 'createdAt', sortType: 'time', idColumn: 'id' });
 }
 
 /** Returns false when the user has no such session. */

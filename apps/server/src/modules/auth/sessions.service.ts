@@ -1,11 +1,13 @@
-import type { Session } from '@short-video/contract/auth';
+import type { Device, Session } from '@short-video/contract/auth';
 import { ApiError } from '@short-video/contract/errors';
+import type { Page, PageQuery } from '@short-video/contract/pagination';
 import type { Context } from '../../context';
 import type { Caller } from '../../infra/caller';
 import { computeHash, createRandomToken } from '../../infra/crypto';
+import { mapPage } from '../../infra/database/pagination';
 import { getSessionChannel } from '../../infra/realtime/realtime-server';
 import { getMe } from '../users/users.service';
-import { deleteSession, findCaller, insertSession, type SessionParams } from './sessions.repository';
+import { deleteSession, fetchSessions, findCaller, insertSession, type SessionParams } from './sessions.repository';
 
 export async function createSession(
   context: Context,
@@ -30,4 +32,16 @@ export async function authenticateSession(context: Context, sessionToken: unknow
 
 export async function revokeSession(context: Context, params: SessionParams): Promise<void> {
   if (await deleteSession(context, params)) context.io.in(getSessionChannel(params.sessionId)).disconnectSockets();
+}
+
+export async function listDevices(
+  context: Context,
+  { userId, sessionId, query }: SessionParams & { query: PageQuery },
+): Promise<Page<Device>> {
+  return mapPage(await fetchSessions(context, userId, query), ({ id, deviceName, createdAt }) => ({
+    id,
+    deviceName,
+    isCurrent: id === sessionId,
+    createdAt: createdAt.toISOString(),
+  }));
 }

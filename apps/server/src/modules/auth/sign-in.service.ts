@@ -3,7 +3,7 @@ import { ApiError } from '@short-video/contract/errors';
 import type { Context } from '../../context';
 import { getAccountStatus } from '../users/users.mappers';
 import { findUserByEmail, updateUser } from '../users/users.repository';
-import { redeemLoginCode, redeemLoginLink } from './login-codes.service';
+import { redeemCode, redeemLoginLink } from './login-codes.service';
 import { createSession } from './sessions.service';
 import { startSignup } from './signups.service';
 
@@ -12,7 +12,7 @@ export async function signIn(context: Context, credentials: Credentials): Promis
   const email =
     'linkToken' in credentials
       ? await redeemLoginLink(context, credentials.linkToken)
-      : await redeemLoginCode(context, credentials);
+      : await redeemCode(context, { ...credentials, purpose: 'login' });
   const user = await findUserByEmail(context, email);
   if (!user) return { signupToken: await startSignup(context, email) };
 

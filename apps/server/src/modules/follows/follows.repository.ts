@@ -1,4 +1,8 @@
+import type { Page, PageQuery } from '@short-video/contract/pagination';
 import type { QueryContext } from '../../infra/database/database';
+import { fetchPage } from '../../infra/database/pagination';
+import { isVisibleUser } from '../access/access.predicates';
+import { selectUserSummary, type UserSummaryRow } from '../access/access.selections';
 
 export interface FollowParams {
   followerId: string;
@@ -43,4 +47,36 @@ export async function deleteFollow(
     .where('followeeId', '=', followeeId)
     .executeTakeFirst();
   return result.numDeletedRows === 1n;
+}
+
+/** Deletes the follow or the follow request. */
+export async function clearFollow(context: QueryContext, follow: FollowParams): Promise<void> {
+  await deleteFollow(context, 'followRequests', follow);
+  await deleteFollow(context, 'follows', follow);
+}
+
+const FOLLOW_LISTS = {
+  followers: { table: 'follows', ownerColumn: 'followeeId', userColumn: 'listed.followerId' },
+  following: { table: 'follows', ownerColumn: 'followerId', userColumn: 'listed.followeeId' },
+  requests: { table: 'followRequests', ownerColumn: 'followeeId', userColumn: 'listed.followerId' },
+} as const;
+
+export interface FollowListParams {
+  viewerId: string;
+  userId: string;
+  list: keyof typeof FOLLOW_LISTS;
+  query: PageQuery;
+}
+
+/** Newest first. */
+export function fetchFollowList(
+  context: QueryContext,
+  { viewerId, userId, list, query }: FollowListParams,
+): Promise<Page<{ user: UserSummaryRow }>> {
+  const { table, ownerColumn, userColumn } = FOLLOW_LISTS[list];
+  const users = context.db
+    .selectFrom(context.db.selectFrom(table).selectAll().where(ownerColumn, '=', userId).as('listed'))
+    .select(selectUserSummary(viewerId, userColumn).as('user'))
+    .where(isVisibleUser(context, viewerId, userColumn));
+  return fetchPage(users, query, { sortColumn: 'listed.createdAt', sortType: 'time', idColumn: userColumn });
 }

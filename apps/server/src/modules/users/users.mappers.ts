@@ -1,5 +1,8 @@
+import type { Page } from '@short-video/contract/pagination';
 import type { Profile, User, UserSummary } from '@short-video/contract/users';
 import type { Context } from '../../context';
+import { mapPage } from '../../infra/database/pagination';
+import type { ViewerId } from '../access/access.predicates';
 import type { UserSummaryRow } from '../access/access.selections';
 import { getAgeBand } from '../access/age';
 import { getMediaUrl } from '../media/media-urls';
@@ -14,11 +17,23 @@ export function toUserSummary(context: Context, { photoKey, ...summary }: UserSu
   return { ...summary, photoUrl: photoKey && getMediaUrl(context, photoKey, null) };
 }
 
-export function toProfile(context: Context, row: ProfileRow): Profile {
+export function toUserPage(context: Context, page: Page<{ user: UserSummaryRow }>): Page<UserSummary> {
+  return mapPage(page, (row) => toUserSummary(context, row.user));
+}
+
+export function isFollowingListVisible(viewerId: ViewerId, { id, followingVisibility, summary }: ProfileRow): boolean {
+  if (id === viewerId || followingVisibility === 'everyone') return true;
+  return followingVisibility === 'followers' && summary.followState === 'following';
+}
+
+export function toProfile(context: Context, viewerId: ViewerId, row: ProfileRow): Profile {
   return {
     ...toUserSummary(context, row.summary),
     bio: row.bio,
     links: row.links,
+    isBusiness: row.role === 'business',
+    isFollower: row.isFollower,
+    isFollowingListVisible: isFollowingListVisible(viewerId, row),
     counts: { followers: row.followerCount, following: row.followingCount, likes: row.likeCount },
   };
 }
@@ -26,7 +41,7 @@ export function toProfile(context: Context, row: ProfileRow): Profile {
 export function toUser(context: Context, row: ProfileRow): User {
   const { postDefault, followingVisibility, messagePermission, followerApproval } = row;
   return {
-    ...toProfile(context, row),
+    ...toProfile(context, row.id, row),
     email: row.email,
     emailVerified: row.emailVerified,
     birthDate: row.birthDate,

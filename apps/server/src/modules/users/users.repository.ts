@@ -1,5 +1,5 @@
 import { ApiError } from '@short-video/contract/errors';
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import { isConstraintViolation, type QueryContext } from '../../infra/database/database';
 import type { Users } from '../../infra/database/schema.generated';
 import { isVisibleUser, type ViewerId } from '../access/access.predicates';
@@ -47,13 +47,34 @@ export function findUserByEmail({ db }: QueryContext, email: string): Promise<Us
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
-export function requireProfile(context: QueryContext, { viewerId, userId }: { viewerId: ViewerId; userId: string }) {
+function selectProfiles(context: QueryContext, viewerId: ViewerId) {
   return context.db
     .selectFrom('users')
     .innerJoin('userStats', 'userStats.userId', 'users.id')
     .selectAll('users')
-    .select(['followerCount', 'followingCount', 'likeCount', selectUserSummary(viewerId, 'users.id').as('summary')])
+    .select([
+      'followerCount',
+      'followingCount',
+      'likeCount',
+      selectUserSummary(viewerId, 'users.id').as('summary'),
+      sql<boolean>`exists (select from follows where follower_id = users.id and followee_id = ${viewerId})`.as(
+        'isFollower',
+      ),
+    ])
+    .where(isVisibleUser(context, viewerId, 'users.id'));
+}
+
+export function requireProfile(context: QueryContext, { viewerId, userId }: { viewerId: ViewerId; userId: string }) {
+  return selectProfiles(context, viewerId)
     .where('users.id', '=', userId)
-    .where(isVisibleUser(context, viewerId, 'users.id'))
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `userId=${userId} not found`));
+}
+
+export function requireProfileByHandle(
+  context: QueryContext,
+  { viewerId, handle }: { viewerId: string; handle: string },
+): Promise<ProfileRow> {
+  return selectProfiles(context, viewerId)
+    .where('users.handle', '=', handle)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `handle=${handle} not found`));
 }
