@@ -1,5 +1,8 @@
+import { analyticsRoutes, type PeriodDays } from '@short-video/contract/analytics';
 import type { SendRequest } from '../send-request';
 
-export function createAnalyticsApi(_sendRequest: SendRequest) {
-  return {};
+export function createAnalyticsApi(sendRequest: SendRequest) {
+  return {
+    getAnalytics: (periodDays: PeriodDays) => sendRequest(analyticsRoutes.getAnalytics, { query: { periodDays } }),
+  };
 }

@@ -1,0 +1,46 @@
+import { type Insertable, type Selectable, sql } from 'kysely';
+import type { QueryContext } from '../../infra/database/database';
+import type { GiftSends } from '../../infra/database/schema.generated';
+import { isVisibleUser } from '../access/access.predicates';
+import { selectUserSummary, type UserSummaryRow } from '../access/access.selections';
+
+const TOP_SENDER_COUNT = 5;
+
+export type GiftSendRow = Selectable<GiftSends>;
+
+/** Returns undefined when the id exists, after waiting for a concurrent transaction that inserts it. */
+export function insertGiftSend(
+  { db }: QueryContext,
+  giftSend: Insertable<GiftSends>,
+): Promise<GiftSendRow | undefined> {
+  return db
+    .insertInto('giftSends')
+    .values(giftSend)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function getGiftSend({ db }: QueryContext, id: string): Promise<GiftSendRow> {
+  return db.selectFrom('giftSends').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+/** The users who spent the most coins in a stream, among those whom the viewer may see. */
+export function listTopSenders(
+  context: QueryContext,
+  { viewerId, streamId }: { viewerId: string; streamId: string },
+): Promise<{ user: UserSummaryRow; coins: number }[]> {
+  const totals = context.db
+    .selectFrom('giftSends')
+    .select(['fromId', sql<number>`sum(coins)`.as('coins')])
+    .where('streamId', '=', streamId)
+    .groupBy('fromId');
+  return context.db
+    .selectFrom(totals.as('totals'))
+    .select(['coins', selectUserSummary(viewerId, 'totals.fromId').as('user')])
+    .where(isVisibleUser(context, viewerId, 'totals.fromId'))
+    .orderBy('coins', 'desc')
+    .orderBy('fromId')
+    .limit(sql.lit(TOP_SENDER_COUNT))
+    .execute();
+}
