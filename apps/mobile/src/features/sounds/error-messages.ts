@@ -1,1 +1,3 @@
-export const soundErrorMessages = {};
+export const soundErrorMessages = {
+  sound_unavailable: 'That sound isn’t available anymore. Choose another one or remove it.',
+};
