@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { giftSchema } from './gifts';
 import { defineClientEvent, defineServerEvent } from './realtime';
 import { idSchema } from './route';
 import { createRequiredTextSchema } from './text';
@@ -31,7 +32,7 @@ const liveGiftSchema = streamPayloadSchema.extend({
   /** Of the GiftSend. */
   id: z.string(),
   sender: liveAuthorSchema,
-  gift: z.object({ id: z.string(), name: z.string(), coinCost: z.number(), animation: z.string() }),
+  gift: giftSchema,
 });
 export type LiveGift = z.infer<typeof liveGiftSchema>;
 
