@@ -9,6 +9,7 @@ export function createLocalEnvironment(signingSecret: string): Environment {
     MAIL_FROM: 'login@example.com',
     LOG_LEVEL: 'error',
     MONETIZATION_COUNTRIES: 'US,CA,GB,DE,FR,ES,IT,NL,AU,JP,BR,IN',
+    PAYMENT_CHECKOUT_URL: 'http://127.0.0.1/checkout',
     PAYMENT_WEBHOOK_SECRET: `whsec_${Buffer.from(computeHash(signingSecret), 'base64url').toString('base64')}`,
   };
 }
