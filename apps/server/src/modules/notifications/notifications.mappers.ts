@@ -1,0 +1,61 @@
+import { formatMessagePreview } from '@short-video/contract/message-preview';
+import type { Notification } from '@short-video/contract/notifications';
+import type { Context } from '../../context';
+import { getMediaUrl } from '../media/media-urls';
+import { toUserSummary } from '../users/users.mappers';
+import { createExcerpt } from './excerpt';
+import type { NotificationRow } from './notifications.repository';
+
+function formatLikeText(likeCount: number): string {
+  const otherCount = likeCount - 1;
+  if (otherCount < 1) return 'liked your video';
+  return `and ${otherCount.toLocaleString('en')} ${otherCount === 1 ? 'other' : 'others'} liked your video`;
+}
+
+function appendExcerpt(text: string, quotedText: string | null): string {
+  return quotedText ? `${text}: ${createExcerpt(quotedText)}` : text;
+}
+
+function getContent(row: NotificationRow): Pick<Notification, 'text' | 'targetPath'> {
+  const chatPath = `/chats/${row.actorId}`;
+  const profilePath = `/users/${row.actorId}`;
+  const videoPath = `/videos/${row.videoId}`;
+  switch (row.type) {
+    case 'message':
+      return { text: row.message ? createExcerpt(formatMessagePreview(row.message)) : '', targetPath: chatPath };
+    case 'like':
+      return { text: formatLikeText(row.likeCount ?? 0), targetPath: videoPath };
+    case 'comment':
+      return { text: appendExcerpt('commented', row.commentText), targetPath: videoPath };
+    case 'reply':
+      return { text: appendExcerpt('replied to your comment', row.commentText), targetPath: videoPath };
+    case 'mention':
+      return { text: appendExcerpt('mentioned you', row.commentText), targetPath: videoPath };
+    case 'follow':
+      return { text: 'started following you', targetPath: profilePath };
+    case 'follow_request':
+      return { text: 'asked to follow you', targetPath: '/follow-requests' };
+    case 'call':
+      return { text: 'is calling you', targetPath: chatPath };
+    case 'live_start':
+      return { text: appendExcerpt('went live', row.detail), targetPath: `/live/${row.streamId}` };
+    case 'gift':
+      return { text: appendExcerpt('sent you a gift', row.detail), targetPath: '/wallet' };
+    case 'subscription':
+      return { text: 'subscribed to you', targetPath: profilePath };
+    case 'moderation':
+      return { text: row.detail ?? 'There’s a new notice about your account', targetPath: '/notices' };
+  }
+}
+
+export function toNotification(context: Context, row: NotificationRow): Notification {
+  return {
+    ...getContent(row),
+    id: row.id,
+    type: row.type,
+    actor: row.actor && toUserSummary(context, row.actor),
+    coverUrl: row.coverKey && getMediaUrl(context, row.coverKey, row.recipientId),
+    isRead: row.readAt !== null,
+    createdAt: row.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,138 @@
+import type { PreviewSource } from '@short-video/contract/message-preview';
+import type { PageQuery } from '@short-video/contract/pagination';
+import { type InferResult, type Insertable, sql } from 'kysely';
+import type { QueryContext } from '../../infra/database/database';
+import { fetchPage } from '../../infra/database/pagination';
+import type { Notifications } from '../../infra/database/schema.generated';
+import { isVisibleContent, isVisibleUser, isVisibleVideo } from '../access/access.predicates';
+import { selectUserSummary, type UserSummaryRow } from '../access/access.selections';
+
+const MAX_UNREAD_COUNT = 100;
+
+/** Matches the condition of the partial indexes. */
+const IS_ACTIVITY = sql<boolean>`notifications.type not in ('message', 'call')`;
+
+/** Returns the id, or undefined when the group's latest actor repeats the action. */
+export async function upsertNotification(
+  { db }: QueryContext,
+  notification: Insertable<Notifications>,
+): Promise<string | undefined> {
+  const row = await db
+    .insertInto('notifications')
+    .values(notification)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['recipientId', 'groupKey'])
+        .doUpdateSet({
+          actorId: sql`excluded.actor_id`,
+          createdAt: sql`excluded.created_at`,
+          readAt: null,
+          // A group is pushed again only after the recipient has read it.
+          deliveredAt: sql`case when notifications.read_at is null then notifications.delivered_at end`,
+        })
+        .whereRef('notifications.actorId', '<>', 'excluded.actorId'),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  return row?.id;
+}
+
+/** Leaves out a notification whose actor, video or comment the recipient may no longer see. */
+function filterVisibleNotifications(context: QueryContext, recipientId: string) {
+  const isVisibleComment = isVisibleContent(context, recipientId, {
+    table: 'comments',
+    authorIdColumn: 'comments.authorId',
+    targetType: 'comment',
+  });
+  return context.db
+    .selectFrom('notifications')
+    .leftJoin('videos', 'videos.id', 'notifications.videoId')
+    .leftJoin('comments', 'comments.id', 'notifications.commentId')
+    .where('notifications.recipientId', '=', recipientId)
+    .where(
+      sql<boolean>`(notifications.actor_id is null or ${isVisibleUser(context, recipientId, 'notifications.actorId')})`,
+    )
+    .where(sql<boolean>`(notifications.video_id is null or ${isVisibleVideo(context, recipientId)})`)
+    .where(sql<boolean>`(notifications.comment_id is null or ${isVisibleComment})`);
+}
+
+function selectNotifications(context: QueryContext, recipientId: string) {
+  return filterVisibleNotifications(context, recipientId).select([
+    'notifications.id',
+    'notifications.type',
+    'notifications.recipientId',
+    'notifications.actorId',
+    'notifications.videoId',
+    'notifications.streamId',
+    'notifications.detail',
+    'notifications.deliveredAt',
+    'notifications.readAt',
+    'notifications.createdAt',
+    'videos.coverKey',
+    'comments.text as commentText',
+    selectUserSummary(recipientId, 'notifications.actorId').$castTo<UserSummaryRow | null>().as('actor'),
+    sql<number | null>`(select like_count from video_stats where video_id = notifications.video_id)`.as('likeCount'),
+    sql<PreviewSource | null>`(
+      select json_build_object('type', type, 'body', body, 'call', call, 'isUnsent', unsent_at is not null)
+      from messages where id = notifications.message_id
+    )`.as('message'),
+  ]);
+}
+
+export type NotificationRow = InferResult<ReturnType<typeof selectNotifications>>[number];
+
+export function findNotification(
+  context: QueryContext,
+  { notificationId, recipientId }: { notificationId: string; recipientId: string },
+) {
+  return selectNotifications(context, recipientId)
+    .select(
+      sql<boolean>`exists (
+        select from disabled_notification_types disabled
+        where disabled.user_id = notifications.recipient_id and disabled.type = notifications.type
+      )`.as('isDisabled'),
+    )
+    .where('notifications.id', '=', notificationId)
+    .executeTakeFirst();
+}
+
+export function listActivity(context: QueryContext, recipientId: string, query: PageQuery) {
+  return fetchPage(selectNotifications(context, recipientId).where(IS_ACTIVITY), query, {
+    sortColumn: 'notifications.createdAt',
+    sortType: 'time',
+    idColumn: 'notifications.id',
+  });
+}
+
+export async function countUnreadActivity(context: QueryContext, recipientId: string): Promise<number> {
+  const rows = await filterVisibleNotifications(context, recipientId)
+    .select(sql`1`.as('one'))
+    .where(IS_ACTIVITY)
+    .where('notifications.readAt', 'is', null)
+    .limit(sql.lit(MAX_UNREAD_COUNT))
+    .execute();
+  return rows.length;
+}
+
+export async function markActivityRead({ db, clock }: QueryContext, recipientId: string, until: Date): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ readAt: clock.now() })
+    .where('recipientId', '=', recipientId)
+    .where(IS_ACTIVITY)
+    .where('readAt', 'is', null)
+    .where('createdAt', '<=', until)
+    .execute();
+}
+
+export async function markDelivered({ db, clock }: QueryContext, notificationId: string): Promise<void> {
+  await db.updateTable('notifications').set({ deliveredAt: clock.now() }).where('id', '=', notificationId).execute();
+}
+
+export async function deleteMessageNotification({ db }: QueryContext, messageId: string): Promise<void> {
+  await db.deleteFrom('notifications').where('messageId', '=', messageId).execute();
+}
+
+export async function deleteNotificationsBefore({ db }: QueryContext, time: Date): Promise<void> {
+  await db.deleteFrom('notifications').where('createdAt', '<', time).execute();
+}
