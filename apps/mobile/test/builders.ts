@@ -51,6 +51,7 @@ export function buildVideo(fields: Partial<Video> = {}): Video {
     caption: '',
     hashtags: [],
     soundId: null,
+    sound: null,
     audience: 'everyone',
     commentsOn: true,
     geo: null,

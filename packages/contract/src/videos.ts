@@ -27,7 +27,9 @@ export const videoSchema = z.object({
   height: z.number(),
   caption: z.string(),
   hashtags: z.array(z.string()),
+  /** null when the video has no Sound or the Sound is withdrawn, as is `sound`. */
   soundId: z.string().nullable(),
+  sound: z.object({ id: z.string(), title: z.string() }).nullable(),
   audience: audienceSchema,
   commentsOn: z.boolean(),
   /** Returned to the author only. */

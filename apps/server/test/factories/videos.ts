@@ -6,6 +6,7 @@ import type { Insertable } from 'kysely';
 import type { Videos } from '../../src/infra/database/schema.generated';
 import { createMediaKey, type MediaLocation } from '../../src/modules/media/media-keys';
 import { syncVideoTopics } from '../../src/modules/ranking/ranking.service';
+import { syncVideoSound } from '../../src/modules/sounds/sounds.repository';
 import { getVideoLocation } from '../../src/modules/videos/publishing.service';
 import { insertVideo } from '../../src/modules/videos/videos.repository';
 import { getVideo } from '../../src/modules/videos/videos.service';
@@ -47,6 +48,7 @@ export async function createPublishedVideo({
     publishedAt: context.clock.now(),
     ...columns,
   });
+  await syncVideoSound(context, ids.id);
   await syncVideoTopics(context, ids.id);
   return getVideo(context, { viewerId: ids.authorId, videoId: ids.id });
 }

@@ -2,6 +2,7 @@
 import type { FollowState, UserSummary } from '@short-video/contract/users';
 import { type InferResult, type RawBuilder, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { selectSoundSummary } from '../sounds/sounds.selections';
 import { isFollowing, isVisibleVideo, type ViewerId } from './access.predicates';
 
 export type UserSummaryRow = Omit<UserSummary, 'photoUrl'> & { photoKey: string | null };
@@ -28,8 +29,8 @@ export function selectUserSummary(viewerId: ViewerId, userIdColumn: string): Raw
 }
 
 /** The columns for `toVideo`. It applies no access check. */
-export function selectVideos({ db }: QueryContext, viewerId: ViewerId) {
-  return db
+export function selectVideos(context: QueryContext, viewerId: ViewerId) {
+  return context.db
     .selectFrom('videos')
     .innerJoin('videoStats', 'videoStats.videoId', 'videos.id')
     .select([
@@ -37,7 +38,6 @@ export function selectVideos({ db }: QueryContext, viewerId: ViewerId) {
       'videos.status',
       'videos.caption',
       'videos.hashtags',
-      'videos.soundId',
       'videos.audience',
       'videos.commentsOn',
       'videos.latitude',
@@ -56,6 +56,7 @@ export function selectVideos({ db }: QueryContext, viewerId: ViewerId) {
       'videoStats.saveCount',
       'videoStats.shareCount',
       selectUserSummary(viewerId, 'videos.authorId').as('author'),
+      selectSoundSummary(context, viewerId, 'videos.soundId').as('sound'),
       sql<boolean>`exists (select from likes where video_id = videos.id and user_id = ${viewerId})`.as('isLiked'),
       sql<boolean>`exists (select from saves where video_id = videos.id and user_id = ${viewerId})`.as('isSaved'),
     ]);

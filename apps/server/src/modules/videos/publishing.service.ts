@@ -9,6 +9,7 @@ import type { MediaLocation } from '../media/media-keys';
 import { syncVideoTopics } from '../ranking/ranking.service';
 import type { Rendition } from '../rendering/ffmpeg-arguments';
 import { type RenderedFiles, renderEdit } from '../rendering/rendering.service';
+import { syncVideoSound } from '../sounds/sounds.repository';
 import {
   findStoredVideo,
   listStaleRenderIds,
@@ -83,6 +84,7 @@ export async function publishVideo(
       return enqueueFileDeletion(transaction, [files.mediaKey, files.coverKey]);
 
     await updateStoredVideo(transaction, videoId, { ...files, status: 'published', publishedAt: context.clock.now() });
+    await syncVideoSound(transaction, videoId);
     await syncVideoTopics(transaction, videoId);
     await enqueueJob(
       transaction,

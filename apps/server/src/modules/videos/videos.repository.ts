@@ -1,6 +1,7 @@
 import { ApiError } from '@short-video/contract/errors';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import type { Videos } from '../../infra/database/schema.generated';
 import { isVisibleVideo, type ViewerId } from '../access/access.predicates';
 import { selectVideos, type VideoRow } from '../access/access.selections';
@@ -31,15 +32,20 @@ export async function requireOwnVideo(context: QueryContext, { viewerId, videoId
   return video;
 }
 
-/** The author gets the video in every status. */
-export function requireVideoRow(
-  context: QueryContext,
-  { viewerId, videoId }: { viewerId: ViewerId; videoId: string },
-): Promise<VideoRow> {
-  return selectVideos(context, viewerId)
+const selectVideoRow = defineQuery((context, { viewerId, videoId }: { viewerId: ViewerId; videoId: string }) =>
+  selectVideos(context, viewerId)
     .where('videos.id', '=', videoId)
-    .where((eb) => eb('videos.authorId', '=', viewerId).or(isVisibleVideo(context, viewerId)))
-    .executeTakeFirstOrThrow(() => createNotFoundError(videoId));
+    .where((eb) => eb('videos.authorId', '=', viewerId).or(isVisibleVideo(context, viewerId))),
+);
+
+/** The author gets the video in every status. */
+export async function requireVideoRow(
+  context: QueryContext,
+  params: { viewerId: ViewerId; videoId: string },
+): Promise<VideoRow> {
+  const [row] = await selectVideoRow(context, params);
+  if (!row) throw createNotFoundError(params.videoId);
+  return row;
 }
 
 /** Skips the properties of `changes` that are undefined. */
