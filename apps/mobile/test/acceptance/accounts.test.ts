@@ -75,6 +75,7 @@ describe('signing in', () => {
 describe('signing out', () => {
   it('lasts across a relaunch', async () => {
     const phone = await openAppAs(await createUser(), '/profile');
+    await pressControl('Settings');
     await pressControl('Sign out');
     await pressAlertButton('Sign out');
     await screen.findByLabelText('Email');

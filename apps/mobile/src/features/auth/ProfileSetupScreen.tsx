@@ -14,6 +14,7 @@ import { FormField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { PhotoPicker } from '../profile/PhotoPicker';
+import { reportFormError } from '../profile/report-form-error';
 import { AuthHeading } from './AuthHeading';
 import { profileSetupSchema, useCreateAccount } from './use-create-account';
 
@@ -26,7 +27,7 @@ export function ProfileSetupScreen(): ReactNode {
     defaultValues: { name: '', handle: '', termsAccepted: false },
   });
   const terms = useController({ control, name: 'termsAccepted' });
-  const accountCreation = useCreateAccount({ onHandleError: (message) => setError('handle', { message }) });
+  const accountCreation = useCreateAccount((error) => reportFormError(error, ['name', 'handle'], setError));
   const submitForm = handleSubmit((values) => accountCreation.mutate({ ...values, signupToken, photoUri }));
 
   return (

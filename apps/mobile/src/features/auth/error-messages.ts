@@ -5,5 +5,6 @@ export const authErrorMessages = {
   under_minimum_age: 'Sorry, you’re not old enough to join yet.',
   account_suspended: 'This account is suspended.',
   age_check_required: 'Enter your birthday first.',
+  email_taken: 'Another account uses that address.',
   birth_date_in_future: 'That date is in the future.',
 };

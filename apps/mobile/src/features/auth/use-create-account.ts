@@ -1,13 +1,10 @@
 import { signupSchema } from '@short-video/contract/auth';
-import { hasErrorCode } from '@short-video/contract/errors';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { modelName } from 'expo-device';
 import { getLocales } from 'expo-localization';
 import type { z } from 'zod';
 import { useDependencies } from '../../dependencies/app-dependencies';
-import { getErrorMessage } from '../../errors/error-messages';
 import { startSession } from '../../session/session-store';
-import { showErrorToast } from '../../ui/Toast';
 import { useUpdateMe } from '../profile/use-update-me';
 
 /** The code that Unicode CLDR assigns to an unknown region. */
@@ -22,11 +19,7 @@ function getCountryCode(): string {
   return signupSchema.shape.countryCode.catch(UNKNOWN_COUNTRY_CODE).parse(getLocales()[0].regionCode);
 }
 
-export function useCreateAccount({
-  onHandleError,
-}: {
-  onHandleError: (message: string) => void;
-}): UseMutationResult<void, Error, NewAccount> {
+export function useCreateAccount(onError: (error: Error) => void): UseMutationResult<void, Error, NewAccount> {
   const { api } = useDependencies();
   const profileUpdate = useUpdateMe();
   return useMutation({
@@ -37,8 +30,7 @@ export function useCreateAccount({
       // An upload needs a session, so the photo follows the account.
       if (photoUri) profileUpdate.mutate({ photoUri });
     },
-    onError: (error) =>
-      hasErrorCode(error, 'handle_taken') ? onHandleError(getErrorMessage(error)) : showErrorToast(error),
+    onError,
     meta: { hasInlineError: true },
   });
 }

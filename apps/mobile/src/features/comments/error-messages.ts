@@ -1,1 +1,1 @@
-export const commentErrorMessages = {};
+export const commentErrorMessages = { comments_off: 'Comments are turned off for this video.' };

@@ -7,12 +7,18 @@ import { useToggleFollow } from './use-follow';
 
 const LABELS: Record<FollowState, string> = { none: 'Follow', requested: 'Requested', following: 'Following' };
 
-export function FollowButton({ user, style }: { user: UserSummary; style?: StyleProp<ViewStyle> }): ReactNode {
+export function FollowButton({
+  user,
+  style,
+}: {
+  user: UserSummary & { isFollower?: boolean };
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
   const toggleFollow = useToggleFollow(user);
   if (useMe().id === user.id) return null;
   return (
     <Button
-      label={LABELS[user.followState]}
+      label={user.isFollower && user.followState === 'none' ? 'Follow back' : LABELS[user.followState]}
       variant={user.followState === 'none' ? 'primary' : 'secondary'}
       onPress={toggleFollow}
       style={style}

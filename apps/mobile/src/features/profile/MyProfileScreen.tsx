@@ -1,39 +1,54 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
 import { ME_QUERY_KEY, useMe } from '../../session/MeProvider';
-import { useSignOut } from '../../session/use-sign-out';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
-import { useUserVideosSource } from '../videos/video-queries';
+import { TabStrip } from '../../ui/TabStrip';
+import { FollowRequestsRow } from '../follows/FollowRequests';
 import { VideoGrid } from '../videos/VideoGrid';
+import { GRID_EMPTY_STATES, GRID_TABS, type GridName, useGridSource } from './profile-grids';
 import { ProfileHeader } from './ProfileHeader';
 
-export function MyProfileScreen(): ReactNode {
+export function MyProfileScreen({ isTabRoot = true }: { isTabRoot?: boolean }): ReactNode {
   const me = useMe();
   const queryClient = useQueryClient();
-  const signOut = useSignOut();
-  const source = useUserVideosSource(me.id);
+  const [gridName, setGridName] = useState<GridName>('posted');
+  const source = useGridSource(gridName);
+  const refreshMe = useCallback(() => queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY }), [queryClient]);
+  useFocusEffect(useCallback(() => void refreshMe(), [refreshMe]));
+
   return (
     <Screen
-      isTabRoot
+      isTabRoot={isTabRoot}
       title={`@${me.handle}`}
-      headerRight={<IconButton icon="log-out-outline" label="Sign out" onPress={signOut} />}
+      headerRight={
+        <>
+          <IconButton
+            icon="qr-code-outline"
+            label="QR code"
+            size={22}
+            onPress={() => router.push(`/users/${me.id}/qr`)}
+          />
+          <IconButton icon="menu" label="Settings" size={28} onPress={() => router.push('/settings')} />
+        </>
+      }
     >
       <VideoGrid
         source={source}
-        onRefresh={() => queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY })}
+        onRefresh={refreshMe}
+        emptyState={GRID_EMPTY_STATES[gridName]}
         header={
-          <ProfileHeader profile={me}>
-            <Button label="Drafts" icon="albums-outline" variant="secondary" onPress={() => router.push('/drafts')} />
-          </ProfileHeader>
+          <>
+            <ProfileHeader profile={me}>
+              <Button label="Edit profile" variant="secondary" onPress={() => router.push('/edit-profile')} />
+              <Button label="Drafts" icon="albums-outline" variant="secondary" onPress={() => router.push('/drafts')} />
+            </ProfileHeader>
+            <FollowRequestsRow />
+            <TabStrip tabs={GRID_TABS} value={gridName} onChange={setGridName} />
+          </>
         }
-        emptyState={{
-          icon: 'videocam-outline',
-          title: 'Share your first video',
-          action: { label: 'Create a video', onPress: () => router.push('/create') },
-        }}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useDependencies } from '../../dependencies/app-dependencies';
 import { updateCachedUser } from '../../queries/cache-updates';
 import { ME_QUERY_KEY } from '../../session/MeProvider';
 import { videoQueryKeys } from '../videos/video-queries';
+import { getProfileQueryKey } from './use-profile-query';
 
 function setFollowState(queryClient: QueryClient, userId: string, followState: FollowState): void {
   updateCachedUser(queryClient, userId, (user) => {
@@ -31,7 +32,12 @@ export function useToggleFollow(user: UserSummary): () => void {
     onError: (_error, previousState) => setFollowState(queryClient, user.id, previousState),
     onSuccess: (followState) => {
       setFollowState(queryClient, user.id, followState);
-      for (const queryKey of [ME_QUERY_KEY, videoQueryKeys.feed('following'), videoQueryKeys.byUser(user.id)]) {
+      for (const queryKey of [
+        ME_QUERY_KEY,
+        getProfileQueryKey(user.id),
+        videoQueryKeys.feed('following'),
+        videoQueryKeys.byUser(user.id),
+      ]) {
         void queryClient.invalidateQueries({ queryKey });
       }
     },

@@ -7,6 +7,7 @@ import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { UserName } from '../../ui/UserName';
+import { LinkedText } from '../mentions/LinkedText';
 
 export function VideoDetails({ video, maxCaptionHeight }: { video: Video; maxCaptionHeight: number }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -29,15 +30,14 @@ export function VideoDetails({ video, maxCaptionHeight }: { video: Video; maxCap
           scrollEnabled={isExpanded}
           style={[{ maxHeight: maxCaptionHeight }, isExpanded && styles.expandedCaption]}
         >
-          <Text
+          <LinkedText
+            text={video.caption}
             isOverVideo
             aria-expanded={isExpanded}
             numberOfLines={isExpanded ? undefined : 2}
             onPress={() => setIsExpanded(!isExpanded)}
             style={isExpanded && styles.expandedText}
-          >
-            {video.caption}
-          </Text>
+          />
         </ScrollView>
       )}
     </View>

@@ -6,6 +6,9 @@ import { colors, spacing } from '../../ui/theme';
 import { VideoActions } from './VideoActions';
 import { VideoDetails } from './VideoDetails';
 
+/** In a shorter row, the full-size buttons would reach the feed's header. */
+const COMPACT_ROW_HEIGHT = 640;
+
 /** Darkens the bottom of a video, so that the text of the overlay stays legible. */
 export function OverlayGradient(): ReactNode {
   return <LinearGradient colors={[colors.transparent, colors.scrim]} style={styles.gradient} />;
@@ -22,7 +25,7 @@ export const VideoOverlay = memo(function VideoOverlay({
   return (
     <View style={styles.overlay}>
       <VideoDetails video={video} maxCaptionHeight={0.4 * rowHeight} />
-      <VideoActions video={video} />
+      <VideoActions video={video} isCompact={rowHeight < COMPACT_ROW_HEIGHT} />
     </View>
   );
 });

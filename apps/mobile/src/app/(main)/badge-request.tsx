@@ -1,0 +1,1 @@
+export { BadgeRequestScreen as default } from '../../features/profile/BadgeRequestScreen';

@@ -1,0 +1,1 @@
+export { HandleProfileScreen as default } from '../../../features/profile/UserProfileScreen';

@@ -1,0 +1,1 @@
+export { BlockedAccountsScreen as default } from '../../../features/blocks/BlockedAccountsScreen';

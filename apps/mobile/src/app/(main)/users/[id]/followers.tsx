@@ -1,0 +1,1 @@
+export { FollowListsScreen as default } from '../../../../features/follows/FollowListsScreen';

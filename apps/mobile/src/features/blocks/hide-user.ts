@@ -1,0 +1,33 @@
+import { hideUserEvent } from '@short-video/contract/blocks';
+import { type Query, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { removeCachedItems } from '../../queries/cache-updates';
+import { useRealtimeEvent } from '../../realtime/use-realtime-event';
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Whether `resource` is the user, or has the user or their id as a property, as a video has its author. */
+function refersToUser(resource: unknown, userId: string): boolean {
+  return isObject(resource) && Object.values(resource).some((value) => (isObject(value) ? value.id : value) === userId);
+}
+
+function isLoadedFeed({ queryKey, state }: Query): boolean {
+  return queryKey[0] === 'feed' && state.data !== undefined;
+}
+
+/** Removes a user and their content from every loaded response, the offline feed included. */
+export async function hideUser(queryClient: QueryClient, userId: string): Promise<void> {
+  // A page request in progress would restore the earlier pages as they were at its start.
+  await queryClient.cancelQueries({ predicate: isLoadedFeed });
+  removeCachedItems(queryClient, (item) => refersToUser(item, userId));
+  void queryClient.resetQueries({ predicate: ({ state }) => refersToUser(state.data, userId) });
+  // Refetching a feed would replace the video that is playing.
+  void queryClient.invalidateQueries({ predicate: (query) => !isLoadedFeed(query) });
+}
+
+/** Applies the blocks that are made on another device, or by the other user. */
+export function useBlockEvents(): void {
+  const queryClient = useQueryClient();
+  useRealtimeEvent(hideUserEvent, ({ userId }) => void hideUser(queryClient, userId));
+}

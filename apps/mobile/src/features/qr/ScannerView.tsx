@@ -1,0 +1,50 @@
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { type ReactNode, useEffect } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../ui/EmptyState';
+import { colors, radii } from '../../ui/theme';
+
+/** Holds the camera only while `isActive`. */
+export function ScannerView({ isActive, onScan }: { isActive: boolean; onScan: (text: string) => void }): ReactNode {
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+  const isRefused = permission?.granted === false;
+  // The user may have returned from the system settings.
+  useEffect(() => {
+    if (isActive && isRefused) void refreshPermission();
+  }, [isActive, isRefused, refreshPermission]);
+
+  if (isRefused) {
+    return (
+      <EmptyState
+        icon="camera-outline"
+        title="Allow camera access"
+        message="The app needs your camera to scan a code."
+        action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
+      />
+    );
+  }
+  return (
+    <View style={styles.preview}>
+      {permission?.granted && isActive && (
+        <CameraView
+          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+          onBarcodeScanned={({ data }) => onScan(data)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View style={styles.frame} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  frame: { width: '66%', aspectRatio: 1, borderWidth: 3, borderColor: colors.text, borderRadius: radii.lg },
+});

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ComponentProps, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useMe } from '../../session/MeProvider';
+import { useServerConfig } from '../../session/use-server-config';
+import { useSignOut } from '../../session/use-sign-out';
+import { ListRow, SectionHeader } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+
+function LinkRow({ href, ...rowProps }: Omit<ComponentProps<typeof ListRow>, 'onPress'> & { href: string }): ReactNode {
+  return <ListRow {...rowProps} onPress={() => router.push(href)} />;
+}
+
+export function SettingsScreen(): ReactNode {
+  const me = useMe();
+  const signOut = useSignOut();
+  const termsUrl = useServerConfig()?.termsUrl;
+  const isStaff = me.role === 'moderator' || me.role === 'admin';
+  return (
+    <Screen title="Settings">
+      <ScrollView>
+        <SectionHeader title="Tools" />
+        <LinkRow icon="stats-chart-outline" label="Analytics" href="/analytics" />
+        <LinkRow icon="eye-outline" label="Story insights" href="/story-insights" />
+        {isStaff && <LinkRow icon="shield-checkmark-outline" label="Review Queue" href="/review-queue" />}
+
+        <SectionHeader title="Privacy and notifications" />
+        <LinkRow icon="lock-closed-outline" label="Privacy" href="/settings/privacy" />
+        <LinkRow icon="person-add-outline" label="Follow requests" href="/follow-requests" />
+        <LinkRow icon="ban-outline" label="Blocked accounts" href="/settings/blocked" />
+        <LinkRow icon="notifications-outline" label="Notifications" href="/settings/notifications" />
+
+        <SectionHeader title="Account" />
+        <LinkRow icon="mail-outline" label="Email" value={me.email} href="/settings/email" />
+        <LinkRow icon="phone-portrait-outline" label="Devices" href="/settings/devices" />
+        <LinkRow icon="alert-circle-outline" label="Account notices" href="/notices" />
+        <LinkRow icon="download-outline" label="Download your data" href="/settings/export" />
+        {termsUrl !== undefined && (
+          <ListRow
+            icon="document-text-outline"
+            label="Community terms"
+            onPress={() => void openBrowserAsync(termsUrl)}
+          />
+        )}
+        <ListRow icon="log-out-outline" label="Sign out" hasChevron={false} onPress={signOut} />
+        <LinkRow icon="trash-outline" label="Delete account" isDestructive href="/settings/delete-account" />
+      </ScrollView>
+    </Screen>
+  );
+}
