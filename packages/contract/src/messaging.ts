@@ -10,7 +10,7 @@ export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_REQUEST_MESSAGE_COUNT = 3;
 export const MAX_NEW_REQUESTS_PER_HOUR = 60;
 export const MAX_VOICE_DURATION_SEC = 60;
-export const MAX_WAVEFORM_LENGTH = 200;
+const MAX_WAVEFORM_LENGTH = 200;
 
 export const messagingErrorStatuses = {
   messaging_refused: 403,
@@ -24,7 +24,7 @@ const waveformSchema = z.array(z.number().min(0).max(1)).min(1).max(MAX_WAVEFORM
 const callLogSchema = z.object({ kind: z.enum(['voice', 'video']), status: z.enum(['ended', 'declined', 'missed']) });
 export type CallLog = z.infer<typeof callLogSchema>;
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: z.string(),
   conversationId: z.string(),
   /** The order of a conversation's messages. */
@@ -104,6 +104,15 @@ export type ConversationQuery = z.output<typeof conversationQuerySchema>;
 const unreadCountsSchema = z.object({ messages: z.number(), requests: z.number(), activity: z.number() });
 export type UnreadCounts = z.infer<typeof unreadCountsSchema>;
 
+/** `readerId` has read the messages from `senderId` up to `sequence`. */
+const readReceiptSchema = z.object({
+  readerId: z.string(),
+  senderId: z.string(),
+  sequence: z.number(),
+  readAt: timestampSchema,
+});
+export type ReadReceipt = z.infer<typeof readReceiptSchema>;
+
 const params = idParamsSchema;
 
 export const messagingRoutes = {
@@ -155,11 +164,7 @@ export const messagingEvents = {
   messageReceived: defineServerEvent({ name: 'message:receive', payload: z.object({ message: messageSchema }) }),
   /** The message was unsent, or the render of its video ended. */
   messageUpdated: defineServerEvent({ name: 'message:update', payload: z.object({ message: messageSchema }) }),
-  /** `readerId` has read the messages from `senderId` up to `sequence`. */
-  messagesRead: defineServerEvent({
-    name: 'message:read',
-    payload: z.object({ readerId: z.string(), senderId: z.string(), sequence: z.number(), readAt: timestampSchema }),
-  }),
+  messagesRead: defineServerEvent({ name: 'message:read', payload: readReceiptSchema }),
   typingReceived: defineServerEvent({ name: 'typing:receive', payload: z.object({ senderId: z.string() }) }),
   /** The conversation with `peerId` was accepted, declined, muted, unmuted or deleted. */
   conversationUpdated: defineServerEvent({ name: 'conversation:update', payload: z.object({ peerId: z.string() }) }),
