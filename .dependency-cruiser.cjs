@@ -11,6 +11,7 @@ const MODULE_ORDER = [
   'battles',
   'calls',
   'messaging',
+  'feed-controls',
   'feed',
   'discovery',
   'analytics',

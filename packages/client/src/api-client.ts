@@ -8,6 +8,7 @@ import { createCommentsApi } from './api/comments';
 import { createDiscoveryApi } from './api/discovery';
 import { createErrorReportsApi } from './api/error-reports';
 import { createFeedApi } from './api/feed';
+import { createFeedControlsApi } from './api/feed-controls';
 import { createFollowsApi } from './api/follows';
 import { createGiftsApi } from './api/gifts';
 import { createLiveApi } from './api/live';
@@ -41,6 +42,7 @@ export function createApiClient(options: ClientOptions) {
     ...createDiscoveryApi(sendRequest),
     ...createErrorReportsApi(sendRequest),
     ...createFeedApi(sendRequest),
+    ...createFeedControlsApi(sendRequest),
     ...createFollowsApi(sendRequest),
     ...createGiftsApi(sendRequest),
     ...createLiveApi(sendRequest),

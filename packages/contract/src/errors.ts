@@ -3,6 +3,7 @@ import { accountErrorStatuses } from './account';
 import { authErrorStatuses } from './auth';
 import { commentErrorStatuses } from './comments';
 import { editErrorStatuses } from './edit-spec';
+import { feedControlErrorStatuses } from './feed-controls';
 import { messagingErrorStatuses } from './messaging';
 import { moderationErrorStatuses } from './moderation';
 import { roomErrorStatuses } from './rooms';
@@ -28,6 +29,7 @@ export const errorStatuses = {
   service_unavailable: 503,
   ...authErrorStatuses,
   ...editErrorStatuses,
+  ...feedControlErrorStatuses,
   ...uploadErrorStatuses,
   ...userErrorStatuses,
   ...accountErrorStatuses,

@@ -3,6 +3,7 @@ import { ApiError, type ErrorCode } from '@short-video/contract/errors';
 import { accountErrorMessages } from '../features/account/error-messages';
 import { authErrorMessages } from '../features/auth/error-messages';
 import { commentErrorMessages } from '../features/comments/error-messages';
+import { feedControlErrorMessages } from '../features/feed-controls/error-messages';
 import { messagingErrorMessages } from '../features/messaging/error-messages';
 import { moderationErrorMessages } from '../features/moderation/error-messages';
 import { postErrorMessages } from '../features/post/error-messages';
@@ -27,6 +28,7 @@ const errorMessages: Record<ErrorCode, string> = {
   internal_error: 'Something went wrong. Try again.',
   service_unavailable: 'The server isn’t available right now. Try again soon.',
   ...authErrorMessages,
+  ...feedControlErrorMessages,
   ...postErrorMessages,
   ...profileErrorMessages,
   ...accountErrorMessages,

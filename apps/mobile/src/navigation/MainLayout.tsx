@@ -2,6 +2,7 @@ import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 import { useDependencies } from '../dependencies/app-dependencies';
+import { useBlockEvents } from '../features/blocks/hide-user';
 import { CallsProvider } from '../features/calls/CallsProvider';
 import { MessagingProvider } from '../features/messaging/MessagingProvider';
 import { DraftsProvider } from '../features/post/DraftsProvider';
@@ -23,6 +24,7 @@ function getScreenOptions({ route }: { route: { name: string } }): NativeStackNa
 export function MainLayout(): ReactNode {
   const { realtime } = useDependencies();
   const { session } = useSnapshot(sessionStore);
+  useBlockEvents();
   useEffect(() => {
     if (session) realtime.connect();
     return realtime.disconnect;

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useInterestsPrompt } from '../features/feed-controls/ChooseInterestsSheet';
+import { useScreenTimeReminder } from '../features/screen-time/use-screen-time-reminder';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { colors, radii, spacing } from '../ui/theme';
@@ -48,6 +50,8 @@ function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
 }
 
 export function TabsLayout(): ReactNode {
+  useInterestsPrompt();
+  useScreenTimeReminder();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />

@@ -5,6 +5,8 @@ export interface StoredSession {
   sessionToken: string;
   /** As of the sign-in or the launch. `useMe` has the current value. */
   user: User;
+  /** True from the sign-up until the app is closed. */
+  isNewAccount?: boolean;
 }
 
 export const sessionStore = proxy<{ serverUrl: string; session: ReturnType<typeof ref<StoredSession>> | null }>({
@@ -12,8 +14,8 @@ export const sessionStore = proxy<{ serverUrl: string; session: ReturnType<typeo
   session: null,
 });
 
-export function startSession({ sessionToken, user }: StoredSession): void {
-  sessionStore.session = ref({ sessionToken, user });
+export function startSession({ sessionToken, user, isNewAccount }: StoredSession): void {
+  sessionStore.session = ref({ sessionToken, user, isNewAccount });
 }
 
 export function endSession(): void {

@@ -10,6 +10,7 @@ import { callsModule } from './calls';
 import { commentsModule } from './comments';
 import { discoveryModule } from './discovery';
 import { feedModule } from './feed';
+import { feedControlsModule } from './feed-controls';
 import { followsModule } from './follows';
 import { giftsModule } from './gifts';
 import { ledgerModule } from './ledger';
@@ -46,6 +47,7 @@ export const serverModules: ServerModule[] = [
   battlesModule,
   callsModule,
   messagingModule,
+  feedControlsModule,
   feedModule,
   discoveryModule,
   analyticsModule,

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useIsOnline } from '../../hooks/use-is-online';
@@ -7,7 +8,8 @@ import { QueryView } from '../../ui/QueryView';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { VideoPager } from '../player/VideoPager';
 import type { FeedName } from '../videos/video-queries';
-import { type CachedFeed, useCachedFeedActions } from './use-cached-feed';
+import { restartFeeds } from './feed-store';
+import { addPlayedVideo, type CachedFeed, setUpcomingVideos } from './use-cached-feed';
 import { useFeedQuery } from './use-feed-query';
 
 const REFRESH_INDICATOR_OFFSET = 90;
@@ -16,15 +18,14 @@ interface FeedProps {
   feedName: FeedName;
   cachedFeed: CachedFeed;
   isSelected: boolean;
-  onRefresh: () => Promise<unknown>;
 }
 
-export function Feed({ feedName, cachedFeed, isSelected, onRefresh }: FeedProps): ReactNode {
+export function Feed({ feedName, cachedFeed, isSelected }: FeedProps): ReactNode {
   const isForYou = feedName === 'for-you';
   const isOnline = useIsOnline();
-  const query = useFeedQuery(feedName, isForYou ? cachedFeed.upcomingVideos[0]?.id : undefined);
-  const { setUpcomingVideos, addPlayedVideo } = useCachedFeedActions();
-  const refreshControl = useRefreshControl(onRefresh, REFRESH_INDICATOR_OFFSET);
+  const queryClient = useQueryClient();
+  const query = useFeedQuery(feedName);
+  const refreshControl = useRefreshControl(() => restartFeeds(queryClient, [feedName]), REFRESH_INDICATOR_OFFSET);
   // The number of rows that were reached while online. Later rows have no cached media.
   const [reachedRowCount, setReachedRowCount] = useState(0);
 
@@ -33,13 +34,13 @@ export function Feed({ feedName, cachedFeed, isSelected, onRefresh }: FeedProps)
     const playedVideos = cachedFeed.playedVideos.filter(({ author }) => isForYou || author.followState === 'following');
     if (query.data) return [...query.data.slice(0, reachedRowCount), ...playedVideos];
     if (!isOnline) return playedVideos;
-    return isForYou && !query.isError ? [...cachedFeed.upcomingVideos, ...playedVideos] : [];
+    return isForYou && !query.isError ? cachedFeed.upcomingVideos : [];
   }, [query.data, query.isError, isOnline, isForYou, cachedFeed, reachedRowCount]);
 
   function handleActiveIndexChange(index: number): void {
     if (!query.data || !isOnline || index + 1 < reachedRowCount) return;
     setReachedRowCount(index + 1);
-    if (isForYou) setUpcomingVideos(query.data.slice(index + 1, index + 2));
+    if (isForYou) setUpcomingVideos(queryClient, query.data.slice(index + 1, index + 2));
   }
 
   if (videos.length === 0) {
@@ -62,7 +63,7 @@ export function Feed({ feedName, cachedFeed, isSelected, onRefresh }: FeedProps)
       refreshControl={refreshControl}
       onEndApproached={() => loadNextPage(query)}
       onActiveIndexChange={handleActiveIndexChange}
-      onPlayToEnd={isOnline ? addPlayedVideo : undefined}
+      onPlayToEnd={(video) => isOnline && addPlayedVideo(queryClient, video)}
     />
   );
 }

@@ -1,47 +1,38 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
 import { colors } from '../../ui/theme';
-import { type FeedName, videoQueryKeys } from '../videos/video-queries';
+import type { FeedName } from '../videos/video-queries';
 import { Feed } from './Feed';
+import { feedRestartCounts, restartFeeds } from './feed-store';
 import { FeedHeader } from './FeedHeader';
 import { useCachedFeed } from './use-cached-feed';
 
 export function FeedScreen(): ReactNode {
   const queryClient = useQueryClient();
   const cachedFeed = useCachedFeed();
+  const restartCounts = useSnapshot(feedRestartCounts);
   const [selectedName, setSelectedName] = useState<FeedName>('for-you');
-  // A feed is mounted when it is first selected, and then keeps its position. A refresh mounts it again.
-  const [mountedFeeds, setMountedFeeds] = useState([{ name: selectedName, refreshCount: 0 }]);
-
-  async function refreshFeed(name: FeedName): Promise<void> {
-    setMountedFeeds((feeds) =>
-      feeds.map((feed) => (feed.name === name ? { name, refreshCount: feed.refreshCount + 1 } : feed)),
-    );
-    await queryClient.resetQueries({ queryKey: videoQueryKeys.feed(name) });
-  }
+  // A feed is mounted when it is first selected, and then keeps its position.
+  const [mountedNames, setMountedNames] = useState([selectedName]);
 
   function selectFeed(name: FeedName): void {
-    if (name === selectedName) void refreshFeed(name);
-    if (mountedFeeds.every((feed) => feed.name !== name)) setMountedFeeds([...mountedFeeds, { name, refreshCount: 0 }]);
+    if (name === selectedName) void restartFeeds(queryClient, [name]);
+    if (!mountedNames.includes(name)) setMountedNames([...mountedNames, name]);
     setSelectedName(name);
   }
 
   return (
     <View style={styles.screen}>
       {cachedFeed &&
-        mountedFeeds.map(({ name, refreshCount }) => (
+        mountedNames.map((name) => (
           <View
-            key={`${name}:${refreshCount}`}
+            key={`${name}:${restartCounts[name]}`}
             aria-hidden={name !== selectedName}
             style={[StyleSheet.absoluteFill, name !== selectedName && styles.hiddenFeed]}
           >
-            <Feed
-              feedName={name}
-              cachedFeed={cachedFeed}
-              isSelected={name === selectedName}
-              onRefresh={() => refreshFeed(name)}
-            />
+            <Feed feedName={name} cachedFeed={cachedFeed} isSelected={name === selectedName} />
           </View>
         ))}
       <FeedHeader feedName={selectedName} onSelectFeed={selectFeed} />

@@ -1,5 +1,5 @@
 import { type Video, videoSchema } from '@short-video/contract/videos';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { z } from 'zod';
 import { readCacheEntry, writeCacheEntry } from '../../storage/cache-entries';
@@ -32,22 +32,17 @@ export function useCachedFeed(): CachedFeed | undefined {
   return cachedFeed;
 }
 
-interface CachedFeedActions {
-  setUpcomingVideos: (videos: Video[]) => void;
-  addPlayedVideo: (video: Video) => void;
+export function getUpcomingVideo(queryClient: QueryClient): Video | undefined {
+  return queryClient.getQueryData<CachedFeed>([CACHE_KEY])?.upcomingVideos[0];
 }
 
-export function useCachedFeedActions(): CachedFeedActions {
-  const queryClient = useQueryClient();
-  const updateFeed = (update: (feed: CachedFeed) => CachedFeed): void => {
-    queryClient.setQueryData<CachedFeed>([CACHE_KEY], (feed) => feed && update(feed));
-  };
-  return {
-    setUpcomingVideos: (upcomingVideos) => updateFeed((feed) => ({ ...feed, upcomingVideos })),
-    addPlayedVideo: (video) =>
-      updateFeed((feed) => {
-        if (feed.playedVideos.some(({ id }) => id === video.id)) return feed;
-        return { ...feed, playedVideos: [...feed.playedVideos, video].slice(-MAX_PLAYED_VIDEO_COUNT) };
-      }),
-  };
+export function setUpcomingVideos(queryClient: QueryClient, upcomingVideos: Video[]): void {
+  queryClient.setQueryData<CachedFeed>([CACHE_KEY], (feed) => feed && { ...feed, upcomingVideos });
+}
+
+export function addPlayedVideo(queryClient: QueryClient, video: Video): void {
+  queryClient.setQueryData<CachedFeed>([CACHE_KEY], (feed) => {
+    if (!feed || feed.playedVideos.some(({ id }) => id === video.id)) return feed;
+    return { ...feed, playedVideos: [...feed.playedVideos, video].slice(-MAX_PLAYED_VIDEO_COUNT) };
+  });
 }

@@ -44,7 +44,11 @@ export function TapSurface({ video, isActive, isPaused, onTogglePause }: TapSurf
     runOnJS: true,
     onActivate: () => onTogglePause(),
   });
-  const longPress = useLongPressGesture({ runOnJS: true, onActivate: () => showVideoMenu() });
+  const longPress = useLongPressGesture({
+    testID: isActive ? 'long-press' : undefined,
+    runOnJS: true,
+    onActivate: () => showVideoMenu(),
+  });
   const gesture = useExclusiveGestures(doubleTap, longPress, singleTap);
 
   return (

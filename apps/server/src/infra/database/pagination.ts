@@ -20,6 +20,25 @@ interface PageOrder<Column> {
   direction?: 'asc' | 'desc';
 }
 
+interface PositionedRow {
+  cursorSortValue: unknown;
+  cursorId: string;
+}
+
+/** Returns the sort value and the id of the last row of the previous page. */
+export function decodePosition(cursor: string, sortType: keyof typeof positionSchemas): [unknown, string] {
+  return decodeCursor<[unknown, string]>(cursor, positionSchemas[sortType]);
+}
+
+/** `rows` has one more than `limit` when there is a next page. */
+export function toPage<Row extends PositionedRow>(rows: Row[], limit: number): Page<Row> {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: lastRow ? encodeCursor([lastRow.cursorSortValue, lastRow.cursorId]) : null,
+  };
+}
+
 /** Restricts `query` to the rows of one page and the first row of the next. */
 export function limitToPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
@@ -35,7 +54,7 @@ export function limitToPage<Tables, Table extends keyof Tables, Row>(
     .limit(sql.lit(limit + 1));
   if (!cursor) return orderedQuery;
 
-  const [sortValue, id] = decodeCursor<[unknown, string]>(cursor, positionSchemas[sortType]);
+  const [sortValue, id] = decodePosition(cursor, sortType);
   const position = sql`(${sortValue}::${sqlTypes[sortType]}, ${id}::uuid)`;
   return orderedQuery.where(sql`(${sortRef}, ${idRef})`, direction === 'desc' ? '<' : '>', position);
 }
@@ -49,13 +68,9 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row>(
   const { limit } = pageQuery;
   const rows = await limitToPage(query, pageQuery, order)
     .select([sql.ref(order.sortColumn).as('cursorSortValue'), sql.ref(order.idColumn).as('cursorId')])
-    .$castTo<Row & { cursorSortValue: unknown; cursorId: string }>()
+    .$castTo<Row & PositionedRow>()
     .execute();
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: lastRow ? encodeCursor([lastRow.cursorSortValue, lastRow.cursorId]) : null,
-  };
+  return toPage(rows, limit);
 }
 
 export function mapPage<Row, Item>(page: Page<Row>, mapRow: (row: Row) => Item): Page<Item> {

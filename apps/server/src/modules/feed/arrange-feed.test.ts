@@ -10,7 +10,6 @@ function createCandidate(id: string, fields = {}) {
     durationSec: 10,
     hashtags: [],
     soundId: null,
-    isUnderexposed: false,
     ...counts,
     ...fields,
   };
@@ -22,6 +21,7 @@ function getOrder(candidates, options = {}) {
     limit: 10,
     startPosition: 0,
     previousAuthorId: null,
+    now: new Date(0),
     ...options,
   }).map(({ id }) => id);
 }
@@ -63,7 +63,7 @@ it('does not start with the last author of the previous page', () => {
 });
 
 it('counts exploration positions across pages', () => {
-  const candidates = [createCandidate('popular', { likeCount: 9 }), createCandidate('new', { isUnderexposed: true })];
+  const candidates = [createCandidate('popular', { likeCount: 9 }), createCandidate('new', { impressionCount: 0 })];
 
   expect(getOrder(candidates, { startPosition: 4 })).toEqual(['new', 'popular']);
 });

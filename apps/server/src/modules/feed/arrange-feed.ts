@@ -1,4 +1,4 @@
-import { getViewerScore, type Interests, type ScoredVideo } from '../ranking/scoring';
+import { getViewerScore, type Interests, isUnderexposed, type ScoredVideo } from '../ranking/scoring';
 
 /** One position in this many goes to a recent video with few impressions. */
 export const EXPLORATION_INTERVAL = 5;
@@ -7,19 +7,21 @@ export interface Candidate extends ScoredVideo {
   id: string;
   authorId: string;
   impressionCount: number;
-  /** Recent, with few impressions. */
-  isUnderexposed: boolean;
 }
 
-/** Chooses and orders at most `limit` candidates. `startPosition` is the number of videos on earlier pages. */
+interface ArrangeOptions {
+  interests: Interests;
+  limit: number;
+  /** The number of videos on earlier pages. */
+  startPosition: number;
+  previousAuthorId: string | null;
+  now: Date;
+}
+
+/** Chooses and orders at most `limit` candidates. */
 export function arrangeFeed(
   candidates: Candidate[],
-  {
-    interests,
-    limit,
-    startPosition,
-    previousAuthorId,
-  }: { interests: Interests; limit: number; startPosition: number; previousAuthorId: string | null },
+  { interests, limit, startPosition, previousAuthorId, now }: ArrangeOptions,
 ): Candidate[] {
   let remaining = candidates
     .map((candidate) => ({ candidate, score: getViewerScore(candidate, interests) }))
@@ -33,7 +35,7 @@ export function arrangeFeed(
     const eligible = byOtherAuthors.length > 0 ? byOtherAuthors : remaining;
     const isExplorationPosition = (startPosition + page.length + 1) % EXPLORATION_INTERVAL === 0;
 
-    const chosen = (isExplorationPosition ? findLeastExposed(eligible) : undefined) ?? eligible[0];
+    const chosen = (isExplorationPosition ? findLeastExposed(eligible, now) : undefined) ?? eligible[0];
     if (!chosen) break;
     page.push(chosen);
     remaining = remaining.filter((candidate) => candidate !== chosen);
@@ -41,8 +43,8 @@ export function arrangeFeed(
   return page;
 }
 
-function findLeastExposed(candidates: Candidate[]): Candidate | undefined {
+function findLeastExposed(candidates: Candidate[], now: Date): Candidate | undefined {
   return candidates
-    .filter((candidate) => candidate.isUnderexposed)
+    .filter((candidate) => isUnderexposed(candidate, now))
     .sort((first, second) => first.impressionCount - second.impressionCount)[0];
 }

@@ -1,64 +1,62 @@
 import { type RawBuilder, sql } from 'kysely';
-import { addMs, DAY_MS } from '../../infra/clock';
 import type { QueryContext } from '../../infra/database/database';
-import { isVisibleVideo } from '../access/access.predicates';
-import type { Candidate } from './arrange-feed';
+import { defineQuery } from '../../infra/database/define-query';
+import { MAX_UNDEREXPOSED_IMPRESSION_COUNT } from '../ranking/scoring';
+import { GLOBAL_TOPIC } from '../ranking/topics';
+import { type Candidate, EXPLORATION_INTERVAL } from './arrange-feed';
+import { isFeedVideo } from './feed.predicates';
 
-const MAX_UNDEREXPOSED_IMPRESSION_COUNT = 100;
-const MAX_UNDEREXPOSED_AGE_MS = 3 * DAY_MS;
 /** Bounds the search for underexposed videos when few of the newest ones qualify. */
 const NEWEST_VIDEO_WINDOW_SIZE = 300;
+/** Candidates beyond the page size, from which to separate the videos of one author. */
+const SPARE_CANDIDATE_COUNT = 5;
 
 interface EligibilityParams {
   viewerId: string;
   servedVideoIds: string[];
 }
 
-interface CandidateParams extends EligibilityParams {
-  /** The number of videos to take from the top of each topic. */
-  topicLimits: Map<string, number>;
-  underexposedLimit: number;
-}
-
 function isEligible(context: QueryContext, { viewerId, servedVideoIds }: EligibilityParams): RawBuilder<boolean> {
-  return sql`videos.id not in (select unnest(${servedVideoIds}::uuid[])) and ${isVisibleVideo(context, viewerId)}`;
+  return sql`videos.id not in (select unnest(${servedVideoIds}::uuid[])) and ${isFeedVideo(context, viewerId)}`;
 }
 
-/** The unseen videos at the top of each topic's index, and the newest unseen videos with few impressions. */
-export async function listUnseenCandidates(context: QueryContext, params: CandidateParams): Promise<Candidate[]> {
-  const { viewerId, topicLimits, underexposedLimit } = params;
-  const recentSince = addMs(context.clock.now(), -MAX_UNDEREXPOSED_AGE_MS);
-  // `offset 0` keeps this a lookup per row, so that each index scan below stops at its limit.
-  const selectCandidate = (videoId: RawBuilder<unknown>): RawBuilder<unknown> => sql`
+/** The unseen videos at the top of the global index and of each topic's, and the newest with few impressions. */
+export const listUnseenCandidates = defineQuery(
+  (context, params: EligibilityParams & { topics: string[] }, pageSize) => {
+    // `offset 0` keeps this a lookup per row, so that each index scan below stops at its limit.
+    const selectCandidate = (videoId: RawBuilder<unknown>): RawBuilder<unknown> => sql`
     select videos.id, author_id, published_at, duration_sec, hashtags, sound_id,
-      impression_count, completion_sum, like_count, commenter_count, share_count,
-      impression_count < ${MAX_UNDEREXPOSED_IMPRESSION_COUNT} and published_at > ${recentSince} as is_underexposed
+      impression_count, completion_sum, like_count, commenter_count, share_count
     from videos join video_stats on video_stats.video_id = videos.id
     where videos.id = ${videoId}
-      and not exists (select from video_views where user_id = ${viewerId} and video_views.video_id = ${videoId})
+      and not exists (select from video_views where user_id = ${params.viewerId} and video_views.video_id = ${videoId})
       and ${isEligible(context, params)}
     offset 0`;
+    const selectTop = (topic: RawBuilder<unknown>, limit: number): RawBuilder<unknown> => sql`
+    select candidate.*
+    from video_topics cross join lateral (${selectCandidate(sql`video_topics.video_id`)}) candidate
+    where video_topics.topic = ${topic} order by video_topics.rank_key desc limit ${sql.lit(limit)}`;
 
-  const { rows } = await sql<Candidate>`
-    select ranked.*
-    from json_each_text(${JSON.stringify(Object.fromEntries(topicLimits))}) as topics (name, video_count)
-    cross join lateral (
-      select candidate.*
-      from video_topics cross join lateral (${selectCandidate(sql`video_topics.video_id`)}) candidate
-      where video_topics.topic = topics.name
-      order by video_topics.rank_key desc limit topics.video_count::int
-    ) ranked
+    const candidates = sql<Candidate>`(
+    (${selectTop(sql.lit(GLOBAL_TOPIC), pageSize + SPARE_CANDIDATE_COUNT)})
+    union (
+      select ranked.* from unnest((select ${params.topics}::text[])) interest
+      cross join lateral (${selectTop(sql`interest`, Math.ceil(pageSize / 3))}) ranked
+    )
     union (
       select candidate.*
       from (
-        select id from videos where published_at > ${recentSince}
+        select id from videos where published_at is not null
         order by published_at desc limit ${sql.lit(NEWEST_VIDEO_WINDOW_SIZE)}
       ) newest
       cross join lateral (${selectCandidate(sql`newest.id`)}) candidate
-      where candidate.is_underexposed limit ${sql.lit(underexposedLimit)}
-    )`.execute(context.db);
-  return rows;
-}
+      where impression_count < ${sql.lit(MAX_UNDEREXPOSED_IMPRESSION_COUNT)}
+      limit ${sql.lit(2 * Math.ceil(pageSize / EXPLORATION_INTERVAL))}
+    )
+  )`;
+    return context.db.selectFrom(candidates.as('candidates')).selectAll();
+  },
+);
 
 export async function listLeastRecentlySeenIds(
   context: QueryContext,

@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
-import { filterByIds, selectVideos, type VideoRow } from '../access/access.selections';
+import { defineQuery } from '../../infra/database/define-query';
+import { filterByIds, selectVideos } from '../access/access.selections';
+import { isFeedVideo } from './feed.predicates';
 
 export async function getServedVideoIds({ db }: QueryContext, sessionId: string): Promise<string[]> {
   const row = await db
@@ -10,21 +13,17 @@ export async function getServedVideoIds({ db }: QueryContext, sessionId: string)
   return row?.servedVideoIds ?? [];
 }
 
-export async function saveServedVideoIds(
-  { db }: QueryContext,
-  sessionId: string,
-  servedVideoIds: string[],
-): Promise<void> {
-  await db
-    .insertInto('feedSessions')
-    .values({ sessionId, servedVideoIds })
-    .onConflict((conflict) =>
-      conflict.column('sessionId').doUpdateSet((eb) => ({ servedVideoIds: eb.ref('excluded.servedVideoIds') })),
-    )
-    .execute();
-}
+export const saveServedVideoIds = defineQuery(
+  ({ db }, { sessionId, servedVideoIds }: { sessionId: string; servedVideoIds: string[] }) =>
+    db
+      .insertInto('feedSessions')
+      .values({ sessionId, servedVideoIds })
+      .onConflict((conflict) =>
+        conflict.column('sessionId').doUpdateSet({ servedVideoIds: sql`excluded.served_video_ids` }),
+      ),
+);
 
-/** Returns the rows in the order of `videoIds`, which the caller has already passed through the access policy. */
-export function listVideoRows(context: QueryContext, viewerId: string, videoIds: string[]): Promise<VideoRow[]> {
-  return filterByIds(selectVideos(context, viewerId), videoIds).execute();
-}
+/** Returns the rows in the order of `videoIds`, without those that do not belong in the viewer's feed. */
+export const listFeedVideos = defineQuery((context, { viewerId, videoIds }: { viewerId: string; videoIds: string[] }) =>
+  filterByIds(selectVideos(context, viewerId).where(isFeedVideo(context, viewerId)), videoIds),
+);

@@ -3,16 +3,16 @@ import type { Video } from '@short-video/contract/videos';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { decodeCursor, encodeCursor } from '../../infra/database/cursor';
+import type { VideoRow } from '../access/access.selections';
 import { getInterests } from '../ranking/ranking.repository';
 import type { Interests } from '../ranking/scoring';
 import { GLOBAL_TOPIC } from '../ranking/topics';
 import { toVideoPage } from '../videos/videos.mappers';
-import { arrangeFeed, EXPLORATION_INTERVAL } from './arrange-feed';
+import { arrangeFeed } from './arrange-feed';
 import { listLeastRecentlySeenIds, listUnseenCandidates } from './candidates.repository';
-import { getServedVideoIds, listVideoRows, saveServedVideoIds } from './feed.repository';
-import { fetchFollowedVideos } from './following.repository';
+import { getServedVideoIds, listFeedVideos, saveServedVideoIds } from './feed.repository';
+import { fetchFollowedVideoIds } from './following.repository';
 
-const MAX_INTEREST_COUNT = 50;
 const CANDIDATE_TOPIC_COUNT = 5;
 /** A longer list starts again. By then its earlier videos are recorded as seen. */
 const MAX_SERVED_VIDEO_COUNT = 2000;
@@ -26,9 +26,11 @@ interface PageParams {
   limit: number;
 }
 
-function getTopicLimits(interests: Interests, pageSize: number): Map<string, number> {
-  const topics = [...interests.keys()].filter((topic) => topic !== GLOBAL_TOPIC).slice(0, CANDIDATE_TOPIC_COUNT);
-  return new Map(topics.map((topic) => [topic, Math.ceil(pageSize / 2)])).set(GLOBAL_TOPIC, pageSize + 10);
+function getStrongestTopics(interests: Interests): string[] {
+  return [...interests]
+    .filter(([topic, weight]) => topic !== GLOBAL_TOPIC && weight > 0)
+    .slice(0, CANDIDATE_TOPIC_COUNT)
+    .map(([topic]) => topic);
 }
 
 /** Unseen videos by score, then the least recently seen. */
@@ -36,14 +38,20 @@ async function chooseVideoIds(
   context: Context,
   { limit, previousAuthorId, ...eligibility }: PageParams,
 ): Promise<string[]> {
-  const interests = await getInterests(context, eligibility.viewerId, MAX_INTEREST_COUNT);
-  const candidates = await listUnseenCandidates(context, {
-    ...eligibility,
-    topicLimits: getTopicLimits(interests, limit),
-    underexposedLimit: 3 * Math.ceil(limit / EXPLORATION_INTERVAL),
-  });
-  const startPosition = eligibility.servedVideoIds.length;
-  const unseenIds = arrangeFeed(candidates, { interests, limit, startPosition, previousAuthorId }).map(({ id }) => id);
+  const interests = await getInterests(context, eligibility.viewerId);
+  const candidates = await listUnseenCandidates(
+    context,
+    { ...eligibility, topics: getStrongestTopics(interests) },
+    limit,
+  );
+  const options = {
+    interests,
+    limit,
+    previousAuthorId,
+    startPosition: eligibility.servedVideoIds.length,
+    now: context.clock.now(),
+  };
+  const unseenIds = arrangeFeed(candidates, options).map(({ id }) => id);
   if (unseenIds.length === limit) return unseenIds;
 
   return [
@@ -70,8 +78,8 @@ export async function getForYouFeed(
     videoIds = await chooseVideoIds(context, { ...pageParams, servedVideoIds });
   }
 
-  await saveServedVideoIds(context, sessionId, [...servedVideoIds, ...videoIds]);
-  const items = await listVideoRows(context, viewerId, videoIds);
+  await saveServedVideoIds(context, { sessionId, servedVideoIds: [...servedVideoIds, ...videoIds] });
+  const items = await listFeedVideos(context, { viewerId, videoIds });
   const lastItem = items.at(-1);
   const servedCount = servedVideoIds.length + videoIds.length;
   const nextCursor = lastItem ? encodeCursor({ servedCount, previousAuthorId: lastItem.author.id }) : null;
@@ -80,7 +88,15 @@ export async function getForYouFeed(
 
 export async function getFollowingFeed(
   context: Context,
-  params: { viewerId: string; query: PageQuery },
+  { viewerId, query }: { viewerId: string; query: PageQuery },
 ): Promise<Page<Video>> {
-  return toVideoPage(context, params.viewerId, await fetchFollowedVideos(context, params));
+  const items: VideoRow[] = [];
+  let { cursor } = query;
+  // Some ids can be hidden from the viewer, so reading continues until the page is full.
+  do {
+    const idPage = await fetchFollowedVideoIds(context, viewerId, { cursor, limit: query.limit - items.length });
+    items.push(...(await listFeedVideos(context, { viewerId, videoIds: idPage.items })));
+    cursor = idPage.nextCursor ?? undefined;
+  } while (cursor && items.length < query.limit);
+  return toVideoPage(context, viewerId, { items, nextCursor: cursor ?? null });
 }

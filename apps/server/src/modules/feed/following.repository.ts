@@ -1,56 +1,46 @@
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
-import { fetchPage, limitToPage } from '../../infra/database/pagination';
-import { isFollowing } from '../access/access.predicates';
-import { filterByIds, selectVisibleVideos, type VideoRow } from '../access/access.selections';
+import { defineQuery } from '../../infra/database/define-query';
+import { decodePosition, toPage } from '../../infra/database/pagination';
 
-const NEWEST_FIRST = { sortColumn: 'videos.publishedAt', sortType: 'time', idColumn: 'videos.id' } as const;
 /** Above this, followed videos are so common that walking the index of all videos is faster than a merge. */
 const MAX_MERGED_FOLLOW_COUNT = 200;
+const FIRST_PAGE_POSITION = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
-interface FollowingParams {
-  viewerId: string;
-  query: PageQuery;
-}
+const selectFollowedVideos = defineQuery(
+  ({ db }, { viewerId, publishedAt, id }: { viewerId: string; publishedAt: unknown; id: unknown }, limit) => {
+    const isMerged = sql`(select following_count <= ${sql.lit(MAX_MERGED_FOLLOW_COUNT)} from user_stats where user_id = ${viewerId})`;
+    const isAfterCursor = sql`(published_at, id) < (${publishedAt}::timestamptz, ${id}::uuid)`;
+    const takeNewest = sql`order by published_at desc, id desc limit ${sql.lit(limit)}`;
+    const rows = sql<{ cursorId: string; cursorSortValue: Date }>`(
+    select id as cursor_id, published_at as cursor_sort_value from (
+      select newest.* from follows cross join lateral (
+        select id, published_at from videos where author_id = followee_id and ${isAfterCursor} ${takeNewest}
+      ) newest
+      where follower_id = ${viewerId} and ${isMerged}
+      union all (
+        select id, published_at from videos
+        where not ${isMerged} and ${isAfterCursor}
+          and (select true from follows where follower_id = ${viewerId} and followee_id = author_id)
+        ${takeNewest}
+      )
+    ) followed ${takeNewest}
+  )`;
+    return db.selectFrom(rows.as('page')).selectAll();
+  },
+);
 
-/** Merges the newest index entries of each followed account. It reads no table row and applies no access check. */
-function fetchMergedIds({ db }: QueryContext, { viewerId, query }: FollowingParams): Promise<Page<{ id: string }>> {
-  const authorVideos = db
-    .selectFrom('videos')
-    .select(['id', 'publishedAt'])
-    .where('authorId', '=', sql.ref<string>('follows.followeeId'))
-    .where('publishedAt', 'is not', null);
-  const videoIds = db
-    .selectFrom('follows')
-    .crossJoinLateral(limitToPage(authorVideos, query, NEWEST_FIRST).as('videos'))
-    .select('videos.id')
-    .where('follows.followerId', '=', viewerId);
-  return fetchPage(videoIds, query, NEWEST_FIRST);
-}
-
-export async function fetchFollowedVideos(
+/** The ids of the videos of followed accounts, newest first. It applies no access check. */
+export async function fetchFollowedVideoIds(
   context: QueryContext,
-  { viewerId, query }: FollowingParams,
-): Promise<Page<VideoRow>> {
-  const { followingCount } = await context.db
-    .selectFrom('userStats')
-    .select('followingCount')
-    .where('userId', '=', viewerId)
-    .executeTakeFirstOrThrow();
-  const visibleVideos = selectVisibleVideos(context, viewerId);
-  if (followingCount > MAX_MERGED_FOLLOW_COUNT) {
-    return fetchPage(visibleVideos.where(isFollowing(viewerId, 'videos.authorId')), query, NEWEST_FIRST);
-  }
-
-  // The access policy can reject merged videos, so the merge continues until the page is full.
-  const items: VideoRow[] = [];
-  let { cursor } = query;
-  do {
-    const idPage = await fetchMergedIds(context, { viewerId, query: { cursor, limit: query.limit - items.length } });
-    const videoIds = idPage.items.map(({ id }) => id);
-    items.push(...(await filterByIds(visibleVideos, videoIds).execute()));
-    cursor = idPage.nextCursor ?? undefined;
-  } while (cursor && items.length < query.limit);
-  return { items, nextCursor: cursor ?? null };
+  viewerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<string>> {
+  const [publishedAt, id] = cursor ? decodePosition(cursor, 'time') : FIRST_PAGE_POSITION;
+  const { items, nextCursor } = toPage(
+    await selectFollowedVideos(context, { viewerId, publishedAt, id }, limit + 1),
+    limit,
+  );
+  return { items: items.map((row) => row.cursorId), nextCursor };
 }

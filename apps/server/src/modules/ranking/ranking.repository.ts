@@ -1,13 +1,16 @@
 import { type NotNull, type Selectable, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import type { VideoTopics } from '../../infra/database/schema.generated';
+
+const MAX_INTEREST_COUNT = 100;
 
 /** The columns that scoring reads, for published videos. */
 export function selectScoredVideos({ db }: QueryContext) {
   return db
     .selectFrom('videos')
     .innerJoin('videoStats', 'videoStats.videoId', 'videos.id')
-    .select(['videos.id', 'authorId', 'audience', 'publishedAt', 'durationSec', 'hashtags', 'soundId'])
+    .select(['videos.id', 'authorId', 'audience', 'removedAt', 'publishedAt', 'durationSec', 'hashtags', 'soundId'])
     .select(['impressionCount', 'completionSum', 'likeCount', 'commenterCount', 'shareCount'])
     .where('videos.status', '=', 'published')
     .$narrowType<{ publishedAt: NotNull }>();
@@ -66,14 +69,17 @@ export async function addInterestWeight(
     on conflict (user_id, topic) do update set weight = user_interests.weight + excluded.weight`.execute(db);
 }
 
-/** In descending order of weight. */
-export async function getInterests({ db }: QueryContext, userId: string, limit: number): Promise<Map<string, number>> {
-  const rows = await db
+const selectInterests = defineQuery(({ db }, { userId }: { userId: string }) =>
+  db
     .selectFrom('userInterests')
     .select(['topic', 'weight'])
     .where('userId', '=', userId)
-    .orderBy('weight', 'desc')
-    .limit(limit)
-    .execute();
+    .orderBy(sql`abs(weight)`, 'desc')
+    .limit(sql.lit(MAX_INTEREST_COUNT)),
+);
+
+/** The viewer's strongest interests and aversions, strongest first. */
+export async function getInterests(context: QueryContext, userId: string): Promise<Map<string, number>> {
+  const rows = await selectInterests(context, { userId });
   return new Map(rows.map(({ topic, weight }) => [topic, weight]));
 }

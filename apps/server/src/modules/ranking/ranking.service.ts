@@ -16,7 +16,11 @@ const RANK_BATCH_SIZE = 500;
 export async function syncVideoTopics(transaction: Context, videoId: string): Promise<void> {
   const [video] = await listScoredVideos(transaction, [videoId]);
   if (!video) return;
-  const columns = { videoId, rankKey: getRankKey(video), isPublic: video.audience === 'everyone' };
+  const columns = {
+    videoId,
+    rankKey: getRankKey(video),
+    isPublic: video.audience === 'everyone' && video.removedAt === null,
+  };
   await replaceVideoTopics(
     transaction,
     videoId,

@@ -12,7 +12,7 @@ import {
 } from './video-lists.repository';
 import { toVideoPage } from './videos.mappers';
 
-const HASHTAG_SUGGESTION_COUNT = 8;
+const HASHTAG_SUGGESTION_COUNT = 16;
 
 export async function listUserVideos(
   context: Context,

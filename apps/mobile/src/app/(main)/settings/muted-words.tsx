@@ -1,0 +1,1 @@
+export { MutedTermsScreen as default } from '../../../features/feed-controls/MutedTermsScreen';

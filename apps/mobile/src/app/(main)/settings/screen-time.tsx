@@ -1,0 +1,1 @@
+export { ScreenTimeScreen as default } from '../../../features/screen-time/ScreenTimeScreen';

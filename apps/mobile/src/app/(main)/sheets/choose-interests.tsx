@@ -1,0 +1,1 @@
+export { ChooseInterestsSheet as default } from '../../../features/feed-controls/ChooseInterestsSheet';

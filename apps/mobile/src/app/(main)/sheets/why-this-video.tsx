@@ -1,0 +1,1 @@
+export { WhyThisVideoSheet as default } from '../../../features/feed-controls/WhyThisVideoSheet';
