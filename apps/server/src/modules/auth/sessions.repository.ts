@@ -1,6 +1,8 @@
 import type { PageQuery } from '@short-video/contract/pagination';
 import type { Insertable } from 'kysely';
+import type { Caller } from '../../infra/caller';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
 import type { Sessions } from '../../infra/database/schema.generated';
 import { isActiveUser } from '../access/access.predicates';
@@ -14,14 +16,18 @@ export async function insertSession({ db }: QueryContext, session: Insertable<Se
   await db.insertInto('sessions').values(session).execute();
 }
 
-export function findCaller(context: QueryContext, tokenHash: string) {
-  return context.db
+const selectCaller = defineQuery((context, { tokenHash }: { tokenHash: string }) =>
+  context.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id as viewerId', 'sessions.id as sessionId', 'users.role'])
     .where('sessions.tokenHash', '=', tokenHash)
-    .where(isActiveUser(context, 'sessions.userId'))
-    .executeTakeFirst();
+    .where(isActiveUser(context, 'sessions.userId')),
+);
+
+export async function findCaller(context: QueryContext, tokenHash: string): Promise<Caller | undefined> {
+  const [caller] = await selectCaller(context, { tokenHash });
+  return caller;
 }
 
 export function fetchSessions({ db }: QueryContext, userId: string, query: PageQuery) {

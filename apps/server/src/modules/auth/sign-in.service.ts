@@ -1,6 +1,7 @@
 import type { Credentials, SignInResult } from '@short-video/contract/auth';
 import { ApiError } from '@short-video/contract/errors';
 import type { Context } from '../../context';
+import { getSuspensionNotice } from '../moderation/notices.repository';
 import { getAccountStatus } from '../users/users.mappers';
 import { findUserByEmail, updateUser } from '../users/users.repository';
 import { redeemCode, redeemLoginLink } from './login-codes.service';
@@ -18,7 +19,11 @@ export async function signIn(context: Context, credentials: Credentials): Promis
 
   await updateUser(context, user.id, { emailVerified: true, deletionRequestedAt: null });
   if (getAccountStatus(context, user) === 'suspended') {
-    throw new ApiError('account_suspended', `userId=${user.id} is suspended`);
+    throw new ApiError(
+      'account_suspended',
+      `userId=${user.id} is suspended`,
+      await getSuspensionNotice(context, user.id),
+    );
   }
   return createSession(context, { userId: user.id, deviceName: credentials.deviceName });
 }

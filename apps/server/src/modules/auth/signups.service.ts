@@ -6,6 +6,7 @@ import { addMs, HOUR_MS } from '../../infra/clock';
 import { computeHash, createRandomToken } from '../../infra/crypto';
 import { runTransaction } from '../../infra/database/database';
 import { getAgeBand, getAgeYears } from '../access/age';
+import { assertAllowedText } from '../blocked-terms/blocked-terms.service';
 import { findUserByEmail, insertUser } from '../users/users.repository';
 import { createSession } from './sessions.service';
 import { deleteSignup, lockSignup, upsertSignup } from './signups.repository';
@@ -60,6 +61,7 @@ export async function completeSignup(
     if (await findUserByEmail(transaction, email)) {
       throw new ApiError('signup_token_invalid', 'the email of signupToken already has an account');
     }
+    await assertAllowedText(transaction, { handle, name });
 
     const user = await insertUser(transaction, {
       email,

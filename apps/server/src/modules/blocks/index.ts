@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { blockHandlers } from './blocks.routes';
 
-export const blocksModule: ServerModule = {};
+export const blocksModule: ServerModule = { routes: blockHandlers };

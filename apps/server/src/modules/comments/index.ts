@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { commentHandlers } from './comments.routes';
 
-export const commentsModule: ServerModule = {};
+export const commentsModule: ServerModule = { routes: commentHandlers };

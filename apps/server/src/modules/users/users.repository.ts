@@ -1,12 +1,18 @@
 import { ApiError } from '@short-video/contract/errors';
-import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import { type InferResult, type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import { isConstraintViolation, type QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import type { Users } from '../../infra/database/schema.generated';
 import { isVisibleUser, type ViewerId } from '../access/access.predicates';
 import { selectUserSummary } from '../access/access.selections';
 
 export type UserRow = Selectable<Users>;
-export type ProfileRow = Awaited<ReturnType<typeof requireProfile>>;
+export type ProfileRow = InferResult<ReturnType<typeof selectProfiles>>[number];
+
+export interface ProfileParams {
+  viewerId: ViewerId;
+  userId: string;
+}
 
 function rethrowHandleConflict(error: unknown, handle: string | undefined): never {
   throw isConstraintViolation(error, 'users_handle_key')
@@ -64,10 +70,14 @@ function selectProfiles(context: QueryContext, viewerId: ViewerId) {
     .where(isVisibleUser(context, viewerId, 'users.id'));
 }
 
-export function requireProfile(context: QueryContext, { viewerId, userId }: { viewerId: ViewerId; userId: string }) {
-  return selectProfiles(context, viewerId)
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', `userId=${userId} not found`));
+const selectProfile = defineQuery((context, { viewerId, userId }: ProfileParams) =>
+  selectProfiles(context, viewerId).where('users.id', '=', userId),
+);
+
+export async function requireProfile(context: QueryContext, params: ProfileParams): Promise<ProfileRow> {
+  const [profile] = await selectProfile(context, params);
+  if (!profile) throw new ApiError('not_found', `userId=${params.userId} not found`);
+  return profile;
 }
 
 export function requireProfileByHandle(

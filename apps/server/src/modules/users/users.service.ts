@@ -3,11 +3,18 @@ import type { Profile, Role, User, UserUpdate } from '@short-video/contract/user
 import type { Context } from '../../context';
 import { runTransaction } from '../../infra/database/database';
 import { enqueueJob } from '../../infra/jobs/job-queue';
-import type { ViewerId } from '../access/access.predicates';
 import { assertAdult } from '../access/age';
+import { assertAllowedText } from '../blocked-terms/blocked-terms.service';
 import { storeImage } from '../uploads/uploaded-images.service';
 import { toProfile, toUser } from './users.mappers';
-import { getUser, requireProfile, requireProfileByHandle, updateUser, type UserRow } from './users.repository';
+import {
+  getUser,
+  type ProfileParams,
+  requireProfile,
+  requireProfileByHandle,
+  updateUser,
+  type UserRow,
+} from './users.repository';
 
 const PHOTO_SIZE_PX = 400;
 
@@ -15,7 +22,7 @@ export async function getMe(context: Context, viewerId: string): Promise<User> {
   return toUser(context, await requireProfile(context, { viewerId, userId: viewerId }));
 }
 
-export async function getProfile(context: Context, params: { viewerId: ViewerId; userId: string }): Promise<Profile> {
+export async function getProfile(context: Context, params: ProfileParams): Promise<Profile> {
   return toProfile(context, params.viewerId, await requireProfile(context, params));
 }
 
@@ -53,6 +60,7 @@ export async function updateMe(
   const { privacy, photoUploadId, isBusiness, ...profileFields } = body;
   const user = await getUser(context, viewerId);
   if (privacy?.messagePermission === 'everyone') assertAdult(context, user, 'privacy.messagePermission=everyone');
+  await assertAllowedText(context, { handle: body.handle, name: body.name, bio: body.bio });
   const role = getChangedRole(context, user, isBusiness);
   const photoKey = photoUploadId && (await storePhoto(context, viewerId, photoUploadId));
 

@@ -12,6 +12,13 @@ const signup = {
   termsAccepted: true,
 };
 
+async function requestOwnerSession({ owner }) {
+  const { items } = await owner.api.listDevices();
+  return { params: { id: items[0].id } };
+}
+
+const requestOwnerEmail = ({ owner }) => ({ body: { email: owner.email, code: '123456' } });
+
 export const rows: AccessRow[] = [
   { route: serverConfigRoutes.getServerConfig, ...expectForEveryCaller(200) },
   {
@@ -27,4 +34,8 @@ export const rows: AccessRow[] = [
   { route: authRoutes.checkAge, createRequest: () => ({ body: signup }), ...expectForEveryCaller(401) },
   { route: authRoutes.createUser, createRequest: () => ({ body: signup }), ...expectForEveryCaller(401) },
   { route: authRoutes.deleteCurrentSession, unrelated: 204, blocked: 204 },
+  { route: authRoutes.listDevices, unrelated: 200, blocked: 200 },
+  { route: authRoutes.deleteSession, createRequest: requestOwnerSession, unrelated: 204, blocked: 204 },
+  { route: authRoutes.requestEmailChange, createRequest: requestOwnerEmail, unrelated: 204, blocked: 204 },
+  { route: authRoutes.changeEmail, createRequest: requestOwnerEmail, unrelated: 401, blocked: 401 },
 ];
