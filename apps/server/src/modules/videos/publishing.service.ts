@@ -10,6 +10,7 @@ import { syncVideoTopics } from '../ranking/ranking.service';
 import type { Rendition } from '../rendering/ffmpeg-arguments';
 import { type RenderedFiles, renderEdit } from '../rendering/rendering.service';
 import { syncVideoSound } from '../sounds/sounds.repository';
+import { notifyMentionedUsers } from '../users/mentions.service';
 import {
   findStoredVideo,
   listStaleRenderIds,
@@ -86,6 +87,7 @@ export async function publishVideo(
     await updateStoredVideo(transaction, videoId, { ...files, status: 'published', publishedAt: context.clock.now() });
     await syncVideoSound(transaction, videoId);
     await syncVideoTopics(transaction, videoId);
+    await notifyMentionedUsers(transaction, { actorId: video.authorId, text: currentVideo.caption, videoId });
     await enqueueJob(
       transaction,
       'optimizeVideo',

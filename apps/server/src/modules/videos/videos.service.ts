@@ -11,6 +11,7 @@ import { getMediaKeyPrefix } from '../media/media-keys';
 import { syncVideoTopics } from '../ranking/ranking.service';
 import { validateEdit } from '../rendering/rendering.service';
 import { syncVideoSound } from '../sounds/sounds.repository';
+import { notifyMentionedUsers } from '../users/mentions.service';
 import { getUser } from '../users/users.repository';
 import { enqueuePublishJob, getVideoLocation } from './publishing.service';
 import { toVideo } from './videos.mappers';
@@ -96,6 +97,7 @@ export async function updateVideo(
     });
     await syncVideoSound(transaction, videoId);
     await syncVideoTopics(transaction, videoId);
+    if (caption) await notifyMentionedUsers(transaction, { actorId: viewerId, text: caption, videoId });
   });
   return getVideo(context, { viewerId, videoId });
 }

@@ -28,6 +28,14 @@ describe('posting', () => {
     });
   });
 
+  it('notifies a user whom the caption mentions', async () => {
+    const [author, friend] = [await createUser(), await createUser()];
+
+    await postClip(author.api, await createClip(), { caption: `With @${friend.handle}` });
+
+    expect(await countRows('notifications', { recipientId: friend.id, type: 'mention' })).toBe(1);
+  });
+
   it('creates one video for repeated requests', async () => {
     const { author, post } = await preparePost();
 
