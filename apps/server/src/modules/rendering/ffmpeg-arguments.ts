@@ -7,6 +7,9 @@ export type Rendition = 'initial' | 'optimized';
 
 const MAX_COPIED_BITS_PER_SEC = 8_000_000;
 
+/** ffmpeg reads only the PNG files that sharp has written, never an uploaded image. */
+const IMAGE_INPUT_OPTIONS = ['-f', 'png_pipe'];
+
 const ENCODER_OPTIONS: Record<Rendition, string> = {
   initial: '-preset superfast -crf 21 -maxrate 5M -bufsize 10M',
   optimized: '-preset slow -crf 23 -maxrate 2500k -bufsize 5M',
@@ -19,19 +22,31 @@ const CONTAINER_OPTIONS = '-map_metadata -1 -map_chapters -1 -movflags +faststar
 /** Whether `segment` is the whole edit, and every phone can play its streams as they are. */
 function canCopyStreams(segment: PlannedSegment, plan: RenderPlan): boolean {
   const { video, audio } = segment;
-  const isUnedited =
+  const isWholeClip =
     plan.segments.length === 1 && segment.speedFactor === 1 && plan.durationSec === segment.durationSec;
+  const hasAdditions = Boolean(plan.filter ?? plan.effect ?? plan.overlayPath ?? plan.sound);
+  if (!isWholeClip || hasAdditions || plan.volumes.original !== 1) return false;
+
   const isConformantFormat = video.codec === 'h264' && video.pixelFormat === 'yuv420p' && !video.isHdr;
   const isConformantSize = video.hasSquarePixels && video.width === plan.width && video.height === plan.height;
   const isConformantRate = video.frameRate <= FRAME_RATE + 1 && segment.bitsPerSec <= MAX_COPIED_BITS_PER_SEC;
   const isConformantAudio = audio?.codec === 'aac' && audio.channelCount <= 2;
-  return isUnedited && isConformantFormat && isConformantSize && isConformantRate && isConformantAudio;
+  return isConformantFormat && isConformantSize && isConformantRate && isConformantAudio;
 }
 
-function createInputArguments({ localPath, sourceStartSec }: PlannedSegment): string[] {
+function createSegmentInputArguments({ localPath, sourceStartSec, isPhoto }: PlannedSegment): string[] {
+  if (isPhoto) return [...IMAGE_INPUT_OPTIONS, '-i', localPath];
   // Without accurate seeking the frame before sourceStartSec is kept, which a variable frame rate needs.
   const seekOptions = sourceStartSec > 0 ? ['-noaccurate_seek', '-ss', sourceStartSec.toFixed(6)] : [];
   return [...UNTRUSTED_INPUT_OPTIONS, ...seekOptions, '-i', localPath];
+}
+
+function createInputArguments({ segments, overlayPath, sound }: RenderPlan): string[] {
+  return [
+    ...segments.flatMap(createSegmentInputArguments),
+    ...(overlayPath ? [...IMAGE_INPUT_OPTIONS, '-i', overlayPath] : []),
+    ...(sound ? [...UNTRUSTED_INPUT_OPTIONS, '-stream_loop', '-1', '-i', sound.localPath] : []),
+  ];
 }
 
 function createStreamArguments(plan: RenderPlan, rendition: Rendition): string[] {
@@ -45,7 +60,7 @@ function createStreamArguments(plan: RenderPlan, rendition: Rendition): string[]
 
 export function createRenderArguments(plan: RenderPlan, rendition: Rendition, outputPath: string): string[] {
   return [
-    ...plan.segments.flatMap(createInputArguments),
+    ...createInputArguments(plan),
     ...createStreamArguments(plan, rendition),
     ...CONTAINER_OPTIONS.split(' '),
     outputPath,

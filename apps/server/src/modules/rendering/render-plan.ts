@@ -1,20 +1,23 @@
 import {
+  DEFAULT_VOLUMES,
   type EditSpec,
+  getScaleTo720p,
   getTimelineDurationSec,
   MAX_VIDEO_DURATION_SEC,
+  type Size,
   type Trim,
+  type Volumes,
 } from '@short-video/contract/edit-spec';
 import { ApiError } from '@short-video/contract/errors';
 import type { VideoFile } from '../uploads/uploaded-media.service';
 
 export const FRAME_RATE = 30;
-const MAX_LONG_EDGE_PX = 1280;
-const MAX_SHORT_EDGE_PX = 720;
 /** A phone and ffprobe measure the same clip slightly differently. */
 const DURATION_TOLERANCE_SEC = 0.5;
 
 export interface SourceSegment extends VideoFile {
   speedFactor: number;
+  isPhoto: boolean;
 }
 
 export interface PlannedSegment extends SourceSegment {
@@ -23,18 +26,24 @@ export interface PlannedSegment extends SourceSegment {
   frameCount: number;
 }
 
-export interface RenderPlan {
+/** The local files that an EditSpec refers to. */
+export interface RenderSources {
+  segments: SourceSegment[];
+  overlayPath?: string;
+  sound?: { localPath: string; startSec: number };
+}
+
+export interface RenderPlan extends RenderSources, Size, Pick<EditSpec, 'filter' | 'effect'> {
   /** Without the segments that the trim excludes. */
   segments: PlannedSegment[];
-  width: number;
-  height: number;
+  volumes: Volumes;
   durationSec: number;
   coverTimeSec: number;
 }
 
 /** The largest even size of at most 720p with the aspect ratio of the source. It never upscales. */
-function getOutputSize({ width, height }: { width: number; height: number }): { width: number; height: number } {
-  const scale = Math.min(1, MAX_LONG_EDGE_PX / Math.max(width, height), MAX_SHORT_EDGE_PX / Math.min(width, height));
+export function getOutputSize({ width, height }: Size): Size {
+  const scale = Math.min(1, getScaleTo720p({ width, height }));
   const scaleEdge = (lengthPx: number): number => Math.max(2, 2 * Math.floor(Math.round(lengthPx * scale) / 2));
   return { width: scaleEdge(width), height: scaleEdge(height) };
 }
@@ -60,11 +69,12 @@ function trimSegments(sources: SourceSegment[], trim: Trim): PlannedSegment[] {
 }
 
 /** Throws an ApiError when `editSpec` does not fit its sources. */
-export function createRenderPlan(sources: SourceSegment[], editSpec: EditSpec): RenderPlan {
-  const trim = resolveTrim(editSpec.trim, getTimelineDurationSec(sources));
-  const segments = trimSegments(sources, trim);
-  const [firstSegment] = segments;
-  if (!firstSegment) {
+export function createRenderPlan(sources: RenderSources, editSpec: EditSpec): RenderPlan {
+  const trim = resolveTrim(editSpec.trim, getTimelineDurationSec(sources.segments));
+  const segments = trimSegments(sources.segments, trim);
+  // Taken before the trim, so that a trim does not change the frame under the overlay.
+  const [firstSource] = sources.segments;
+  if (!firstSource || segments.length === 0) {
     throw new ApiError(
       'trim_out_of_range',
       `trim.startSec=${trim.startSec} leaves no frame before endSec=${trim.endSec}`,
@@ -76,5 +86,7 @@ export function createRenderPlan(sources: SourceSegment[], editSpec: EditSpec): 
     throw new ApiError('duration_too_long', `durationSec=${durationSec} exceeds ${MAX_VIDEO_DURATION_SEC}`);
   }
   const coverTimeSec = Math.min(editSpec.coverTimeSec ?? 0, durationSec);
-  return { segments, ...getOutputSize(firstSegment.video), durationSec, coverTimeSec };
+  const { filter, effect, volumes = DEFAULT_VOLUMES } = editSpec;
+  const size = getOutputSize(firstSource.video);
+  return { ...sources, ...size, segments, filter, effect, volumes, durationSec, coverTimeSec };
 }

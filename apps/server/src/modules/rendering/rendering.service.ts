@@ -1,21 +1,13 @@
 import path from 'node:path';
-import type { EditSpec } from '@short-video/contract/edit-spec';
-import pMap from 'p-map';
 import type { Context } from '../../context';
 import { runFfmpeg } from '../../infra/ffmpeg/ffmpeg';
 import { runInTemporaryDirectory } from '../../infra/temporary-directory';
 import { createMediaKey, type MediaLocation } from '../media/media-keys';
-import { openVideoUpload } from '../uploads/uploaded-media.service';
 import { createCoverArguments, createRenderArguments, type Rendition } from './ffmpeg-arguments';
 import { createRenderPlan, type RenderPlan } from './render-plan';
+import { type EditParams, openRenderSources } from './render-sources.service';
 
-const PROBE_CONCURRENCY = 4;
 const NICENESS: Record<Rendition, number> = { initial: 15, optimized: 19 };
-
-interface EditParams {
-  ownerId: string;
-  editSpec: EditSpec;
-}
 
 interface RenderParams extends EditParams {
   location: MediaLocation;
@@ -30,20 +22,8 @@ export interface RenderedFiles {
   coverKey: string;
 }
 
-async function planRender(
-  context: Context,
-  { ownerId, editSpec }: EditParams,
-  workDirectory: string,
-): Promise<RenderPlan> {
-  const sources = await pMap(
-    editSpec.segments,
-    async ({ uploadId, speedFactor }) => ({
-      ...(await openVideoUpload(context, { ownerId, uploadId }, workDirectory)),
-      speedFactor,
-    }),
-    { concurrency: PROBE_CONCURRENCY },
-  );
-  return createRenderPlan(sources, editSpec);
+async function planRender(context: Context, params: EditParams, workDirectory: string): Promise<RenderPlan> {
+  return createRenderPlan(await openRenderSources(context, params, workDirectory), params.editSpec);
 }
 
 /** Probes the uploads of an edit without rendering it. Throws an ApiError that names the cause. */

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { Size } from '@short-video/contract/edit-spec';
 import { ApiError } from '@short-video/contract/errors';
 import { MAX_IMAGE_PIXEL_COUNT } from '@short-video/contract/uploads';
 import type { ResizeOptions, Sharp } from 'sharp';
@@ -16,7 +18,7 @@ export interface StoredImage {
   height: number;
 }
 
-async function openImage(localPath: string, label: string): Promise<Sharp> {
+async function openImage(localPath: string, label: string): Promise<{ image: Sharp; size: Size }> {
   // Loaded on first use: libvips adds about 25 MiB to the resident set.
   const { default: sharp } = await import('sharp');
   const image = sharp(localPath, { limitInputPixels: false, failOn: 'truncated' });
@@ -31,7 +33,31 @@ async function openImage(localPath: string, label: string): Promise<Sharp> {
       `${label} has ${metadata.width}x${metadata.height} pixels, above ${MAX_IMAGE_PIXEL_COUNT}`,
     );
   }
-  return image;
+  return { image, size: metadata.autoOrient };
+}
+
+interface ConversionParams extends UploadParams {
+  /** Sets the size and the format. `size` is that of the upright image. */
+  convert: (image: Sharp, size: Size) => Sharp;
+}
+
+/** Writes an uploaded image into `workDirectory`, upright and without metadata. */
+export async function convertImageUpload(
+  context: Context,
+  { convert, ...params }: ConversionParams,
+  workDirectory: string,
+): Promise<Size & { localPath: string }> {
+  const upload = await openUpload(context, { ...params, mediaType: 'image' }, workDirectory);
+  const { image, size } = await openImage(upload.localPath, `uploadId=${upload.id}`);
+  const { data, info } = await convert(image.autoOrient(), size)
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => {
+      throw new ApiError('file_truncated', `uploadId=${upload.id} is truncated or corrupt`);
+    });
+
+  const localPath = path.join(workDirectory, `${randomUUID()}.${info.format}`);
+  await writeFile(localPath, data);
+  return { localPath, width: info.width, height: info.height };
 }
 
 /** Stores an uploaded image as an upright JPEG without metadata. */
@@ -39,22 +65,11 @@ export async function storeImage(
   context: Context,
   { location, resize, ...params }: UploadParams & { location: MediaLocation; resize: ResizeOptions },
 ): Promise<StoredImage> {
+  const convert = (image: Sharp): Sharp => image.resize(resize).jpeg({ quality: 85 });
   return runInTemporaryDirectory(async (directory) => {
-    const upload = await openUpload(context, { ...params, mediaType: 'image' }, directory);
-    const image = await openImage(upload.localPath, `uploadId=${upload.id}`);
-    const { data, info } = await image
-      .autoOrient()
-      .resize(resize)
-      .jpeg({ quality: 85 })
-      .toBuffer({ resolveWithObject: true })
-      .catch(() => {
-        throw new ApiError('file_truncated', `uploadId=${upload.id} is truncated or corrupt`);
-      });
-
-    const outputPath = path.join(directory, 'image.jpg');
+    const { localPath, ...size } = await convertImageUpload(context, { ...params, convert }, directory);
     const key = createMediaKey(location, 'jpg');
-    await writeFile(outputPath, data);
-    await context.storage.putFile(key, outputPath);
-    return { key, width: info.width, height: info.height };
+    await context.storage.putFile(key, localPath);
+    return { key, ...size };
   });
 }
