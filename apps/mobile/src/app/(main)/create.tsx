@@ -1,1 +1,1 @@
-export { CreateScreen as default } from '../../features/studio/CreateScreen';
+export { CameraScreen as default } from '../../features/studio/camera/CameraScreen';

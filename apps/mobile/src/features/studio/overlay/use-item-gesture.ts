@@ -1,0 +1,81 @@
+import type { Size } from '@short-video/contract/edit-spec';
+import { useEffect } from 'react';
+import { usePanGesture, usePinchGesture, useRotationGesture, useSimultaneousGestures } from 'react-native-gesture-handler';
+import { clamp, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Placement } from '../edit-state';
+import type { MovingItem } from './OverlayCanvas';
+import { containsPoint } from './placement';
+import type { DrawnItem } from './use-drawn-items';
+
+const MIN_SCALE = 0.3;
+const MAX_SCALE = 8;
+
+interface ItemGestureParams {
+  drawnItems: DrawnItem[];
+  frame: Size;
+  viewSize: Size;
+  onMove: (itemId: string, placement: Placement) => void;
+}
+
+/** Drags, pinches and rotates the topmost item under the touch. The second finger may be anywhere in the frame. */
+export function useItemGesture({ drawnItems, frame, viewSize, onMove }: ItemGestureParams) {
+  const movingItem = useSharedValue<MovingItem>(null);
+  const activeGestureCount = useSharedValue(0);
+  const targets = drawnItems.map(({ item: { id, placement }, width, height }) => ({ id, placement, width, height })).reverse();
+
+  // The moved item keeps its position until the draft has it, so that it does not jump back for a frame.
+  useEffect(() => {
+    if (activeGestureCount.get() === 0) movingItem.set(null);
+  }, [drawnItems, movingItem, activeGestureCount]);
+
+  const startGesture = (viewX: number, viewY: number): void => {
+    'worklet';
+    activeGestureCount.set(activeGestureCount.get() + 1);
+    if (activeGestureCount.get() > 1 && movingItem.get()) return;
+    const point = { x: viewX / viewSize.width, y: viewY / viewSize.height };
+    movingItem.set(targets.find((target) => containsPoint(target, point, frame)) ?? null);
+  };
+
+  const applyChange = ({ changeX = 0, changeY = 0, scaleChange = 1, rotationChange = 0 }): void => {
+    'worklet';
+    const moving = movingItem.get();
+    if (!moving) return;
+    const { x, y, scale, rotationRad } = moving.placement;
+    const placement = {
+      x: clamp(x + changeX / viewSize.width, 0, 1),
+      y: clamp(y + changeY / viewSize.height, 0, 1),
+      scale: clamp(scale * scaleChange, MIN_SCALE, MAX_SCALE),
+      rotationRad: rotationRad + rotationChange,
+    };
+    movingItem.set({ id: moving.id, placement });
+  };
+
+  const endGesture = (): void => {
+    'worklet';
+    activeGestureCount.set(activeGestureCount.get() - 1);
+    const moving = movingItem.get();
+    if (moving && activeGestureCount.get() === 0) scheduleOnRN(onMove, moving.id, moving.placement);
+  };
+
+  const drag = usePanGesture({
+    testID: 'drag-item',
+    averageTouches: true,
+    onActivate: ({ x, y, translationX, translationY }) => startGesture(x - translationX, y - translationY),
+    onUpdate: applyChange,
+    onDeactivate: endGesture,
+  });
+  const pinch = usePinchGesture({
+    testID: 'pinch-item',
+    onActivate: ({ focalX, focalY }) => startGesture(focalX, focalY),
+    onUpdate: applyChange,
+    onDeactivate: endGesture,
+  });
+  const rotation = useRotationGesture({
+    testID: 'rotate-item',
+    onActivate: ({ anchorX, anchorY }) => startGesture(anchorX, anchorY),
+    onUpdate: applyChange,
+    onDeactivate: endGesture,
+  });
+  return { gesture: useSimultaneousGestures(drag, pinch, rotation), movingItem };
+}

@@ -1,0 +1,63 @@
+import { DEFAULT_VOLUMES, type Size } from '@short-video/contract/edit-spec';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Draft } from '../../post/draft';
+import { fitSize } from '../frame-size';
+import { findClipAt, getSoundStartSec, getTrim, listClips } from '../timeline';
+import { useSoundPlayback } from '../use-sound-playback';
+import { ClipView } from './ClipView';
+import { EffectView } from './EffectView';
+import { FilteredView } from './FilteredView';
+
+interface EditPlayerProps {
+  draft: Draft;
+  size: Size;
+  /** Shows the frame at this time of the joined timeline instead of playing. */
+  stillTimeSec?: number;
+}
+
+/** Loops the trimmed segments with their speeds, filter, effect, Sound and volumes. */
+export function EditPlayer({ draft, size, stillTimeSec }: EditPlayerProps): ReactNode {
+  const { filter, effect, sound, volumes = DEFAULT_VOLUMES } = draft.editState;
+  const isPlaying = stillTimeSec === undefined;
+  const [playedClipCount, setPlayedClipCount] = useState(0);
+  if (!isPlaying && playedClipCount > 0) setPlayedClipCount(0);
+
+  const trim = getTrim(draft);
+  const clips = listClips(draft.segments, trim);
+  const activeClip = isPlaying ? clips[playedClipCount % clips.length] : findClipAt(draft.segments, stillTimeSec);
+  // The next clip waits at its first frame, hidden, so that it starts without a gap.
+  const nextClip = isPlaying && clips.length > 1 ? clips[(playedClipCount + 1) % clips.length] : undefined;
+  const outputStartSec = isPlaying ? (activeClip?.outputStartSec ?? 0) : stillTimeSec - trim.startSec;
+  const restartKey = `${playedClipCount} ${isPlaying} ${sound?.id}`;
+
+  useSoundPlayback({ sound, isPlaying, restartKey, startSec: getSoundStartSec(draft) + Math.max(0, outputStartSec), volume: volumes.music, playbackRate: 1 });
+
+  return (
+    <EffectView effect={effect} size={size} isPlaying={isPlaying} startSec={outputStartSec} restartKey={restartKey}>
+      {draft.segments.map((segment) => {
+        const clip = [activeClip, nextClip].find((candidate) => candidate?.segment === segment);
+        if (!clip) return null;
+        const isActive = clip === activeClip;
+        return (
+          <View key={segment.uploadId} style={[styles.clip, !isActive && styles.hidden]}>
+            <FilteredView filter={filter} style={fitSize(segment, size)}>
+              <ClipView
+                clip={clip}
+                isPlaying={isPlaying && isActive}
+                volume={volumes.original}
+                restartKey={restartKey}
+                onEnd={() => setPlayedClipCount(playedClipCount + 1)}
+              />
+            </FilteredView>
+          </View>
+        );
+      })}
+    </EffectView>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  hidden: { opacity: 0 },
+});
