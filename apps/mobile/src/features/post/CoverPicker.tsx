@@ -1,50 +1,30 @@
-import Slider from '@react-native-community/slider';
-import { useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
-import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
+import { StudioSlider } from '../studio/editor/PanelControls';
+import { DraftFrame } from '../studio/preview/DraftFrame';
+import { EditPlayer } from '../studio/preview/EditPlayer';
+import { getTrim } from '../studio/timeline';
+import type { Draft } from './draft';
 
-interface CoverPickerProps {
-  uri: string;
-  durationSec: number;
-  coverTimeSec: number;
-  onChange: (coverTimeSec: number) => void;
-}
+const PREVIEW_SIZE = { width: 81, height: 144 };
 
-function showFrame(player: VideoPlayer, timeSec: number): void {
-  player.currentTime = timeSec;
-}
-
-export function CoverPicker({ uri, durationSec, coverTimeSec, onChange }: CoverPickerProps): ReactNode {
-  const player = useVideoPlayer(uri);
-  useEventListener(player, 'sourceLoad', () => showFrame(player, coverTimeSec));
+export function CoverPicker({ draft, onChange }: { draft: Draft; onChange: (coverTimeSec: number) => void }): ReactNode {
+  const { coverTimeSec = 0 } = draft.editState;
+  const { startSec, endSec } = getTrim(draft);
+  const [shownTimeSec, setShownTimeSec] = useState(coverTimeSec);
   return (
     <View style={styles.picker}>
-      <VideoView
-        player={player}
-        nativeControls={false}
-        contentFit="cover"
-        surfaceType="textureView"
-        style={styles.preview}
-      />
+      <DraftFrame draft={draft} bounds={PREVIEW_SIZE}>
+        {(size) => <EditPlayer draft={draft} size={size} stillTimeSec={startSec + shownTimeSec} />}
+      </DraftFrame>
       <View style={styles.controls}>
         <Text variant="label">Cover</Text>
         <Text variant="caption" color="textMuted">
           Slide to pick the frame people see first.
         </Text>
-        <Slider
-          aria-label="Cover frame"
-          value={coverTimeSec}
-          maximumValue={durationSec}
-          onValueChange={(timeSec) => showFrame(player, timeSec)}
-          onSlidingComplete={onChange}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.track}
-          thumbTintColor={colors.text}
-          style={styles.slider}
-        />
+        <StudioSlider aria-label="Cover frame" value={coverTimeSec} maximumValue={endSec - startSec} onValueChange={setShownTimeSec} onSlidingComplete={onChange} />
       </View>
     </View>
   );
@@ -58,7 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
   },
-  preview: { width: 96, height: 128, overflow: 'hidden', borderRadius: radii.sm, backgroundColor: colors.surface },
   controls: { flex: 1 },
-  slider: { height: MIN_TARGET_SIZE },
 });

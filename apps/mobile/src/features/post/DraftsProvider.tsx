@@ -6,6 +6,7 @@ import { createRequiredContext } from '../../hooks/create-required-context';
 import { useMe } from '../../session/MeProvider';
 import { useLocalDatabase } from '../../storage/local-database';
 import { showErrorToast, showToast } from '../../ui/Toast';
+import { storyQueryKeys } from '../stories/story-queries';
 import { videoQueryKeys } from '../videos/video-queries';
 import type { Draft } from './draft';
 import { DraftStore } from './draft-store';
@@ -29,9 +30,10 @@ export function DraftsProvider({ children }: PropsWithChildren): ReactNode {
       api,
       fileSystem,
       store,
-      onPublished: () => {
-        showToast('Your video is posted');
-        void queryClient.invalidateQueries({ queryKey: videoQueryKeys.byUser(accountId) });
+      onPublished: ({ mode }) => {
+        showToast(mode === 'story' ? 'Your story is posted' : 'Your video is posted');
+        const queryKey = mode === 'story' ? storyQueryKeys.all : videoQueryKeys.byUser(accountId);
+        void queryClient.invalidateQueries({ queryKey });
       },
       onError: () => showToast('Your post didn’t go through. It’s saved in Drafts.'),
     });
@@ -43,6 +45,11 @@ export function DraftsProvider({ children }: PropsWithChildren): ReactNode {
   }, [services]);
 
   return <DraftsContext value={services}>{children}</DraftsContext>;
+}
+
+export function useDraft(draftId: string): Draft | undefined {
+  // A batched update would reach a controlled input after the next keystroke.
+  return useSnapshot(useDraftServices().store.state, { sync: true }).drafts[draftId];
 }
 
 /** The drafts that have a segment, most recently changed first. */

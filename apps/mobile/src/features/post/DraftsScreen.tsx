@@ -1,27 +1,26 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { getTimelineDurationSec } from '@short-video/contract/edit-spec';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { confirmAction } from '../../ui/confirm-action';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorText } from '../../ui/ErrorText';
-import { formatAge, formatDuration } from '../../ui/format';
-import { Icon } from '../../ui/Icon';
+import { formatAge } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 import { showErrorToast } from '../../ui/Toast';
+import { reopenDraft } from '../studio/open-editor';
 import type { Draft } from './draft';
 import { useDrafts, useDraftServices } from './DraftsProvider';
+import { DraftThumbnail } from './DraftThumbnail';
 import { PostProgress } from './PostProgress';
+import { useQueueDraft } from './use-queue-draft';
 
 function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const { store } = useDraftServices();
-  const retryPost = (): Promise<void> =>
-    store.updateDraft(draft.id, { status: 'queued', failureMessage: null }).catch(showErrorToast);
+  const queueDraft = useQueueDraft();
   const deleteDraft = (): void =>
     confirmAction({
       title: 'Delete this draft?',
@@ -32,13 +31,10 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
 
   return (
     <View style={styles.row}>
-      <View style={styles.thumbnail}>
-        <Icon name="film-outline" color="textMuted" />
-        <Text variant="micro">{formatDuration(getTimelineDurationSec(draft.segments))}</Text>
-      </View>
+      <DraftThumbnail draft={draft} />
       <View style={styles.details}>
         <Text variant="label" numberOfLines={2}>
-          {draft.caption.trim() || 'No caption'}
+          {draft.mode === 'story' ? 'Story' : draft.caption.trim() || 'No caption'}
         </Text>
         <Text variant="caption" color="textMuted">
           {formatAge(draft.updatedAt)}
@@ -48,8 +44,8 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
           <PostProgress draft={draft} />
         ) : (
           <View style={styles.buttons}>
-            {draft.status === 'failed' && <Button label="Retry" onPress={retryPost} />}
-            <Button label="Edit" variant="secondary" onPress={() => router.push(`/post/${draft.id}`)} />
+            {draft.status === 'failed' && <Button label="Retry" onPress={() => queueDraft.mutate(draft)} />}
+            <Button label="Edit" variant="secondary" onPress={() => reopenDraft(draft.id)} />
           </View>
         )}
       </View>
@@ -86,15 +82,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     paddingVertical: spacing.md,
-  },
-  thumbnail: {
-    width: 72,
-    height: 96,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    borderRadius: radii.sm,
-    backgroundColor: colors.surface,
   },
   details: { flex: 1, gap: spacing.xs },
   buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },

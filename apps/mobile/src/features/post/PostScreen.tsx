@@ -2,39 +2,26 @@ import { captionSchema } from '@short-video/contract/videos';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSnapshot } from 'valtio';
-import { useDependencies } from '../../dependencies/app-dependencies';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { FormScreen } from '../../ui/FormScreen';
-import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
-import { showErrorToast, showToast } from '../../ui/Toast';
+import { showToast } from '../../ui/Toast';
 import { CoverPicker } from './CoverPicker';
-import type { Draft } from './draft';
-import { useDraftServices } from './DraftsProvider';
+import { useDraft, useDraftServices } from './DraftsProvider';
+import { MissingDraft } from './MissingDraft';
 import { PostSettingsFields } from './PostSettingsFields';
+import { showSaveError } from './show-save-error';
+import { useQueueDraft } from './use-queue-draft';
 
 export function PostScreen(): ReactNode {
   const { draftId } = useLocalSearchParams<{ draftId: string }>();
-  const { fileSystem } = useDependencies();
   const { store } = useDraftServices();
-  // A batched update would reach the controlled input after the next keystroke.
-  const { drafts, isLoaded } = useSnapshot(store.state, { sync: true });
-  const draft = drafts[draftId];
-  const segment = draft?.segments[0];
-  if (!draft || !segment)
-    return <Screen title="Post">{isLoaded && <EmptyState icon="albums-outline" title="This draft is gone" />}</Screen>;
-
-  const updateDraft = (changes: Partial<Draft>): void => void store.updateDraft(draftId, changes).catch(showErrorToast);
+  const queueDraft = useQueueDraft();
+  const draft = useDraft(draftId);
+  if (!draft?.segments.length) return <MissingDraft />;
 
   function keepDraft(): void {
     showToast('Saved to Drafts');
-    router.dismissTo('/');
-  }
-
-  function postDraft(): void {
-    updateDraft({ status: 'queued', failureMessage: null });
     router.dismissTo('/');
   }
 
@@ -45,20 +32,16 @@ export function PostScreen(): ReactNode {
         label="Post"
         icon="arrow-up"
         isDisabled={!captionSchema.safeParse(draft.caption).success}
-        onPress={postDraft}
+        isLoading={queueDraft.isPending}
+ onPress={() => queueDraft.mutate(draft, { onSuccess: () => router.dismissTo('/') })}
         style={styles.button}
       />
     </View>
   );
   return (
     <FormScreen title="Post" isEdgeToEdge footer={footer}>
-      <CoverPicker
-        uri={fileSystem.getUri(segment.path)}
-        durationSec={segment.durationSec}
-        coverTimeSec={draft.editState.coverTimeSec ?? 0}
-        onChange={(coverTimeSec) => updateDraft({ editState: { ...draft.editState, coverTimeSec } })}
-      />
-      <PostSettingsFields settings={draft} onChange={updateDraft} />
+      <CoverPicker draft={draft} onChange={(coverTimeSec) => void store.updateEditState(draftId, { coverTimeSec }).catch(showSaveError)} />
+      <PostSettingsFields settings={draft} onChange={(changes) => void store.updateDraft(draftId, changes).catch(showSaveError)} />
     </FormScreen>
   );
 }

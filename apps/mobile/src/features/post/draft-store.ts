@@ -1,23 +1,26 @@
-import type { Audience } from '@short-video/contract/users';
+import type { SpeedFactor } from '@short-video/contract/edit-spec';
 import { randomUUID } from 'expo-crypto';
 import { proxy, ref } from 'valtio';
 import type { FileSystem } from '../../dependencies/file-system';
+import type { PickedMedia } from '../../dependencies/media-library';
 import type { LocalDatabase } from '../../storage/local-database';
+import type { EditState } from '../studio/edit-state';
 import { type Draft, type DraftSegment, getDraftDirectory } from './draft';
+import { createSerialQueue } from './serial-queue';
+
+const PHOTO_TIMING = { durationSec: 5, speedFactor: 1 } as const;
 
 interface DraftState {
   isLoaded: boolean;
   drafts: Record<string, ReturnType<typeof ref<Draft>>>;
 }
 
-type NewSegment = Pick<DraftSegment, 'durationSec' | 'speedFactor'> & { uri: string };
-
 /** The drafts of one account. Every change shows in `state` at once, and is written to SQLite. */
 export class DraftStore {
   readonly state = proxy<DraftState>({ isLoaded: false, drafts: {} });
 
   // expo-sqlite does not keep the order of concurrent statements, and the last keystroke must win.
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly runInWriteQueue = createSerialQueue();
 
   constructor(
     private readonly database: LocalDatabase,
@@ -34,16 +37,16 @@ export class DraftStore {
     this.state.isLoaded = true;
   }
 
-  /** Returns the id of an empty draft. It is stored with its first change. */
-  createDraft(audience: Audience): string {
+  /** Returns the id of an empty draft. It is stored with its first segment. */
+  createDraft(fields: Pick<Draft, 'mode' | 'audience' | 'caption'>): string {
     const id = randomUUID();
     this.state.drafts[id] = ref<Draft>({
+      ...fields,
       id,
-      videoId: randomUUID(),
+      postId: randomUUID(),
       segments: [],
-      editState: {},
-      caption: '',
-      audience,
+      editState: { items: [], strokes: [] },
+      overlayFile: null,
       commentsOn: true,
       geo: null,
       status: 'editing',
@@ -59,6 +62,7 @@ export class DraftStore {
     if (!currentDraft) return;
     const draft: Draft = { ...currentDraft, ...changes, updatedAt: new Date().toISOString() };
     this.state.drafts[draftId] = ref(draft);
+    if (draft.segments.length === 0) return this.deleteRow(draftId);
     await this.runWrite('insert or replace into drafts values (?, ?, ?)', [
       draftId,
       this.accountId,
@@ -66,25 +70,58 @@ export class DraftStore {
     ]);
   }
 
-  /** Moves the file at `uri` into the draft's directory. */
-  async addSegment(draftId: string, { uri, ...timing }: NewSegment): Promise<void> {
+  replaceEditState(draftId: string, editState: EditState): Promise<void> {
+    return this.updateDraft(draftId, { editState, overlayFile: null });
+  }
+
+  async updateEditState(draftId: string, changes: Partial<EditState>): Promise<void> {
+    const draft = this.state.drafts[draftId];
+    if (draft) await this.replaceEditState(draftId, { ...draft.editState, ...changes });
+  }
+
+  /** Moves the file of `media` into the draft's directory. */
+  async addSegment(draftId: string, media: PickedMedia, speedFactor: SpeedFactor): Promise<void> {
+    const { type, uri, width, height, durationSec } = media;
     const uploadId = randomUUID();
     // AVFoundation chooses the container format by the extension.
     const path = `${getDraftDirectory(draftId)}/${uploadId}${/\.\w+$/.exec(uri)?.[0] ?? '.mp4'}`;
     await this.fileSystem.importFile(uri, path);
-    const segments = [...(this.state.drafts[draftId]?.segments ?? []), { uploadId, path, ...timing }];
-    await this.updateDraft(draftId, { segments });
+    const timing = type === 'image' ? PHOTO_TIMING : { durationSec, speedFactor };
+    await this.updateSegments(draftId, (segments) => [...segments, { type, uploadId, path, width, height, ...timing }]);
+  }
+
+  async deleteLastSegment(draftId: string): Promise<void> {
+    const segment = this.state.drafts[draftId]?.segments.at(-1);
+    if (!segment) return;
+    await this.updateSegments(draftId, (segments) => segments.slice(0, -1));
+    this.fileSystem.deletePath(segment.path);
+  }
+
+  async saveOverlayFile(draftId: string, pngBytes: Uint8Array): Promise<void> {
+    const path = `${getDraftDirectory(draftId)}/overlay.png`;
+    await this.fileSystem.writeFile(path, pngBytes);
+    await this.updateDraft(draftId, { overlayFile: { type: 'image', uploadId: randomUUID(), path } });
   }
 
   async deleteDraft(draftId: string): Promise<void> {
     delete this.state.drafts[draftId];
-    await this.runWrite('delete from drafts where id = ?', [draftId]);
+    await this.deleteRow(draftId);
     this.fileSystem.deletePath(getDraftDirectory(draftId));
   }
 
-  private runWrite(sql: string, params: string[]): Promise<unknown> {
-    const runStatement = (): Promise<unknown> => this.database.runAsync(sql, params);
-    this.lastWrite = this.lastWrite.then(runStatement, runStatement);
-    return this.lastWrite;
+  /** Resets the trim and the cover, whose times refer to the previous timeline. */
+  private async updateSegments(draftId: string, update: (segments: DraftSegment[]) => DraftSegment[]): Promise<void> {
+    const draft = this.state.drafts[draftId];
+    if (!draft) return;
+    const editState = { ...draft.editState, trim: undefined, coverTimeSec: undefined };
+    await this.updateDraft(draftId, { segments: update(draft.segments), editState, overlayFile: null });
+  }
+
+  private deleteRow(draftId: string): Promise<void> {
+    return this.runWrite('delete from drafts where id = ?', [draftId]);
+  }
+
+  private async runWrite(sql: string, params: string[]): Promise<void> {
+    await this.runInWriteQueue(() => this.database.runAsync(sql, params));
   }
 }

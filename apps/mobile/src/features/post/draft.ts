@@ -1,14 +1,22 @@
-import type { EditSpec } from '@short-video/contract/edit-spec';
+import type { Size, SpeedFactor } from '@short-video/contract/edit-spec';
 import type { Audience } from '@short-video/contract/users';
 import type { Geo } from '@short-video/contract/videos';
+import type { EditState } from '../studio/edit-state';
 
-export interface DraftSegment {
+export type DraftMode = 'post' | 'story';
+
+interface DraftFile {
+  type: 'video' | 'image';
   /** Stays the same for every attempt, so that the upload resumes. */
   uploadId: string;
   /** Relative to the document directory. */
   path: string;
+}
+
+export interface DraftSegment extends DraftFile, Size {
+  /** Before the speed factor. */
   durationSec: number;
-  speedFactor: EditSpec['segments'][number]['speedFactor'];
+  speedFactor: SpeedFactor;
 }
 
 export interface PostSettings {
@@ -18,13 +26,17 @@ export interface PostSettings {
   geo: Geo | null;
 }
 
-/** Stored as JSON in SQLite. A change of this shape needs a migration in `local-migrations.ts`. */
+/** Stored as JSON in SQLite. Any change of this shape but a new optional field needs a migration in `local-migrations.ts`. */
 export interface Draft extends PostSettings {
   id: string;
-  /** The id of the video that the draft becomes. It makes a repeated post request idempotent. */
-  videoId: string;
+  /** A story ignores the PostSettings. */
+  mode: DraftMode;
+  /** The id of the video or story that the draft becomes. It makes a repeated post request idempotent. */
+  postId: string;
   segments: DraftSegment[];
-  editState: Omit<EditSpec, 'segments'>;
+  editState: EditState;
+  /** The exported text, stickers and drawing. Each change of `editState` resets it. */
+  overlayFile: DraftFile | null;
   status: 'editing' | 'queued' | 'failed';
   /** The cause of the status `failed`, in the user's words. */
   failureMessage: string | null;

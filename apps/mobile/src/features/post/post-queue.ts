@@ -6,7 +6,7 @@ import { proxy, subscribe } from 'valtio';
 import { getErrorMessage } from '../../errors/error-messages';
 import type { Draft } from './draft';
 import type { DraftStore } from './draft-store';
-import { publishDraft, type PublishOptions, waitMs } from './publish-draft';
+import { getPostRequests, publishDraft, type PublishOptions, waitMs } from './publish-draft';
 
 /** The waits between attempts that make no progress. After the last one, the post fails. */
 const RETRY_DELAYS_MS = [500, 1500, 3000];
@@ -106,9 +106,9 @@ export class PostQueue {
     return false;
   }
 
-  /** The server holds a failed render or an earlier edit of the draft under its videoId. */
+  /** The server holds a failed render or an earlier edit of the draft under its postId. */
   private async discardPostedVersion(draft: Draft): Promise<void> {
-    await this.options.api.deleteVideo(draft.videoId);
-    await this.options.store.updateDraft(draft.id, { videoId: randomUUID() });
+    await getPostRequests(this.options.api, draft).deletePost();
+    await this.options.store.updateDraft(draft.id, { postId: randomUUID() });
   }
 }

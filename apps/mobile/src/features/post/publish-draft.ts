@@ -1,9 +1,9 @@
 import type { ApiClient } from '@short-video/client/api-client';
 import { NetworkError } from '@short-video/client/http';
-import type { EditSpec } from '@short-video/contract/edit-spec';
 import { ApiError } from '@short-video/contract/errors';
 import type { FileSystem } from '../../dependencies/file-system';
 import type { Draft } from './draft';
+import { toEditSpec } from './to-edit-spec';
 
 const RENDER_POLL_INTERVAL_MS = 700;
 
@@ -19,45 +19,60 @@ export function waitMs(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
-async function uploadEdit(draft: Draft, { api, fileSystem, signal, onProgress }: PublishOptions): Promise<EditSpec> {
-  const files = draft.segments.map(({ uploadId, path }) => ({
+async function uploadFiles({ segments, overlayFile }: Draft, { api, fileSystem, signal, onProgress }: PublishOptions): Promise<void> {
+  const files = (overlayFile ? [...segments, overlayFile] : segments).map(({ type, uploadId, path }) => ({
     id: uploadId,
+    mediaType: type,
     source: fileSystem.openUploadSource(fileSystem.getUri(path)),
   }));
   const totalByteCount = files.reduce((sum, { source }) => sum + source.byteCount, 0);
   let finishedByteCount = 0;
-  for (const { id, source } of files) {
+  for (const { id, mediaType, source } of files) {
     await api.uploadFile({
       id,
-      mediaType: 'video',
+      mediaType,
       source,
       signal,
       onProgress: (byteCount) => onProgress((finishedByteCount + byteCount) / totalByteCount),
     });
     finishedByteCount += source.byteCount;
   }
-  return {
-    ...draft.editState,
-    segments: draft.segments.map(({ uploadId, speedFactor }) => ({ uploadId, speedFactor })),
-  };
 }
 
 function assertNotAborted(signal: AbortSignal, draft: Draft): void {
   if (signal.aborted) throw new NetworkError(`posting of draftId=${draft.id} was aborted`);
 }
 
+/** The requests for the video or the story that `draft` becomes. */
+export function getPostRequests(api: ApiClient, draft: Draft) {
+  const { postId: id, caption, audience, commentsOn, geo } = draft;
+  const editSpec = toEditSpec(draft);
+  if (draft.mode === 'story') {
+    return {
+      createPost: () => api.createStory({ id, editSpec }),
+      getPost: () => api.getStory(id),
+      deletePost: () => api.deleteStory(id),
+    };
+  }
+  return {
+    createPost: () => api.createVideo({ id, caption, audience, commentsOn, geo, editSpec }),
+    getPost: () => api.getVideo(id),
+    deletePost: () => api.deleteVideo(id),
+  };
+}
+
 /** One attempt to upload, post and await a draft. A later attempt continues where this one stopped. */
 export async function publishDraft(draft: Draft, options: PublishOptions): Promise<void> {
   const { api, signal } = options;
-  const { videoId, caption, audience, commentsOn, geo } = draft;
-  const editSpec = await uploadEdit(draft, options);
+  await uploadFiles(draft, options);
   assertNotAborted(signal, draft);
 
-  let video = await api.createVideo({ id: videoId, caption, audience, commentsOn, geo, editSpec });
-  while (video.status === 'processing') {
+  const { createPost, getPost } = getPostRequests(api, draft);
+  let post = await createPost();
+  while (post.status === 'processing') {
     await waitMs(RENDER_POLL_INTERVAL_MS);
     assertNotAborted(signal, draft);
-    video = await api.getVideo(videoId);
+    post = await getPost();
   }
-  if (video.status === 'failed') throw new ApiError('render_failed', `videoId=${videoId} has status=failed`);
+  if (post.status === 'failed') throw new ApiError('render_failed', `postId=${draft.postId} has status=failed`);
 }

@@ -57,7 +57,7 @@ export interface Overlay {
 export interface DraftSound {
   id: string;
   title: string;
-  mediaUrl: string;
+  audioUrl: string;
   durationSec: number;
   /** Whether the segments were recorded to the Sound, so that a trim must cut both alike. */
   isSynced: boolean;
@@ -72,6 +72,6 @@ export function isOverlayEmpty({ items, strokes }: Overlay): boolean {
   return items.length === 0 && strokes.length === 0;
 }
 
-export function toDraftSound({ id, title, mediaUrl, durationSec }: Omit<DraftSound, 'isSynced'>, { isSynced }: Pick<DraftSound, 'isSynced'>): DraftSound {
-  return { id, title, mediaUrl, durationSec, isSynced };
+export function toDraftSound({ id, title, audioUrl, durationSec }: Omit<DraftSound, 'isSynced'>, { isSynced }: Pick<DraftSound, 'isSynced'>): DraftSound {
+  return { id, title, audioUrl, durationSec, isSynced };
 }

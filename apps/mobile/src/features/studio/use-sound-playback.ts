@@ -13,11 +13,11 @@ interface SoundPlayback extends Pick<VideoPlayer, 'volume' | 'playbackRate'> {
 
 /** Plays through expo-video, because recording at 0.3x needs a rate of 3.33 and expo-audio stops at 2. */
 export function useSoundPlayback({ sound, isPlaying, startSec, restartKey, volume, playbackRate }: SoundPlayback): void {
-  const mediaUrl = sound?.mediaUrl;
-  const player = useVideoPlayer(mediaUrl ? { uri: mediaUrl, useCaching: true } : null);
+  const audioUrl = sound?.audioUrl;
+  const player = useVideoPlayer(audioUrl ? { uri: audioUrl, useCaching: true } : null);
   const currentTime = sound ? startSec % sound.durationSec : 0;
 
   useEffect(() => configurePlayer(player, { loop: true, preservesPitch: true, volume }), [player, volume]);
-  useEffect(() => configurePlayer(player, { currentTime }), [player, currentTime, mediaUrl, restartKey]);
-  useEffect(() => setPlaying(player, isPlaying && mediaUrl !== undefined, playbackRate), [player, isPlaying, mediaUrl, playbackRate]);
+  useEffect(() => configurePlayer(player, { currentTime }), [player, currentTime, audioUrl, restartKey]);
+  useEffect(() => setPlaying(player, isPlaying && audioUrl !== undefined, playbackRate), [player, isPlaying, audioUrl, playbackRate]);
 }

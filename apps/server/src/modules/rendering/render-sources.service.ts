@@ -3,7 +3,7 @@ import { ApiError } from '@short-video/contract/errors';
 import pMap from 'p-map';
 import type { Sharp } from 'sharp';
 import type { Context } from '../../context';
-import { requireUsableSound } from '../sounds/sounds.service';
+import { requireUsableSound } from '../sounds/sounds.repository';
 import { convertImageUpload } from '../uploads/uploaded-images.service';
 import { openVideoUpload, type VideoFile } from '../uploads/uploaded-media.service';
 import type { UploadParams } from '../uploads/uploads.service';

@@ -15,7 +15,10 @@ interface RenderParams extends EditParams {
   signal?: AbortSignal;
 }
 
-export type EditProperties = Pick<RenderPlan, 'durationSec' | 'width' | 'height'>;
+export interface EditProperties extends Pick<RenderPlan, 'durationSec' | 'width' | 'height'> {
+  /** Whether the video has audio, all of it from its own segments. */
+  hasOriginalAudio: boolean;
+}
 
 export interface RenderedFiles {
   mediaKey: string;
@@ -29,8 +32,9 @@ async function planRender(context: Context, params: EditParams, workDirectory: s
 /** Probes the uploads of an edit without rendering it. Throws an ApiError that names the cause. */
 export function validateEdit(context: Context, params: EditParams): Promise<EditProperties> {
   return runInTemporaryDirectory(async (directory) => {
-    const { durationSec, width, height } = await planRender(context, params, directory);
-    return { durationSec, width, height };
+    const { durationSec, width, height, sound, volumes, segments } = await planRender(context, params, directory);
+    const hasOriginalAudio = !sound && volumes.original > 0 && segments.some((segment) => segment.audio);
+    return { durationSec, width, height, hasOriginalAudio };
   });
 }
 

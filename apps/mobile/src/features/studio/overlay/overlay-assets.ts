@@ -3,26 +3,28 @@ import { queryOptions } from '@tanstack/react-query';
 import { FONTS } from './fonts';
 import { STICKERS } from './stickers';
 
+/** Functions keep the native objects out of reach of `cache-updates.ts`, which visits all cached data. */
 export interface OverlayAssets {
-  fontProvider: SkTypefaceFontProvider;
-  stickerImages: Map<string, SkImage>;
+  getFontProvider: () => SkTypefaceFontProvider;
+  getStickerImage: (name: string) => SkImage | undefined;
 }
 
 async function loadOverlayAssets(): Promise<OverlayAssets> {
-  const assets: OverlayAssets = { fontProvider: Skia.TypefaceFontProvider.Make(), stickerImages: new Map() };
+  const fontProvider = Skia.TypefaceFontProvider.Make();
+  const stickerImages = new Map<string, SkImage>();
   await Promise.all([
     ...Object.entries(FONTS).map(async ([name, source]) => {
       const typeface = await loadData(source, (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data));
       if (!typeface) throw new Error(`cannot decode font name=${name}`);
-      assets.fontProvider.registerFont(typeface, name);
+      fontProvider.registerFont(typeface, name);
     }),
     ...Object.entries(STICKERS).map(async ([name, source]) => {
       const image = await loadData(source, (data) => Skia.Image.MakeImageFromEncoded(data));
       if (!image) throw new Error(`cannot decode sticker name=${name}`);
-      assets.stickerImages.set(name, image);
+      stickerImages.set(name, image);
     }),
   ]);
-  return assets;
+  return { getFontProvider: () => fontProvider, getStickerImage: (name) => stickerImages.get(name) };
 }
 
 export const overlayAssetsQuery = queryOptions({

@@ -14,9 +14,9 @@ export interface ItemPicture extends Size {
   picture: SkPicture;
 }
 
-function createTextPicture({ text, font, color, opacity }: TextItem, { fontProvider }: OverlayAssets): ItemPicture {
+function createTextPicture({ text, font, color, opacity }: TextItem, assets: OverlayAssets): ItemPicture {
   // On a phone, a paragraph takes the glyphs that the font lacks, such as emoji, from the system's fonts.
-  const paragraph = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Center }, fontProvider)
+  const paragraph = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Center }, assets.getFontProvider())
     .pushStyle({ fontFamilies: [font], fontSize: FONT_SIZE_PX, color: Skia.Color(color) })
     .addText(text.trim())
     .build();
@@ -33,8 +33,8 @@ function createTextPicture({ text, font, color, opacity }: TextItem, { fontProvi
   return { picture, width: paragraph.getLongestLine(), height: paragraph.getHeight() };
 }
 
-function createStickerPicture(sticker: StickerName, { stickerImages }: OverlayAssets): ItemPicture {
-  const image = stickerImages.get(sticker);
+function createStickerPicture(sticker: StickerName, assets: OverlayAssets): ItemPicture {
+  const image = assets.getStickerImage(sticker);
   if (!image) throw new Error(`unknown sticker=${sticker}`);
   const source = Skia.XYWHRect(0, 0, image.width(), image.height());
   const target = Skia.XYWHRect(-STICKER_EDGE_PX / 2, -STICKER_EDGE_PX / 2, STICKER_EDGE_PX, STICKER_EDGE_PX);

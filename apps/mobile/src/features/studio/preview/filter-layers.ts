@@ -1,4 +1,4 @@
-import { COLOR_GRADES, type FilterName, mapChannels, type Rgb } from '@short-video/contract/color-filters';
+import { COLOR_GRADES, type FilterName, getColorMatrix, mapChannels, type Rgb } from '@short-video/contract/color-filters';
 
 export interface FilterLayer {
   mixBlendMode: 'saturation' | 'multiply' | 'color-dodge' | 'screen' | 'color-burn';
@@ -36,4 +36,10 @@ export function listFilterLayers(filter: FilterName): FilterLayer[] {
     { mixBlendMode: 'color-burn', backgroundColor: formatChannels((channel) => Math.min(1, 1 / (1 - lift[channel]))) },
   ];
   return layers.filter((layer) => layer.backgroundColor !== NEUTRAL_COLORS[layer.mixBlendMode]);
+}
+
+/** Skia's 4x5 form, which adds a column and a row for alpha. */
+export function getSkiaColorMatrix(filter: FilterName): number[] {
+  const colorRows = getColorMatrix(filter).flatMap((row) => [...row.slice(0, 3), 0, ...row.slice(3)]);
+  return [...colorRows, 0, 0, 0, 1, 0];
 }
