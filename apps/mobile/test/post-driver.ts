@@ -6,5 +6,6 @@ export async function importClip(phone: Phone, bytes: Uint8Array, caption: strin
   phone.mediaLibrary.setNextPick(bytes);
   await pressControl('Create');
   await pressControl('Choose from gallery');
+  await pressControl('Next');
   await enterText('Caption', caption);
 }

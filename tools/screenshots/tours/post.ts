@@ -1,20 +1,89 @@
 import { createDemoClip } from '../../../apps/server/dev/seed/clips/demo-media';
-import type { Tour } from '../tour';
+import type { Tour, TourContext } from '../tour';
+
+async function dragMouse(
+  { page }: TourContext,
+  [start, ...points]: [[number, number], ...[number, number][]],
+): Promise<void> {
+  await page.mouse.move(...start);
+  await page.mouse.down();
+  for (const point of points) await page.mouse.move(...point, { steps: 4 });
+  await page.mouse.up();
+}
+
+async function visitCamera({ page, pressControl, captureScreen }: TourContext): Promise<void> {
+  await pressControl('Story', 'radio');
+  await captureScreen('studio-camera');
+  await pressControl('Post', 'radio');
+  await pressControl('Timer');
+  await pressControl('Record');
+  await captureScreen('studio-countdown');
+  await page.getByRole('button', { name: 'Stop recording' }).waitFor();
+  await captureScreen('studio-recording');
+  await pressControl('Stop recording');
+  await pressControl('Speed');
+  await captureScreen('studio-segments');
+}
+
+async function visitEditor(context: TourContext): Promise<void> {
+  const { page, pressControl, captureScreen } = context;
+  await pressControl('Text');
+  await page.getByLabel('Your text').fill('Golden hour\nЗолотой час');
+  await pressControl('Script', 'radio');
+  await captureScreen('studio-text');
+  await pressControl('Done');
+  await page.getByLabel(/^Edit text/).waitFor();
+  await dragMouse(context, [
+    [195, 392],
+    [180, 200],
+  ]);
+
+  await pressControl('Stickers');
+  await captureScreen('studio-stickers');
+  await pressControl('Add sticker: cool');
+
+  const panelSteps = {
+    Draw: () =>
+      dragMouse(context, [
+        [80, 520],
+        [150, 560],
+        [230, 520],
+        [300, 560],
+      ]),
+    Filters: () => pressControl('Teal', 'radio'),
+    Effects: () => pressControl('Vignette', 'radio'),
+    Trim: () => page.getByLabel('Trim start').dragTo(page.getByTestId('thumbnail').nth(2), { force: true, steps: 4 }),
+    Volume: () => Promise.resolve(),
+  };
+  for (const [panel, runStep] of Object.entries(panelSteps)) {
+    await pressControl(panel);
+    await runStep();
+    await captureScreen(`studio-${panel.toLowerCase()}`);
+    await pressControl('Done');
+  }
+  await captureScreen('studio-editor');
+}
 
 export const tour: Tour = {
   handle: 'maya',
-  run: async ({ page, pressControl, captureScreen }) => {
+  run: async (context) => {
+    const { page, pressControl, captureScreen } = context;
     const buffer = await createDemoClip({ foreground: 'mountains', palette: 'sunset', seed: 0 });
     page.once('filechooser', (chooser) => void chooser.setFiles({ name: 'clip.mp4', mimeType: 'video/mp4', buffer }));
     await pressControl('Create');
     await pressControl('Choose from gallery');
+    await visitEditor(context);
+    await pressControl('Next');
     await page.getByLabel('Caption').fill('Back on the ridge #s');
     await captureScreen('post');
 
     await pressControl('Save draft');
     await pressControl('Profile', 'tab');
-    await captureScreen('post-profile');
     await pressControl(/Drafts/);
     await captureScreen('post-drafts');
+
+    await pressControl('Back');
+    await pressControl('Create');
+    await visitCamera(context);
   },
 };

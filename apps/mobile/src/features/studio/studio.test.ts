@@ -1,0 +1,304 @@
+import { randomUUID } from 'node:crypto';
+import { soundRoutes } from '@short-video/contract/sounds';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
+import { Dimensions, Linking } from 'react-native';
+import {
+  enterText,
+  launchApp,
+  pressAlertButton,
+  pressControl,
+  relaunchApp,
+  setAppState,
+} from '../../../test/app-driver';
+import { buildUser } from '../../../test/builders';
+import { createMockedPhone, mockRoute, openScreen, SERVER_URL } from '../../../test/mock-server';
+import { performGesture } from '../../../test/player-driver';
+import { addText, moveSlider, recordSegment, selectSpeed, stepTrimHandle } from '../../../test/studio-driver';
+import { toEditSpec } from '../post/to-edit-spec';
+
+const AUDIO_URL = `${SERVER_URL}/anthem.m4a`;
+
+const playSpy = jest.spyOn(requireNativeModule('ExpoVideo').VideoPlayer.prototype, 'play');
+beforeEach(() => playSpy.mockClear());
+const findSoundPlayer = () => playSpy.mock.contexts.findLast(({ source }) => source?.uri === AUDIO_URL);
+const findClipPlayer = () => playSpy.mock.contexts.findLast(({ source }) => source?.uri.startsWith('file:'));
+
+async function readStoredDraft(phone) {
+  const [row] = await phone.database.getAllAsync('select json from drafts', []);
+  return JSON.parse(row.json);
+}
+
+async function openCameraWithSound() {
+  const owner = buildUser();
+  const sound = { id: randomUUID(), title: 'Anthem', ownerId: owner.id, owner, audioUrl: AUDIO_URL, durationSec: 30 };
+  mockRoute(soundRoutes.getSound, () => ({ ...sound, sourceVideoId: null, coverUrl: null, useCount: 0 }));
+  const phone = await openScreen(`/create?soundId=${sound.id}&hashtag=dance`);
+  await screen.findByText('Anthem');
+  return phone;
+}
+
+async function openEditor(openCamera = () => openScreen('/create')) {
+  const phone = await openCamera();
+  phone.camera.nextCapture.durationSec = 10;
+  await recordSegment();
+  await pressControl('Done recording');
+  await screen.findByRole('button', { name: 'Next' });
+  return phone;
+}
+
+describe('the camera', () => {
+  it('counts each segment after its own speed factor, beside a gallery clip', async () => {
+    const phone = await openScreen('/create');
+    phone.camera.nextCapture.durationSec = 6;
+    phone.mediaLibrary.setNextPick(new Uint8Array(1), { durationSec: 5 });
+
+    await selectSpeed('3x');
+    await recordSegment();
+    await pressControl('Choose from gallery');
+
+    expect(await screen.findByLabelText('2 clips, 0:07 of 1:00')).toBeOnTheScreen();
+  });
+
+  it('records while the button is held', async () => {
+    await openScreen('/create');
+
+    await fireEvent(await screen.findByRole('button', { name: 'Record', disabled: false }), 'longPress');
+    await fireEvent(await screen.findByRole('button', { name: 'Stop recording' }), 'pressOut');
+
+    expect(await screen.findByLabelText(/^1 clip,/)).toBeOnTheScreen();
+  });
+
+  it('shows the countdown of the timer', async () => {
+    await openScreen('/create');
+
+    for (const name of ['Timer', 'Timer', 'Record']) await pressControl(name);
+
+    expect(await screen.findByRole('timer')).toHaveTextContent(/^\d+$/);
+  });
+
+  it('deletes the last segment and its file', async () => {
+    const phone = await openScreen('/create');
+    await recordSegment();
+    const firstPaths = phone.fileSystem.listPaths();
+    await recordSegment();
+
+    await pressControl('Delete last clip');
+    await pressAlertButton('Delete');
+
+    await waitFor(() => expect(phone.fileSystem.listPaths()).toEqual(firstPaths));
+  });
+
+  it('passes the torch and the pinch zoom to the device', async () => {
+    const phone = await openScreen('/create');
+
+    await pressControl('Torch');
+    await performGesture('zoom', [{ scale: 1 }, { scale: 1 }, { scale: 2 }]);
+
+    await waitFor(() => expect(phone.camera.previewProps).toMatchObject({ isTorchOn: true, zoom: 0.2 }));
+  });
+
+  it('keeps the segment and starts a new one when it flips during a recording', async () => {
+    const phone = await openScreen('/create');
+    await pressControl('Record');
+    await screen.findByRole('button', { name: 'Stop recording' });
+
+    await pressControl('Flip');
+
+    expect(await screen.findByLabelText(/^1 clip,/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Stop recording' })).toBeOnTheScreen();
+    expect(phone.camera.previewProps.facing).toBe('front');
+  });
+
+  it('keeps a recording that a phone call ends', async () => {
+    const phone = await openScreen('/create');
+    await pressControl('Record');
+
+    await act(() => phone.camera.endRecording());
+
+    expect(await screen.findByLabelText(/^1 clip,/)).toBeOnTheScreen();
+  });
+
+  it('keeps the recording, then releases the device, when the app goes to the background', async () => {
+    const phone = await openScreen('/create');
+    await pressControl('Record');
+
+    await setAppState('background');
+
+    await waitFor(() => expect(phone.camera.previewProps).toBeNull());
+    expect((await readStoredDraft(phone)).segments).toHaveLength(1);
+  });
+
+  it('keeps the earlier segments when a recording fails on a full disk', async () => {
+    const phone = await openScreen('/create');
+    await recordSegment();
+    phone.camera.recordingOutcome = 'reject';
+
+    await recordSegment();
+
+    expect(await screen.findByText(/That clip couldn’t be saved/)).toBeOnTheScreen();
+    expect((await readStoredDraft(phone)).segments).toHaveLength(1);
+  });
+
+  it.each([
+    ['hasCamera', 'Camera access is off'],
+    ['hasMicrophone', 'Microphone access is off'],
+  ])('explains %s=false and opens the system settings', async (permission, title) => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockClear();
+    const phone = await createMockedPhone();
+    phone.camera.permissions[permission] = false;
+    await launchApp(phone, '/create');
+
+    await pressControl('Open settings');
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('continues the Sound after the last segment, at the inverse of the speed factor', async () => {
+    await openCameraWithSound();
+    await recordSegment();
+
+    await selectSpeed('0.3x');
+    await pressControl('Record');
+
+    await waitFor(() => expect(findSoundPlayer().playing).toBe(true));
+    expect(findSoundPlayer()).toMatchObject({ currentTime: 1, playbackRate: 1 / 0.3 });
+  });
+});
+
+describe('the editor', () => {
+  it('plays the next segment at its own speed when one ends', async () => {
+    await openScreen('/create');
+    await recordSegment();
+    await selectSpeed('2x');
+    await recordSegment();
+    await pressControl('Done recording');
+    await waitFor(() => expect(findClipPlayer().playbackRate).toBe(1));
+
+    await act(() => findClipPlayer().emit('playToEnd'));
+
+    expect(findClipPlayer()).toMatchObject({ playing: true, playbackRate: 2 });
+  });
+
+  it('plays both volumes as they are set', async () => {
+    await openEditor(openCameraWithSound);
+
+    await pressControl('Volume');
+    await moveSlider('Original', 20);
+    await moveSlider('Music', 70);
+
+    expect([findClipPlayer().volume, findSoundPlayer().volume]).toEqual([0.2, 0.7]);
+  });
+
+  it('trims to where a handle is dragged', async () => {
+    await openEditor();
+    await pressControl('Trim');
+    const stripWidth = Dimensions.get('window').width - 88;
+
+    await performGesture('trim-endSec', [{ translationX: -0.3 * stripWidth }]);
+
+    expect(await screen.findByText('7.0s selected')).toBeOnTheScreen();
+  });
+
+  it('trims a Sound together with the segments that were recorded to it', async () => {
+    const phone = await openEditor(openCameraWithSound);
+
+    await pressControl('Trim');
+    await stepTrimHandle('Trim start', 'increment');
+
+    expect(toEditSpec(await readStoredDraft(phone))).toMatchObject({ trim: { startSec: 0.5 }, soundStartSec: 0.5 });
+  });
+
+  it('cuts a long gallery clip to three minutes', async () => {
+    const phone = await openScreen('/create');
+    phone.mediaLibrary.setNextPick(new Uint8Array(1), { durationSec: 400 });
+
+    await pressControl('Choose from gallery');
+    await screen.findByRole('button', { name: 'Next' });
+
+    expect(toEditSpec(await readStoredDraft(phone)).trim).toEqual({ startSec: 0, endSec: 180 });
+  });
+
+  it.each([
+    [
+      'drag-item',
+      [0, 0, 39].map((translationX) => ({ x: 195 + translationX, y: 346, translationX, translationY: 0 })),
+      { x: 0.6 },
+    ],
+    ['pinch-item', [1, 1, 2].map((scale) => ({ focalX: 195, focalY: 346, scale })), { scale: 2 }],
+    ['rotate-item', [0, 0, 1].map((rotation) => ({ anchorX: 195, anchorY: 346, rotation })), { rotationRad: 1 }],
+  ])('moves a sticker with the gesture %s', async (testId, events, expectedPlacement) => {
+    const phone = await openEditor();
+    await pressControl('Stickers');
+    await pressControl('Add sticker: fire');
+    await screen.findByLabelText('Edit sticker: fire');
+
+    await performGesture(testId, events);
+
+    await waitFor(async () =>
+      expect((await readStoredDraft(phone)).editState.items[0].placement).toMatchObject(expectedPlacement),
+    );
+  });
+
+  it('draws with the chosen colour and width', async () => {
+    const phone = await openEditor();
+    await pressControl('Draw');
+    await pressControl('Black', 'radio');
+    await moveSlider('Width', 30);
+
+    await performGesture('draw', [{ x: 39, y: 0 }]);
+
+    await waitFor(async () =>
+      expect((await readStoredDraft(phone)).editState.strokes).toEqual([
+        { color: '#000000', widthPx: 30, isEraser: false, points: [{ x: 0.1, y: 0 }] },
+      ]),
+    );
+  });
+
+  it('undoes a text and its opacity in one step', async () => {
+    await openEditor();
+    await addText('Hello', 50);
+
+    await pressControl('Undo');
+
+    expect(screen.queryByLabelText('Edit text: Hello')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  it('redoes an edit that was undone', async () => {
+    await openEditor();
+    await pressControl('Effects');
+    await pressControl('Shake', 'radio');
+    await pressControl('Undo');
+
+    await pressControl('Redo');
+
+    expect(screen.getByRole('radio', { name: 'Shake' })).toBeChecked();
+  });
+
+  it('reopens a draft with its segments, edits and caption after a relaunch', async () => {
+    const phone = await openEditor();
+    await addText('Hello');
+    await pressControl('Next');
+    await enterText('Caption', 'Half a sent');
+
+    await relaunchApp(phone, '/drafts');
+    await pressControl('Edit');
+
+    expect(await screen.findByLabelText('Edit text: Hello')).toBeOnTheScreen();
+    await pressControl('Next');
+    expect(await screen.findByLabelText('Caption')).toHaveDisplayValue('Half a sent');
+    await pressControl('Back');
+    await pressControl('Back');
+    expect(await screen.findByLabelText('1 clip, 0:10 of 1:00')).toBeOnTheScreen();
+  });
+
+  it("starts the caption with the route's hashtag", async () => {
+    await openEditor(openCameraWithSound);
+
+    await pressControl('Next');
+
+    expect(await screen.findByLabelText('Caption')).toHaveDisplayValue('#dance ');
+  });
+});
