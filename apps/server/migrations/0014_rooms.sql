@@ -39,6 +39,7 @@ create table room_feeds (
   unique (room_id, user_id),
   foreign key (room_id, user_id) references room_participants on delete cascade
 );
+create index on room_feeds (user_id);
 
 create table room_subscriptions (
   room_id uuid not null,

@@ -1,3 +1,5 @@
 import type { ServerModule } from '../../server-module';
+import { battleJobs } from './battles.jobs';
+import { battleHandlers } from './battles.routes';
 
-export const battlesModule: ServerModule = {};
+export const battlesModule: ServerModule = { routes: battleHandlers, jobs: battleJobs };

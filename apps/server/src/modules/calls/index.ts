@@ -1,3 +1,5 @@
 import type { ServerModule } from '../../server-module';
+import { callJobs } from './calls.jobs';
+import { callHandlers } from './calls.routes';
 
-export const callsModule: ServerModule = {};
+export const callsModule: ServerModule = { routes: callHandlers, jobs: callJobs };

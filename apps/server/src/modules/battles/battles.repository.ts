@@ -1,0 +1,62 @@
+import { type InferResult, type Insertable, sql, type Updateable } from 'kysely';
+import type { QueryContext } from '../../infra/database/database';
+import type { Battles } from '../../infra/database/schema.generated';
+
+const IS_OPEN = sql<boolean>`battles.status in ('invited', 'active')`;
+
+function selectBattles({ db }: QueryContext) {
+  return db
+    .selectFrom('battles')
+    .innerJoin('liveStreams as inviting', 'inviting.id', 'invitingStreamId')
+    .innerJoin('liveStreams as invited', 'invited.id', 'invitedStreamId')
+    .selectAll('battles')
+    .select(['inviting.hostId as invitingHostId', 'invited.hostId as invitedHostId']);
+}
+
+export type BattleRow = InferResult<ReturnType<typeof selectBattles>>[number];
+
+export function findBattle(context: QueryContext, battleId: string): Promise<BattleRow | undefined> {
+  return selectBattles(context).where('battles.id', '=', battleId).executeTakeFirst();
+}
+
+export function getBattle(context: QueryContext, battleId: string): Promise<BattleRow> {
+  return selectBattles(context).where('battles.id', '=', battleId).executeTakeFirstOrThrow();
+}
+
+/** A stream has at most one battle that is invited or active. Its deadline may have passed. */
+export function findOpenBattle(context: QueryContext, streamId: string): Promise<BattleRow | undefined> {
+  return selectBattles(context)
+    .where(IS_OPEN)
+    .where((eb) => eb.or({ invitingStreamId: streamId, invitedStreamId: streamId }))
+    .executeTakeFirst();
+}
+
+export function listOverdueBattles(context: QueryContext): Promise<BattleRow[]> {
+  return selectBattles(context).where(IS_OPEN).where('endsAt', '<=', context.clock.now()).execute();
+}
+
+export async function insertBattle({ db }: QueryContext, battle: Insertable<Battles>): Promise<void> {
+  await db.insertInto('battles').values(battle).execute();
+}
+
+export async function updateBattle(
+  { db }: QueryContext,
+  battleId: string,
+  changes: Updateable<Battles>,
+): Promise<void> {
+  await db.updateTable('battles').set(changes).where('id', '=', battleId).execute();
+}
+
+/** Does nothing unless the stream is in a battle whose deadline has not passed. */
+export async function addBattleScore({ db, clock }: QueryContext, streamId: string, coins: number): Promise<void> {
+  await db
+    .updateTable('battles')
+    .set({
+      invitingScore: sql`inviting_score + case inviting_stream_id when ${streamId} then ${coins} else 0 end`,
+      invitedScore: sql`invited_score + case invited_stream_id when ${streamId} then ${coins} else 0 end`,
+    })
+    .where((eb) => eb.or({ invitingStreamId: streamId, invitedStreamId: streamId }))
+    .where('status', '=', 'active')
+    .where('endsAt', '>', clock.now())
+    .execute();
+}
