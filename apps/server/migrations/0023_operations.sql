@@ -19,7 +19,7 @@ create table job_runners (
 
 -- A row exists while one request reads or writes an upload.
 create unlogged table upload_locks (
-  upload_id text primary key,
+  upload_key text primary key,
   holder_id uuid not null,
   is_release_requested boolean not null default false,
   expires_at timestamptz not null

@@ -1,5 +1,6 @@
 import { ApiError } from '@short-video/contract/errors';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { Redis } from 'ioredis';
+import { RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
 
 interface RateLimit {
   maxCount: number;
@@ -11,8 +12,13 @@ export interface RateLimiter {
   consumeQuota: (key: string, limit: RateLimit) => Promise<void>;
 }
 
-export function createRateLimiter(): RateLimiter {
-  const counters = new RateLimiterMemory({ points: Number.MAX_SAFE_INTEGER, duration: 60 });
+/** Without Redis, and while Redis is down, each process counts for itself. */
+export function createRateLimiter(redis?: Redis): RateLimiter {
+  const options = { points: Number.MAX_SAFE_INTEGER, duration: 60 };
+  const localCounters = new RateLimiterMemory(options);
+  const counters = redis
+    ? new RateLimiterRedis({ ...options, storeClient: redis, insuranceLimiter: localCounters })
+    : localCounters;
   return {
     consumeQuota: async (key, { maxCount, windowSec }) => {
       const { consumedPoints, msBeforeNext } = await counters.consume(key, 1, { customDuration: windowSec });

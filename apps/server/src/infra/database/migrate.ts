@@ -22,6 +22,7 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
+/** Applies the pending migrations in one transaction. Processes that start together take turns. */
 export async function migrateDatabase({
   db,
   pool,
@@ -31,10 +32,17 @@ export async function migrateDatabase({
   pool: pg.Pool;
   logger: Logger;
 }): Promise<void> {
-  await pool.query('select').catch((cause: NodeJS.ErrnoException) => {
+  const lockClient = await pool.connect().catch((cause: NodeJS.ErrnoException) => {
     throw new StartupError(`Cannot connect to PostgreSQL (${cause.message || cause.code}). Check DATABASE_URL.`);
   });
-  await runMigrations({ pgPool: pool, logger: createJobLogger(logger) });
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  if (error) throw new Error('database migration failed', { cause: error });
+  try {
+    await lockClient.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);
+    await runMigrations({ pgPool: pool, logger: createJobLogger(logger) });
+    const { error, results = [] } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    if (error) throw new Error('database migration failed', { cause: error });
+    for (const { migrationName } of results) logger.info({ migrationName }, 'migration applied');
+  } finally {
+    // Closing the connection releases its lock.
+    lockClient.release(true);
+  }
 }

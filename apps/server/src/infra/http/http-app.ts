@@ -15,6 +15,7 @@ import helmet from 'helmet';
 import type { z } from 'zod';
 import type { Context } from '../../context';
 import type { ServerModule } from '../../server-module';
+import { parseOutput } from '../parse-output';
 import { toApiError } from '../to-api-error';
 import { registerRoute } from './register-route';
 import type { Authenticate } from './route-handler';
@@ -31,6 +32,7 @@ const setSecurityHeaders = helmet({
 function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const problem = toApiError(error, request.log).toProblem();
   if (problem.data?.retryAfterSec) reply.header('Retry-After', problem.data.retryAfterSec);
+  reply.headers({ 'Cache-Control': 'no-store', 'X-Request-Id': request.id });
   reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem));
 }
 
@@ -54,11 +56,10 @@ export async function createHttpApp(
     const { data, error } = schema.safeParse(input, { reportInput: true });
     return { value: data, error };
   });
-  // Parsing removes every property that the response schema does not declare.
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
       (response) =>
-        JSON.stringify(schema.parse(response)),
+        JSON.stringify(parseOutput(schema, response)),
   );
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler((request) => {

@@ -37,7 +37,7 @@ async function runEventHandler(
     const validPayload = handler.event.payload.parse(payload, { reportInput: true });
     return (await handler.run(context, { ...socket.data, socket, payload: validPayload })) ?? {};
   } catch (error) {
-    return { error: toApiError(error, context.logger).toProblem() };
+    return { error: toApiError(error, context.logger.child({ eventName: handler?.event.name })).toProblem() };
   }
 }
 
@@ -52,7 +52,14 @@ export function acceptSockets(
   const handlers = new Map<string, EventHandler>(
     modules.flatMap((module) => module.events ?? []).map((handler) => [handler.event.name, handler]),
   );
-  const pendingDisconnects = new Set<Promise<unknown>>();
+  const runningHandlers = new Set<Promise<unknown>>();
+
+  function trackHandler(promise: Promise<unknown>): void {
+    runningHandlers.add(promise);
+    promise
+      .catch((error: unknown) => logger.error({ err: error }, 'socket handler failed'))
+      .finally(() => runningHandlers.delete(promise));
+  }
 
   io.use((socket, next) => {
     authenticate(context, socket.handshake.auth.sessionToken).then(
@@ -68,15 +75,11 @@ export function acceptSockets(
     void socket.join([getUserChannel(socket.data.viewerId), getSessionChannel(socket.data.sessionId)]);
     socket.onAny((name: string, ...eventArguments: unknown[]) => {
       const acknowledge = typeof eventArguments.at(-1) === 'function' ? (eventArguments.pop() as Acknowledge) : null;
-      void runEventHandler(context, socket, handlers.get(name), eventArguments[0]).then(acknowledge);
+      trackHandler(runEventHandler(context, socket, handlers.get(name), eventArguments[0]).then(acknowledge));
     });
     socket.on('disconnect', () => {
       for (const { handleDisconnect } of modules) {
-        if (!handleDisconnect) continue;
-        const promise: Promise<unknown> = handleDisconnect(context, socket)
-          .catch((error: unknown) => logger.error({ err: error }, 'disconnect handler failed'))
-          .finally(() => pendingDisconnects.delete(promise));
-        pendingDisconnects.add(promise);
+        if (handleDisconnect) trackHandler(handleDisconnect(context, socket));
       }
     });
   });
@@ -85,6 +88,6 @@ export function acceptSockets(
   return async () => {
     // Closing the transport, unlike socket.disconnect(), makes each client reconnect with a randomized backoff.
     io.engine.close();
-    await Promise.all(pendingDisconnects);
+    await Promise.allSettled(runningHandlers);
   };
 }

@@ -1,9 +1,7 @@
 import { MAX_EVENT_BYTE_COUNT } from '@short-video/contract/limits';
 import type { ServerEvent } from '@short-video/contract/realtime';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import type pg from 'pg';
-import type { Logger } from 'pino';
-import { type DefaultEventsMap, Server, type Socket } from 'socket.io';
+import { type DefaultEventsMap, Server, type ServerOptions, type Socket } from 'socket.io';
+import { parseOutput } from '../parse-output';
 
 export interface SocketData {
   viewerId: string;
@@ -13,16 +11,24 @@ export interface SocketData {
 export type RealtimeServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
 export type RealtimeSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
 
-export function createRealtimeServer(pool: pg.Pool, logger: Logger): RealtimeServer {
-  return new Server({
+/** Carries packets between the servers. */
+export interface RealtimeBroker {
+  adapter: ServerOptions['adapter'];
+  addReconnectListener: (listener: () => void) => void;
+}
+
+export function createRealtimeServer({ adapter, addReconnectListener }: RealtimeBroker): RealtimeServer {
+  const io: RealtimeServer = new Server({
     transports: ['websocket'],
     serveClient: false,
     // A larger packet closes the socket. Up to this size, an oversized event gets an error acknowledgement.
     maxHttpBufferSize: 16 * MAX_EVENT_BYTE_COUNT,
-    adapter: createAdapter(pool, {
-      errorHandler: (error) => logger.warn({ reason: error.message }, 'realtime adapter error'),
-    }),
+    adapter,
   });
+  // Packets from other servers, revocations included, are lost during an outage of the broker. A client whose
+  // transport closes authenticates again and fetches what it missed.
+  addReconnectListener(() => io.sockets.sockets.forEach((socket) => socket.conn.close()));
+  return io;
 }
 
 /** The Socket.IO room that every socket of a user joins. */
@@ -43,5 +49,5 @@ export function emitEvent<Payload>(
   payload: NoInfer<Payload>,
 ): void {
   // Socket.IO treats an empty list of rooms as every socket.
-  if (channels.length > 0) io.to(channels).emit(event.name, event.payload.parse(payload));
+  if (channels.length > 0) io.to(channels).emit(event.name, parseOutput(event.payload, payload));
 }

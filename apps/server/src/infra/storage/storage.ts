@@ -7,7 +7,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
  * A `keyPrefix` is a whole key, or a directory without its trailing separator.
  */
 export interface Storage {
-  /** Stores the upload with id ID under the key `uploads/ID`. */
+  /** The id of an upload in this store is its key. */
   uploadStore: DataStore;
   putFile: (key: string, localPath: string) => Promise<void>;
   /** Returns a path from which the file can be read, after copying it into `workDirectory` if it is remote. */

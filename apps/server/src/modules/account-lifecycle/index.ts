@@ -1,3 +1,11 @@
 import type { ServerModule } from '../../server-module';
+import { createMediaRoute } from '../media/media.routes';
+import { accountJobs } from './account-lifecycle.jobs';
+import { accountHandlers } from './account-lifecycle.routes';
+import { requireOwnExport } from './exports.service';
 
-export const accountLifecycleModule: ServerModule = {};
+export const accountLifecycleModule: ServerModule = {
+  routes: accountHandlers,
+  jobs: accountJobs,
+  registerRawRoutes: createMediaRoute('exports', requireOwnExport),
+};

@@ -1,10 +1,14 @@
 import { handleJob } from '../../infra/jobs/job-handler';
-import { deleteExpiredUploads } from './uploads.service';
+import { deleteExpiredUploads, deleteUploadFiles } from './uploads.service';
 
 declare module '../../infra/jobs/job-queue' {
   interface JobPayloads {
     deleteExpiredUploads: EmptyPayload;
+    deleteUploadFiles: { uploadId: string };
   }
 }
 
-export const uploadJobs = [handleJob('deleteExpiredUploads', deleteExpiredUploads, { cron: '7 * * * *' })];
+export const uploadJobs = [
+  handleJob('deleteExpiredUploads', deleteExpiredUploads, { cron: '7 * * * *' }),
+  handleJob('deleteUploadFiles', (context, { uploadId }) => deleteUploadFiles(context, uploadId)),
+];

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { ApiError } from '@short-video/contract/errors';
 import { uploadRoutes } from '@short-video/contract/uploads';
 import { Server as TusServer } from '@tus/server';
@@ -5,7 +6,8 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { verifyUrlToken } from '../../infra/crypto';
 import { handleRoute } from '../../infra/http/route-handler';
-import { createUpload, getUploadPath } from './uploads.service';
+import { createUploadLocker } from './upload-locker';
+import { createUpload, getUploadKey, getUploadPath } from './uploads.service';
 
 export const uploadHandlers = [
   handleRoute(uploadRoutes.createUpload, (context, { viewerId, body }) => createUpload(context, { viewerId, body })),
@@ -16,7 +18,14 @@ export function registerTusRoutes(app: FastifyInstance, context: Context): void 
     path: uploadRoutes.createUpload.path,
     datastore: context.storage.uploadStore,
     // The default takes the query string as part of the id.
-    getFileIdFromRequest: (request) => new URL(request.url).pathname.split('/').at(-1),
+    getFileIdFromRequest: (request) => getUploadKey(path.posix.basename(new URL(request.url).pathname)),
+    locker: createUploadLocker(context),
+    // By default tus logs no failure, and sends its message to the client.
+    onResponseError: (_request, error) => {
+      if ('status_code' in error && error.status_code < 500) return undefined;
+      context.logger.error({ err: error instanceof Error ? error : new Error(error.body) }, 'upload failed');
+      return { status_code: 503, body: 'storage is unavailable; repeat the request\n' };
+    },
   });
 
   // Leaves the body unread, so that tus streams it to storage.
