@@ -1,6 +1,6 @@
 import { NotFound, type S3ClientConfig } from '@aws-sdk/client-s3';
 import { S3Store } from '@tus/s3-store';
-import { ERRORS, type Upload } from '@tus/server';
+import { ERRORS, Upload } from '@tus/server';
 
 /** The default cache never drops the entry of an upload that another server removes. */
 const disabledCache = {
@@ -14,14 +14,14 @@ export class S3UploadStore extends S3Store {
     super({ s3ClientConfig, cache: disabledCache });
   }
 
-  /** Also joins the parts of an upload whose server stopped after it had stored the last one. */
   override async getUpload(key: string): Promise<Upload> {
+    // S3Store infers completion from an error of ListParts, which some services do not return.
+    const completedByteCount = await this.findObjectByteCount(key);
+    if (completedByteCount) return new Upload({ id: key, size: completedByteCount, offset: completedByteCount });
+
     const upload = await super.getUpload(key);
-    if (upload.offset !== upload.size) return upload;
-    try {
-      await this.client.headObject({ Bucket: this.bucket, Key: key });
-    } catch (error) {
-      if (!(error instanceof NotFound)) throw error;
+    // The server that stored the last part stopped before it had joined the parts.
+    if (upload.offset === upload.size) {
       await this.finishMultipartUpload(await this.getMetadata(key), await this.retrieveParts(key));
     }
     return upload;
@@ -36,6 +36,15 @@ export class S3UploadStore extends S3Store {
       for (const Key of [key, this.partKey(key, true), this.infoKey(key)]) {
         await this.client.deleteObject({ Bucket: this.bucket, Key });
       }
+    }
+  }
+
+  private async findObjectByteCount(key: string): Promise<number | undefined> {
+    try {
+      return (await this.client.headObject({ Bucket: this.bucket, Key: key })).ContentLength;
+    } catch (error) {
+      if (error instanceof NotFound) return undefined;
+      throw error;
     }
   }
 }

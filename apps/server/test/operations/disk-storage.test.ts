@@ -1,0 +1,5 @@
+import { setUpTestServer } from '../test-server';
+import { defineStorageTests } from './storage-suite';
+
+setUpTestServer();
+defineStorageTests();
