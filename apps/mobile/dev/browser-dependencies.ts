@@ -2,6 +2,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { AppDependencies } from '../src/dependencies/app-dependencies';
 import { openDeviceDatabase } from '../src/dependencies/device-database';
 import { createServerClients } from '../src/dependencies/server-clients';
+import { createBrowserCamera } from './fakes/browser-camera';
 import { createFakeDevice } from './fakes/fake-device';
 import { createFakeFileSystem } from './fakes/fake-file-system';
 import { createFakeSecureStore } from './fakes/fake-secure-store';
@@ -17,6 +18,7 @@ export function createBrowserDependencies(): AppDependencies {
     ...device,
     // The screenshot script stores the address of its own server.
     defaultServerUrl: localStorage.getItem('defaultServerUrl') ?? getDevelopmentServerUrl(location.host),
+    camera: createBrowserCamera(fileSystem),
     openDatabase: openDeviceDatabase,
     secureStore: createFakeSecureStore({
       get: (key) => localStorage.getItem(key),
