@@ -59,8 +59,9 @@ create function get_user_keys(handle text, name text) returns tsvector language 
 return get_name_keys(handle || ' ' || translate(handle, '_.', '') || ' ' || name);
 
 create index on users using gin (get_user_keys(handle, name)) with (fastupdate = off);
-create index on hashtags using gin (get_name_keys(name)) with (fastupdate = off);
-create index on sounds using gin (get_name_keys(title)) with (fastupdate = off) where title is not null;
+-- Under the collation "C" of the column, only ASCII characters would count as letters.
+create index on hashtags using gin (get_name_keys(name collate "default")) with (fastupdate = off);
+create index on sounds using gin (get_name_keys(title)) with (fastupdate = off);
 
 -- A B-tree, because a GIN index reads every match of a common word before it returns the first.
 create table caption_words (

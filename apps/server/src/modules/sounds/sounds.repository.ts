@@ -75,14 +75,8 @@ export function findStoredSound({ db }: QueryContext, soundId: string): Promise<
   return db.selectFrom('sounds').selectAll().where('id', '=', soundId).executeTakeFirst();
 }
 
-/** Returns false when the id exists. */
-export async function insertSound({ db }: QueryContext, sound: Insertable<Sounds>): Promise<boolean> {
-  const result = await db
-    .insertInto('sounds')
-    .values(sound)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows === 1n;
+export async function insertSound({ db }: QueryContext, sound: Insertable<Sounds>): Promise<void> {
+  await db.insertInto('sounds').values(sound).execute();
 }
 
 export function fetchOwnTracks(

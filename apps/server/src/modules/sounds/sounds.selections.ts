@@ -3,8 +3,8 @@ import { type RawBuilder, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { isVisibleUser, isVisibleVideo, type ViewerId } from '../access/access.predicates';
 
-/** The title of a video's Sound is this prefix and the current name of its owner. */
-export const VIDEO_SOUND_TITLE_PREFIX = 'Original sound - ';
+/** The title of a video's Sound is this text, a hyphen and the current name of its owner. */
+export const VIDEO_SOUND_TITLE = 'Original sound';
 
 /**
  * The viewer may use the row of `sounds`. A video's Sound is withdrawn for as long as the video is not public,
@@ -23,7 +23,7 @@ export function isVisibleSound(context: QueryContext, viewerId: ViewerId): RawBu
 export function selectSoundTitle(): RawBuilder<string> {
   return sql`coalesce(
     sounds.title,
-    (select ${sql.lit(VIDEO_SOUND_TITLE_PREFIX)} || owner.name from users owner where owner.id = sounds.owner_id)
+    (select ${sql.lit(VIDEO_SOUND_TITLE)} || ' - ' || owner.name from users owner where owner.id = sounds.owner_id)
   )`;
 }
 
