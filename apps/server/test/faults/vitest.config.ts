@@ -2,8 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    root: import.meta.dirname,
-    globalSetup: 'global-setup.ts',
+    include: ['apps/server/test/faults/*.test.ts'],
+    globalSetup: 'apps/server/test/faults/global-setup.ts',
     maxWorkers: 2,
     testTimeout: 120_000,
     hookTimeout: 120_000,

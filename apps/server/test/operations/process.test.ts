@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { messagingEvents } from '@short-video/contract/messaging';
 import { execa } from 'execa';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createApi, postClip } from '../../dev/signed-in-user';
 import { findFreePort } from '../../dev/temporary-server';
 import { createClip } from '../factories/clips';
@@ -35,7 +35,7 @@ beforeAll(async () => {
     reject: false,
   });
   subprocess.all.on('data', (chunk) => (log += chunk));
-  await expect.poll(() => log, { timeout: 100_000 }).toContain('server started');
+  await vi.waitFor(() => expect(log).toContain('server started'), { timeout: 100_000 });
 });
 
 afterAll(async () => {

@@ -81,6 +81,9 @@ export function createExportQueries({ db }: QueryContext, userId: string): Recor
     shares: selectOwnRows('shares', 'userId', ['videoId', 'createdAt']),
     'watch-history': selectOwnRows('videoViews', 'userId', ['videoId', 'seenAt', 'viewCount']),
     interests: selectOwnRows('userInterests', 'userId', ['topic', 'weight']),
+    'dismissed-videos': selectOwnRows('dismissedVideos', 'userId', ['videoId']),
+    'muted-terms': selectOwnRows('mutedTerms', 'userId', ['term']),
+    'viewing-settings': selectOwnRows('viewingSettings', 'userId', ['historyClearedAt', 'reminderMinutes']),
     'story-views': selectOwnRows('storyViews', 'viewerId', ['storyId', 'createdAt']),
     'daily-stats': selectOwnRows('dailyStats', 'userId', ['date', 'views', 'likes', 'followersGained']),
 
