@@ -4,7 +4,7 @@ create table gift_sends (
   gift_id text not null,
   from_id uuid not null references users on delete cascade,
   to_id uuid not null references users on delete cascade,
-  stream_id uuid,
+  stream_id uuid references live_streams on delete set null,
   coins integer not null check (coins > 0 and coins % 2 = 0),
   created_at timestamptz not null,
   check (from_id <> to_id)

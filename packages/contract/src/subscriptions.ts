@@ -42,7 +42,6 @@ export const subscriptionRoutes = {
     ...creatorPath,
     /** `priceCoins` is the price that the caller was shown. The request fails if the creator has changed it. */
     body: z.object({ priceCoins: subscriptionPriceSchema }),
-    response: subscriptionOfferSchema,
   }),
   cancelSubscription: defineRoute({ method: 'DELETE', ...creatorPath }),
   listSubscriptions: defineRoute({

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { analyticsHandlers } from './analytics.routes';
 
-export const analyticsModule: ServerModule = {};
+export const analyticsModule: ServerModule = { routes: analyticsHandlers };

@@ -6,23 +6,17 @@ import { selectUserSummary, type UserSummaryRow } from '../access/access.selecti
 
 const TOP_SENDER_COUNT = 5;
 
-export type GiftSendRow = Selectable<GiftSends>;
-
-/** Returns undefined when the id exists, after waiting for a concurrent transaction that inserts it. */
-export function insertGiftSend(
-  { db }: QueryContext,
-  giftSend: Insertable<GiftSends>,
-): Promise<GiftSendRow | undefined> {
-  return db
+/** Returns false when the id exists, after waiting for a concurrent transaction that inserts it. */
+export async function insertGiftSend({ db }: QueryContext, giftSend: Insertable<GiftSends>): Promise<boolean> {
+  const insertion = db
     .insertInto('giftSends')
     .values(giftSend)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+    .onConflict((conflict) => conflict.doNothing());
+  return (await insertion.executeTakeFirst()).numInsertedOrUpdatedRows === 1n;
 }
 
-export function getGiftSend({ db }: QueryContext, id: string): Promise<GiftSendRow> {
-  return db.selectFrom('giftSends').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+export function findGiftSend({ db }: QueryContext, id: string): Promise<Selectable<GiftSends> | undefined> {
+  return db.selectFrom('giftSends').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
 /** The users who spent the most coins in a stream, among those whom the viewer may see. */

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { verifyLedgerCommand } from './ledger.commands';
 
-export const ledgerModule: ServerModule = {};
+export const ledgerModule: ServerModule = { commands: [verifyLedgerCommand] };

@@ -1,0 +1,44 @@
+import { ApiError } from '@short-video/contract/errors';
+import type { Page, PageQuery } from '@short-video/contract/pagination';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { QueryContext } from '../../infra/database/database';
+import { fetchPage } from '../../infra/database/pagination';
+import type { CoinPurchases } from '../../infra/database/schema.generated';
+
+export type PurchaseRow = Selectable<CoinPurchases>;
+
+/** Returns undefined when the id exists. */
+export function insertPurchase(
+  { db }: QueryContext,
+  purchase: Insertable<CoinPurchases>,
+): Promise<PurchaseRow | undefined> {
+  return db
+    .insertInto('coinPurchases')
+    .values(purchase)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Applies no access check. Inside a transaction, it locks the row. */
+export function requirePurchase({ db }: QueryContext, purchaseId: string): Promise<PurchaseRow> {
+  return db
+    .selectFrom('coinPurchases')
+    .selectAll()
+    .where('id', '=', purchaseId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `purchaseId=${purchaseId} not found`));
+}
+
+export async function updatePurchase(
+  { db }: QueryContext,
+  id: string,
+  changes: Updateable<CoinPurchases>,
+): Promise<void> {
+  await db.updateTable('coinPurchases').set(changes).where('id', '=', id).execute();
+}
+
+export function fetchPurchases({ db }: QueryContext, userId: string, query: PageQuery): Promise<Page<PurchaseRow>> {
+  const purchases = db.selectFrom('coinPurchases').selectAll().where('userId', '=', userId);
+  return fetchPage(purchases, query, { sortColumn: 'createdAt', sortType: 'time', idColumn: 'id' });
+}
