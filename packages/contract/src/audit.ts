@@ -20,7 +20,6 @@ export const staffActionSchema = z.enum([
   'concept_created',
   'concept_updated',
   'concept_deleted',
-  'sound_created',
   'sound_removed',
   'stream_ended',
   'listing_featured',

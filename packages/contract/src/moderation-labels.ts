@@ -1,5 +1,5 @@
-/** The words that the phone app and the console both show. */
-import type { ReportReason, ReportTargetType } from './moderation';
+/** The words that the phone app, the console and notifications share. */
+import type { Notice, ReportReason, ReportTargetType } from './moderation';
 
 export const reasonLabels: Record<ReportReason, string> = {
   spam: 'Spam or scam',
@@ -31,3 +31,13 @@ export const suspensionPeriods = [
   { label: '30 days', durationDays: 30 },
   { label: 'Indefinitely', durationDays: null },
 ];
+
+export function formatNoticeTitle({ type, targetType }: Pick<Notice, 'type' | 'targetType'>): string {
+  const noun = targetTypeLabels[targetType ?? 'user'].toLowerCase();
+  return {
+    content_removed: `Your ${noun} was removed`,
+    account_suspended: 'Your account was suspended',
+    report_actioned: `We took action on the ${noun} you reported`,
+    report_dismissed: `We reviewed the ${noun} you reported`,
+  }[type];
+}

@@ -4,10 +4,14 @@ import { noteSchema, reportReasonSchema } from './moderation';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import { defineRoute, idParamsSchema, timestampSchema } from './route';
 import { createTextSchema } from './text';
-import { roleSchema, userSchema, userSummarySchema } from './users';
+import { type Role, roleSchema, userSchema, userSummarySchema } from './users';
 
 const MAX_SUSPENSION_DAYS = 365;
 const MAX_USER_SEARCH_LENGTH = 254;
+
+export function isStaffRole(role: Role): boolean {
+  return role === 'moderator' || role === 'admin';
+}
 
 export const suspensionSchema = z.object({
   reason: reportReasonSchema,

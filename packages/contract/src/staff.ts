@@ -46,6 +46,7 @@ const caseReportSchema = reportSchema.pick({ id: true, reason: true, note: true,
   /** null unless the target had changed since the first report of the case. */
   evidence: evidenceSchema.nullable(),
 });
+export type CaseReport = z.infer<typeof caseReportSchema>;
 
 const caseFilterSchema = z
   .object({ status: reportStatusSchema, targetType: reportTargetTypeSchema, reason: reportReasonSchema })

@@ -1,18 +1,18 @@
 import type { PageQuery } from '@short-video/contract/pagination';
 import { type Insertable, type Selectable, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
 import type { DB } from '../../infra/database/schema.generated';
 
 export type StoredTerm = Selectable<DB['blockedTerms']>;
 
-export function listTermsStartingWith({ db }: QueryContext, words: string[]) {
-  return db
+export const listTermsStartingWith = defineQuery(({ db }, { words }: { words: string[] }) =>
+  db
     .selectFrom('blockedTerms')
     .select('term')
-    .where('firstWord', '=', sql<string>`any(${words})`)
-    .execute();
-}
+    .where('firstWord', '=', sql<string>`any(${words})`),
+);
 
 export function listStoredTerms({ db }: QueryContext, query: PageQuery) {
   const terms = db.selectFrom('blockedTerms').selectAll();

@@ -22,7 +22,7 @@ export async function assertAllowedText(
   const allWords = fields.flatMap(({ words }) => words);
   if (allWords.length === 0) return;
 
-  const candidates = await listTermsStartingWith(context, allWords);
+  const candidates = await listTermsStartingWith(context, { words: allWords });
   for (const { field, words } of fields) {
     const paddedText = ` ${words.join(' ')} `;
     const match = candidates.find(({ term }) => paddedText.includes(` ${term} `));

@@ -1,3 +1,9 @@
 import type { ServerModule } from '../../server-module';
+import { moderationJobs } from './moderation.jobs';
+import { moderationHandlers, registerEvidenceMediaRoute } from './moderation.routes';
 
-export const moderationModule: ServerModule = {};
+export const moderationModule: ServerModule = {
+  routes: moderationHandlers,
+  jobs: moderationJobs,
+  registerRawRoutes: registerEvidenceMediaRoute,
+};

@@ -1,0 +1,1 @@
+export { ReviewCaseScreen as default } from '../../../features/moderation/ReviewCaseScreen';

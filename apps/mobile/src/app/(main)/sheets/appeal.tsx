@@ -1,0 +1,1 @@
+export { AppealSheet as default } from '../../../features/moderation/AppealSheet';

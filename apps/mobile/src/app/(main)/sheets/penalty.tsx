@@ -1,0 +1,1 @@
+export { PenaltySheet as default } from '../../../features/moderation/PenaltySheet';

@@ -1,0 +1,38 @@
+import type { Page } from 'playwright-core';
+import { fileURLToPath } from 'node:url';
+import type { Tour } from '../tour';
+
+async function capturePage(page: Page, name: string): Promise<void> {
+  const relativePath = `screenshots/console-${name}.png`;
+  await page.waitForTimeout(900);
+  await page.screenshot({ path: fileURLToPath(new URL(`../../../${relativePath}`, import.meta.url)) });
+  console.log(relativePath);
+}
+
+/** Every page of the web console, at desktop size. */
+export const tour: Tour = {
+  handle: null,
+  run: async ({ page, server, users, pressControl }) => {
+    await page.setViewportSize({ width: 1360, height: 850 });
+    await page.goto(`${server.url}/console`);
+    await page.getByLabel('Email').fill(users.ada.email);
+    await capturePage(page, 'sign-in');
+    await page.evaluate(`localStorage.setItem('sessionToken', '${users.ada.sessionToken}')`);
+    await page.reload();
+    await page.getByRole('navigation').waitFor();
+
+    // The last link opens the admin's own account.
+    for (const link of (await page.getByRole('navigation').getByRole('link').all()).slice(0, -1)) {
+      await link.click();
+      await capturePage(page, (await link.innerText()).toLowerCase().replace(' ', '-'));
+    }
+
+    await pressControl('Users', 'link');
+    await pressControl(/@maya\.official_/, 'link');
+    await capturePage(page, 'account');
+    await pressControl(/^Comment ·/, 'link');
+    await capturePage(page, 'report');
+    await pressControl('Suspend');
+    await capturePage(page, 'suspend');
+  },
+};
