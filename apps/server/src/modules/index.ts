@@ -8,6 +8,7 @@ import { blockedTermsModule } from './blocked-terms';
 import { blocksModule } from './blocks';
 import { callsModule } from './calls';
 import { commentsModule } from './comments';
+import { consoleModule } from './console';
 import { discoveryModule } from './discovery';
 import { feedModule } from './feed';
 import { feedControlsModule } from './feed-controls';
@@ -36,6 +37,7 @@ import { walletModule } from './wallet';
 export const serverModules: ServerModule[] = [
   serverConfigModule,
   operationsModule,
+  consoleModule,
   moderationModule,
   accountLifecycleModule,
   blocksModule,
