@@ -5,6 +5,7 @@ import { runTransaction } from '../../infra/database/database';
 import { assertSameRequest, hashRequest } from '../../infra/idempotency';
 import { requireVisibleVideo } from '../access/access.repository';
 import { createTransfer, splitPayment } from '../ledger/ledger.service';
+import { emitStreamGift, recordStreamGift } from '../live/live-gifts.service';
 import { createNotification } from '../notifications/notifications.service';
 import { assertEligible, getRestriction } from '../wallet/eligibility';
 import { getOwnWallet, requireWalletOwner } from '../wallet/wallet.repository';
@@ -47,8 +48,10 @@ export async function sendGift(context: Context, request: GiftRequest): Promise<
   const giftSend = { ...payment, id, giftId, streamId, createdAt: context.clock.now() };
   const isInserted = await runTransaction(context, async (transaction) => {
     if (!(await insertGiftSend(transaction, { ...giftSend, requestHash }))) return false;
-    // A host sees the gift in the room.
-    if (!streamId) {
+    // A host sees the gift in the room, and needs no notification.
+    if (streamId) {
+      await recordStreamGift(transaction, { ...payment, streamId });
+    } else {
       const notification = { actorId: fromId, recipientId: toId, videoId: videoId ?? undefined, detail: gift.name };
       await createNotification(transaction, { type: 'gift', ...notification });
     }
@@ -58,5 +61,6 @@ export async function sendGift(context: Context, request: GiftRequest): Promise<
   // A concurrent request has inserted this id, so this request is a repeat.
   if (!isInserted) return sendGift(context, request);
 
+  if (streamId) await emitStreamGift(context, { id, streamId, gift, fromId });
   return { ...giftSend, createdAt: giftSend.createdAt.toISOString() };
 }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createLiveStream } from '../../../test/factories/live';
 import { countRows } from '../../../test/factories/server-state';
 import { createTeen, createUser } from '../../../test/factories/users';
 import { createPublishedVideo } from '../../../test/factories/videos';
 import { createUserWithCoins, sendGift } from '../../../test/factories/wallet';
 import { server, setUpTestServer } from '../../../test/test-server';
+import { listTopSenders } from './gifts.repository';
 
 setUpTestServer();
 
@@ -108,5 +110,29 @@ describe('refusals', () => {
       code: 'recipient_unavailable',
       message: `toId=${recipient.id} does not accept gifts`,
     });
+  });
+});
+
+describe('in a live stream', () => {
+  it('ranks the senders by coins', async () => {
+    const [firstFan, host] = await createFanAndCreator();
+    const secondFan = await createUserWithCoins();
+    const { id: streamId } = await createLiveStream({ host });
+    await sendGift(firstFan, host, { streamId, giftId: 'heart' });
+    await sendGift(secondFan, host, { streamId, giftId: 'heart' });
+    await sendGift(secondFan, host, { streamId, giftId: 'rose' });
+
+    expect(await listTopSenders(server.context, { viewerId: host.id, streamId })).toMatchObject([
+      { user: { id: secondFan.id }, coins: 12 },
+      { user: { id: firstFan.id }, coins: 10 },
+    ]);
+  });
+
+  it('charges nothing when the sender may not watch the stream', async () => {
+    const [fan, host] = await createFanAndCreator();
+    const { id: streamId } = await createLiveStream({ host, audience: 'followers' });
+
+    await expect(sendGift(fan, host, { streamId })).rejects.toMatchObject({ code: 'not_found' });
+    expect((await fan.api.getWallet()).coinBalance).toBe(100);
   });
 });

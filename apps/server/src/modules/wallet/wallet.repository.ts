@@ -4,6 +4,7 @@ import type { PageQuery } from '@short-video/contract/pagination';
 import type { WalletEntry } from '@short-video/contract/wallet';
 import type { Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
 import type { CreatorSettings } from '../../infra/database/schema.generated';
 import { isVisibleUser, type ViewerId } from '../access/access.predicates';
@@ -16,17 +17,21 @@ interface OwnerParams {
 
 export type WalletOwner = Awaited<ReturnType<typeof requireWalletOwner>>;
 
-/** A user whom the viewer may see, with every column that the rules for coins read. */
-export function findWalletOwner(context: QueryContext, { viewerId, userId }: OwnerParams) {
-  return context.db
+const queryWalletOwner = defineQuery((context, { viewerId, userId }: OwnerParams) =>
+  context.db
     .selectFrom('users')
     .innerJoin('wallets', 'wallets.userId', 'users.id')
     .innerJoin('creatorSettings', 'creatorSettings.userId', 'users.id')
     .select(['birthDate', 'countryCode', 'coinBalance', 'earnedCoins', 'debtCoins'])
     .select(['giftsOn', 'subscriptionPriceCoins', 'fundEnrolledAt'])
     .where('users.id', '=', userId)
-    .where(isVisibleUser(context, viewerId, 'users.id'))
-    .executeTakeFirst();
+    .where(isVisibleUser(context, viewerId, 'users.id')),
+);
+
+/** A user whom the viewer may see, with every column that the rules for coins read. */
+export async function findWalletOwner(context: QueryContext, params: OwnerParams) {
+  const [owner] = await queryWalletOwner(context, params);
+  return owner;
 }
 
 export async function requireWalletOwner(context: QueryContext, params: OwnerParams) {

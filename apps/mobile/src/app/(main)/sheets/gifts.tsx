@@ -1,0 +1,1 @@
+export { GiftSheet as default } from '../../../features/gifts/GiftSheet';

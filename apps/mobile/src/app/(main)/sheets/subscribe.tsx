@@ -1,0 +1,1 @@
+export { SubscribeSheet as default } from '../../../features/subscriptions/SubscribeSheet';

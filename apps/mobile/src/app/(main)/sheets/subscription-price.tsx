@@ -1,0 +1,1 @@
+export { SubscriptionPriceSheet as default } from '../../../features/subscriptions/SubscriptionPriceSheet';

@@ -1,0 +1,1 @@
+export { CreatorFundScreen as default } from '../../../features/wallet/CreatorFundScreen';
