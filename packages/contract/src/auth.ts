@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from './pagination';
+import { roomCredentialsSchema } from './rooms';
 import { defineRoute, idParamsSchema, timestampSchema } from './route';
 import { createTextSchema } from './text';
 import { handleSchema, nameSchema, userSchema } from './users';
@@ -49,7 +50,7 @@ const credentialsSchema = z.union([
 ]);
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-const sessionSchema = z.object({ sessionToken: z.string(), user: userSchema });
+const sessionSchema = roomCredentialsSchema.extend({ sessionToken: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
 const signInResultSchema = z.union([sessionSchema, z.object({ signupToken: z.string() })]);

@@ -3,18 +3,16 @@ import type { Sharing } from '../../src/dependencies/sharing';
 export interface FakeSharing extends Sharing {
   /** The URLs and file URIs that reached the share sheet. */
   sharedUris: string[];
-  isSheetDismissed: boolean;
   clipboardText: string;
 }
 
 export function createFakeSharing(): FakeSharing {
   const sharing: FakeSharing = {
     sharedUris: [],
-    isSheetDismissed: false,
     clipboardText: '',
     shareUrl: (url) => {
       sharing.sharedUris.push(url);
-      return Promise.resolve(!sharing.isSheetDismissed);
+      return Promise.resolve(true);
     },
     sharePngFile: (uri) => Promise.resolve(void sharing.sharedUris.push(uri)),
     copyText: (text) => {

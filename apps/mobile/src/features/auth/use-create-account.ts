@@ -24,9 +24,12 @@ export function useCreateAccount(onError: (error: Error) => void): UseMutationRe
   const profileUpdate = useUpdateMe();
   return useMutation({
     mutationFn: async ({ photoUri, ...fields }: NewAccount) => {
-      startSession(
-        await api.createUser({ ...fields, countryCode: getCountryCode(), deviceName: modelName ?? undefined }),
-      );
+      const session = await api.createUser({
+        ...fields,
+        countryCode: getCountryCode(),
+        deviceName: modelName ?? undefined,
+      });
+      startSession({ ...session, isNewAccount: true });
       // An upload needs a session, so the photo follows the account.
       if (photoUri) profileUpdate.mutate({ photoUri });
     },

@@ -21,8 +21,12 @@ export function SettingsScreen(): ReactNode {
     <Screen title="Settings">
       <ScrollView>
         <SectionHeader title="Tools" />
+        <LinkRow icon="wallet-outline" label="Wallet" href="/wallet" />
         <LinkRow icon="stats-chart-outline" label="Analytics" href="/analytics" />
         <LinkRow icon="eye-outline" label="Story insights" href="/story-insights" />
+        {me.ageBand === 'adult' && (
+          <LinkRow icon="pricetags-outline" label="My listings" href={`/shop?sellerId=${me.id}`} />
+        )}
         {isStaff && <LinkRow icon="shield-checkmark-outline" label="Review Queue" href="/review-queue" />}
 
         <SectionHeader title="Privacy and notifications" />
@@ -30,6 +34,12 @@ export function SettingsScreen(): ReactNode {
         <LinkRow icon="person-add-outline" label="Follow requests" href="/follow-requests" />
         <LinkRow icon="ban-outline" label="Blocked accounts" href="/settings/blocked" />
         <LinkRow icon="notifications-outline" label="Notifications" href="/settings/notifications" />
+
+        <SectionHeader title="Your feed" />
+        <LinkRow icon="sparkles-outline" label="Your interests" href="/settings/interests" />
+        <LinkRow icon="funnel-outline" label="Muted words" href="/settings/muted-words" />
+        <LinkRow icon="time-outline" label="Watch history" href="/watch-history" />
+        <LinkRow icon="hourglass-outline" label="Screen time" href="/settings/screen-time" />
 
         <SectionHeader title="Account" />
         <LinkRow icon="mail-outline" label="Email" value={me.email} href="/settings/email" />

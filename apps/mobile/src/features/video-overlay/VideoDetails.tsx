@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatAge } from '../../ui/format';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -40,6 +41,14 @@ export function VideoDetails({ video, maxCaptionHeight }: { video: Video; maxCap
           />
         </ScrollView>
       )}
+      {video.sound && (
+        <View style={styles.sound}>
+          <Icon name="musical-note" size={14} isOverVideo />
+          <Text variant="caption" isOverVideo numberOfLines={1} style={styles.soundTitle}>
+            {video.sound.title}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -55,5 +64,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   expandedCaption: { borderRadius: radii.md, backgroundColor: colors.scrimStrong },
+  sound: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.sm, pointerEvents: 'none' },
+  soundTitle: { flexShrink: 1 },
   expandedText: { padding: spacing.md },
 });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useMe } from '../../session/MeProvider';
 import { type MenuAction, showActionMenu } from '../../ui/ActionMenu';
 import { useSafetyActions } from '../blocks/use-safety-actions';
+import { useFeedMenuActions } from '../feed-controls/use-feed-menu-actions';
 import { useDeleteVideo } from '../videos/video-mutations';
 
 /** Edit and Delete for the author, and Report and Block for everyone else. */
@@ -19,5 +20,7 @@ export function useVideoActions(video: Video): MenuAction[] {
 /** Returns a function that opens the menu of a video. */
 export function useVideoMenu(video: Video): () => void {
   const actions = useVideoActions(video);
-  return () => showActionMenu(`${video.author.name}’s video`, actions);
+  const feedActions = useFeedMenuActions(video.id);
+  const isOwnVideo = useMe().id === video.authorId;
+  return () => showActionMenu(`${video.author.name}’s video`, isOwnVideo ? actions : [...feedActions, ...actions]);
 }

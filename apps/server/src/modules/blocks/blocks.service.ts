@@ -6,7 +6,9 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../infra/database/database';
 import { emitEvent, getUserChannel } from '../../infra/realtime/realtime-server';
 import { lockUserPair, requireVisibleUser } from '../access/access.repository';
+import { endCallBetween } from '../calls/calls.service';
 import { clearFollow } from '../follows/follows.repository';
+import { separateLiveUsers } from '../live/live-streams.service';
 import { deleteSubscriptionsBetween } from '../subscriptions/subscriptions.repository';
 import { toUserPage } from '../users/users.mappers';
 import { type BlockParams, fetchBlockedUsers, hasBlock, insertBlock } from './blocks.repository';
@@ -28,6 +30,8 @@ export async function blockUser(context: Context, block: BlockParams): Promise<v
     await deleteSubscriptionsBetween(transaction, userIds);
   });
 
+  await endCallBetween(context, userIds);
+  await separateLiveUsers(context, userIds);
   emitEvent(context, [getUserChannel(blockerId)], hideUserEvent, { userId: blockedId });
   emitEvent(context, [getUserChannel(blockedId)], hideUserEvent, { userId: blockerId });
 }
