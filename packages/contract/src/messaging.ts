@@ -54,10 +54,12 @@ export type Message = z.infer<typeof messageSchema>;
 
 export const messagePageSchema = createPageSchema(messageSchema);
 
+export const messageTextSchema = createRequiredTextSchema(MAX_MESSAGE_LENGTH);
+
 const envelopeSchema = z.object({ id: idSchema, recipientId: idSchema });
 
 export const newMessageSchema = z.discriminatedUnion('type', [
-  envelopeSchema.extend({ type: z.enum(['text', 'emoji']), body: createRequiredTextSchema(MAX_MESSAGE_LENGTH) }),
+  envelopeSchema.extend({ type: z.enum(['text', 'emoji']), body: messageTextSchema }),
   envelopeSchema.extend({ type: z.enum(['gif', 'sticker']), body: z.string().regex(/^[\w-]{1,64}$/) }),
   envelopeSchema.extend({ type: z.enum(['image', 'video']), uploadId: idSchema }),
   envelopeSchema.extend({ type: z.literal('voice'), uploadId: idSchema, waveform: waveformSchema }),

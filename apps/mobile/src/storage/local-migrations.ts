@@ -4,6 +4,9 @@ import type { LocalDatabase } from './local-database';
 const MIGRATIONS = [
   `create table cache_entries (key text primary key, json text not null);
    create table drafts (id text primary key, account_id text not null, json text not null);`,
+  `create table outbox_entries (
+     position integer primary key, message_id text not null unique, account_id text not null, json text not null
+   );`,
 ];
 
 export async function migrateLocalDatabase(database: LocalDatabase): Promise<void> {

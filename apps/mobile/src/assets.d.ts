@@ -1,0 +1,10 @@
+/** Metro resolves an imported image to its asset id. */
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.gif' {
+  const assetId: number;
+  export default assetId;
+}

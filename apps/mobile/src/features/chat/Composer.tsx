@@ -1,0 +1,111 @@
+import { messageTextSchema } from '@short-video/contract/messaging';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { ErrorText } from '../../ui/ErrorText';
+import { IconButton } from '../../ui/IconButton';
+import { colors, MIN_TARGET_SIZE, radii, spacing, typography } from '../../ui/theme';
+import { useSendMessage } from '../messaging/use-send-message';
+import { getTextMessageType } from './emoji';
+import { ExpressionPicker } from './ExpressionPicker';
+import { useDraftText } from './use-draft-text';
+import { useSendMedia } from './use-send-media';
+import { useSendTyping } from './use-typing';
+import { useVoiceRecorder } from './use-voice-recorder';
+import { RecordButton, RecordingBar } from './VoiceControls';
+
+export function Composer({ peerId, isTextOnly }: { peerId: string; isTextOnly: boolean }): ReactNode {
+  const [text, setText] = useDraftText(peerId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const sendMessage = useSendMessage(peerId);
+  const sendMedia = useSendMedia(sendMessage);
+  const sendTyping = useSendTyping(peerId);
+  const recorder = useVoiceRecorder(({ waveform, ...attachment }) => {
+    void sendMessage({ type: 'voice', uploadId: randomUUID(), waveform }, attachment);
+  });
+  const { data: body, error } = messageTextSchema.safeParse(text);
+  const hasText = text.trim() !== '';
+
+  function changeText(newText: string): void {
+    setText(newText);
+    if (!isTextOnly) sendTyping();
+  }
+
+  async function sendText(): Promise<void> {
+    if (!body) return;
+    setText('');
+    if (!(await sendMessage({ type: getTextMessageType(body), body }))) setText(text);
+  }
+
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(!isPickerOpen);
+  }
+
+  return (
+    <>
+      <View style={styles.composer}>
+        <ErrorText message={hasText ? error?.issues[0]?.message : undefined} />
+        <View style={styles.row}>
+          <View style={styles.field}>
+            <TextInput
+              multiline
+              aria-label="Message"
+              placeholder="Message…"
+              value={text}
+              onChangeText={changeText}
+              onFocus={() => setIsPickerOpen(false)}
+              keyboardAppearance="dark"
+              placeholderTextColor={colors.textMuted}
+              selectionColor={colors.accent}
+              style={styles.input}
+            />
+            <IconButton
+              icon={isPickerOpen ? 'happy' : 'happy-outline'}
+              label="Emoji, GIFs and stickers"
+              isSelected={isPickerOpen}
+              onPress={togglePicker}
+            />
+            {!isTextOnly && !hasText && <IconButton icon="image-outline" label="Send a photo or video" onPress={sendMedia} />}
+            {recorder.progress && <RecordingBar progress={recorder.progress} onCancel={recorder.cancelRecording} />}
+          </View>
+          {hasText || isTextOnly ? (
+            <IconButton icon="arrow-up" label="Send" color="onAccent" isDisabled={!body} onPress={sendText} style={styles.sendButton} />
+          ) : (
+            <RecordButton recorder={recorder} />
+          )}
+        </View>
+      </View>
+      {isPickerOpen && (
+        <ExpressionPicker
+          isTextOnly={isTextOnly}
+          onPickEmoji={(emoji) => changeText(text + emoji)}
+          onPickImage={(content) => void sendMessage(content)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: MIN_TARGET_SIZE / 2,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    maxHeight: 120,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+    color: colors.text,
+    fontSize: typography.heading.fontSize,
+  },
+  sendButton: { borderRadius: radii.full, backgroundColor: colors.accent },
+});

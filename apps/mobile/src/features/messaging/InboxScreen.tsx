@@ -1,0 +1,92 @@
+import type { Conversation } from '@short-video/contract/messaging';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { IconButton } from '../../ui/IconButton';
+import { PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { TabStrip } from '../../ui/TabStrip';
+import { ActivityList } from '../notifications/ActivityList';
+import { usePushPrompt } from '../notifications/use-push-permission';
+import { ConversationRow } from './ConversationRow';
+import { useConversationsQuery, useUnreadCounts } from './messaging-queries';
+import { RequestActions } from './RequestActions';
+
+const MAX_SHOWN_COUNT = 99;
+
+function formatTabLabel(label: string, unreadCount: number): string {
+  if (unreadCount === 0) return label;
+  return `${label} (${unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount})`;
+}
+
+function openNewChat(): void {
+  router.push('/new-chat');
+}
+
+function renderConversation(conversation: Conversation): ReactNode {
+  return <ConversationRow conversation={conversation} />;
+}
+
+function renderRequest(conversation: Conversation): ReactNode {
+  return (
+    <>
+      <ConversationRow conversation={conversation} />
+      <RequestActions conversation={conversation} acceptVariant="secondary" />
+    </>
+  );
+}
+
+function ChatList(): ReactNode {
+  return (
+    <PagedList
+      label="Chats"
+      query={useConversationsQuery()}
+      getKey={({ id }) => id}
+      renderItem={renderConversation}
+      emptyState={{
+        icon: 'chatbubbles-outline',
+        title: 'No messages yet',
+        message: 'Say hello to someone you follow.',
+        action: { label: 'Start a chat', onPress: openNewChat },
+      }}
+    />
+  );
+}
+
+function RequestList(): ReactNode {
+  return (
+    <PagedList
+      label="Message requests"
+      query={useConversationsQuery('request')}
+      getKey={({ id }) => id}
+      renderItem={renderRequest}
+      emptyState={{
+        icon: 'mail-open-outline',
+        title: 'No requests',
+        message: 'Messages from people you don’t follow wait here.',
+      }}
+    />
+  );
+}
+
+export function InboxScreen(): ReactNode {
+  const [tab, setTab] = useState<'chats' | 'requests' | 'activity'>('chats');
+  const unreadCounts = useUnreadCounts();
+  usePushPrompt();
+
+  return (
+    <Screen isTabRoot title="Inbox" headerRight={<IconButton icon="create-outline" label="New chat" onPress={openNewChat} />}>
+      <TabStrip
+        value={tab}
+        onChange={setTab}
+        tabs={[
+          { value: 'chats', label: formatTabLabel('Chats', unreadCounts.messages) },
+          { value: 'requests', label: formatTabLabel('Requests', unreadCounts.requests) },
+          { value: 'activity', label: formatTabLabel('Activity', unreadCounts.activity) },
+        ]}
+      />
+      {tab === 'chats' && <ChatList />}
+      {tab === 'requests' && <RequestList />}
+      {tab === 'activity' && <ActivityList />}
+    </Screen>
+  );
+}

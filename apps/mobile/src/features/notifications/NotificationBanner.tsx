@@ -1,0 +1,63 @@
+import { type Notification, notificationEvents } from '@short-video/contract/notifications';
+import { router, usePathname } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRealtimeEvent } from '../../realtime/use-realtime-event';
+import { IconButton } from '../../ui/IconButton';
+import { colors, radii, spacing } from '../../ui/theme';
+import { NotificationRow } from './NotificationRow';
+
+const BANNER_DURATION_MS = 4000;
+/** The Inbox shows the notification itself. On the other screens, a stray tap would end a recording or a stream. */
+const BANNERLESS_PATH_PREFIXES = ['/inbox', '/create', '/live/'];
+
+function isBannerShown({ type, targetPath }: Notification, pathname: string): boolean {
+  // A call opens its own ringing screen.
+  if (type === 'call' || targetPath === pathname) return false;
+  return !BANNERLESS_PATH_PREFIXES.some((prefix) => pathname.startsWith(prefix));
+}
+
+/** Shows a notification that arrives while the app is in the foreground. */
+export function NotificationBanner(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const pathname = usePathname();
+  const [notification, setNotification] = useState<Notification | null>(null);
+
+  useRealtimeEvent(notificationEvents.notificationReceived, (event) => {
+    if (!event.isSilent && isBannerShown(event.notification, pathname)) setNotification(event.notification);
+  });
+  useEffect(() => {
+    if (!notification) return;
+    const timer = setTimeout(() => setNotification(null), BANNER_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [notification]);
+
+  if (!notification) return null;
+
+  const openTarget = (): void => {
+    setNotification(null);
+    router.push(notification.targetPath);
+  };
+  return (
+    <Animated.View aria-live="polite" entering={FadeInUp} exiting={FadeOutUp} style={[styles.banner, { top: insets.top + spacing.xs }]}>
+      <View style={styles.content}>
+        <NotificationRow notification={notification} onPress={openTarget} />
+      </View>
+      <IconButton icon="close" label="Dismiss notification" size={20} color="textMuted" onPress={() => setNotification(null)} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    borderRadius: radii.lg,
+    backgroundColor: colors.surfaceRaised,
+  },
+  content: { flex: 1 },
+});
