@@ -10,7 +10,6 @@ create table stories (
   height integer not null,
   media_key text,
   cover_key text,
-  render_heartbeat_at timestamptz,
   view_count integer not null default 0 check (view_count >= 0),
   hidden_at timestamptz,
   removed_at timestamptz,
@@ -20,7 +19,6 @@ create table stories (
 ) with (fillfactor = 80);
 create index on stories (author_id, expires_at, id);
 create index on stories (expires_at);
-create index on stories (render_heartbeat_at) where status = 'processing';
 
 create table story_views (
   story_id uuid not null references stories on delete cascade,

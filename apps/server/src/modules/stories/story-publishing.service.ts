@@ -7,7 +7,7 @@ import { acquireLock, runTransaction } from '../../infra/database/database';
 import { assertSameRequest, hashRequest } from '../../infra/idempotency';
 import { enqueueJob } from '../../infra/jobs/job-queue';
 import { markRenderFailed } from '../rendering/render-jobs.repository';
-import { enqueueFileDeletion, listStaleRenderIds, renderStoredEdit } from '../rendering/render-jobs.service';
+import { enqueueFileDeletion, renderStoredEdit } from '../rendering/render-jobs.service';
 import { validateEdit } from '../rendering/rendering.service';
 import { getUser } from '../users/users.repository';
 import { findStoredStory, insertStory, listActiveExpiries, markStoryPublished } from './stories.repository';
@@ -61,7 +61,6 @@ export async function createStory(
       height,
       createdAt,
       expiresAt: addMs(createdAt, STORY_LIFETIME_HOURS * HOUR_MS),
-      renderHeartbeatAt: createdAt,
     });
     await enqueuePublishJob(transaction, storyId);
   });
@@ -77,7 +76,7 @@ export async function publishStory(
   const story = await findStoredStory(context, storyId);
   if (story?.status !== 'processing') return;
 
-  const files = await renderStoredEdit(context, 'stories', {
+  const files = await renderStoredEdit(context, {
     ownerId: story.authorId,
     editSpec: editSpecSchema.parse(story.editSpec),
     location: getStoryLocation(story),
@@ -92,8 +91,4 @@ export async function publishStory(
     if (currentStory?.status === 'processing') await markStoryPublished(transaction, storyId, files);
     else await enqueueFileDeletion(transaction, [files.mediaKey, files.coverKey]);
   });
-}
-
-export async function resumeStaleStoryRenders(context: Context): Promise<void> {
-  for (const storyId of await listStaleRenderIds(context, 'stories')) await enqueuePublishJob(context, storyId);
 }
