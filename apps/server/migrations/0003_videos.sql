@@ -32,7 +32,6 @@ create table videos (
   height integer not null,
   media_key text,
   cover_key text,
-  render_heartbeat_at timestamptz,
   -- Set while reports hide the video pending review.
   hidden_at timestamptz,
   -- Set when staff remove the video.
@@ -44,7 +43,6 @@ create table videos (
 );
 create index on videos (author_id, published_at, id);
 create index on videos (published_at, id);
-create index on videos (render_heartbeat_at) where status = 'processing';
 
 -- Apart from videos and video_topics, so that a counter update rewrites none of their index entries.
 create table video_stats (

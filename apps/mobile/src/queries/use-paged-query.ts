@@ -1,11 +1,18 @@
 import type { Page } from '@short-video/contract/pagination';
-import { type InfiniteData, type QueryKey, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 export interface PagedSource<Item> {
   queryKey: QueryKey;
   fetchPage: (query: { cursor?: string }) => Promise<Page<Item>>;
   enabled?: boolean;
   staleTime?: number;
+  placeholderData?: typeof keepPreviousData;
 }
 
 /** `data` holds the items of all loaded pages. */

@@ -61,22 +61,3 @@ export async function updateStoredVideo({ db }: QueryContext, id: string, change
 export async function deleteStoredVideo({ db }: QueryContext, id: string): Promise<void> {
   await db.deleteFrom('videos').where('id', '=', id).execute();
 }
-
-export async function markVideoFailed({ db }: QueryContext, id: string): Promise<void> {
-  await db
-    .updateTable('videos')
-    .set({ status: 'failed' })
-    .where('id', '=', id)
-    .where('status', '=', 'processing')
-    .execute();
-}
-
-export async function listStaleRenderIds({ db }: QueryContext, staleBefore: Date): Promise<string[]> {
-  const rows = await db
-    .selectFrom('videos')
-    .select('id')
-    .where('status', '=', 'processing')
-    .where('renderHeartbeatAt', '<', staleBefore)
-    .execute();
-  return rows.map((row) => row.id);
-}
