@@ -8,6 +8,7 @@ import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import { Chip } from '../../ui/Chip';
 import { TextField } from '../../ui/TextField';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/theme';
+import { MentionSuggestions } from '../mentions/MentionSuggestions';
 
 /** The hashtag that is being typed at the end of `text`. A lone number sign has an empty name. */
 function findOpenHashtag(text: string): { name: string; startIndex: number } | undefined {
@@ -51,6 +52,7 @@ export function CaptionField({
         maxGraphemeCount={MAX_CAPTION_LENGTH}
         error={captionSchema.safeParse(caption).error?.issues[0]?.message}
       />
+      <MentionSuggestions text={caption} caretIndex={textBeforeCursor.length} onChangeText={onChange} />
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { soundRoutes } from '@short-video/contract/sounds';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import { createVideoPlayer } from 'expo-video';
 import { Dimensions, Linking } from 'react-native';
 import {
   enterText,
@@ -19,7 +19,7 @@ import { toEditSpec } from '../post/to-edit-spec';
 
 const AUDIO_URL = `${SERVER_URL}/anthem.m4a`;
 
-const playSpy = jest.spyOn(requireNativeModule('ExpoVideo').VideoPlayer.prototype, 'play');
+const playSpy = jest.spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'play');
 beforeEach(() => playSpy.mockClear());
 const findSoundPlayer = () => playSpy.mock.contexts.findLast(({ source }) => source?.uri === AUDIO_URL);
 const findClipPlayer = () => playSpy.mock.contexts.findLast(({ source }) => source?.uri.startsWith('file:'));

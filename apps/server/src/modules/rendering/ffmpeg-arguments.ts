@@ -11,10 +11,11 @@ const MAX_COPIED_BITS_PER_SEC = 8_000_000;
 const IMAGE_INPUT_OPTIONS = ['-f', 'png_pipe'];
 
 const ENCODER_OPTIONS: Record<Rendition, string> = {
-  initial: '-preset superfast -crf 21 -maxrate 5M -bufsize 10M',
-  optimized: '-preset slow -crf 23 -maxrate 2500k -bufsize 5M',
+  initial: '-preset superfast -bf 0 -weightp 0 -crf 21 -maxrate 5M -bufsize 10M -g 60',
+  // Phone footage reaches maxrate, where bits are better spent on fidelity than on the preset's synthetic detail.
+  optimized: '-preset slow -aq-mode 2 -psy-rd 0.4:0 -crf 23 -maxrate 2450k -bufsize 4900k -g 150',
 };
-const VIDEO_OPTIONS = `-c:v libx264 -r ${FRAME_RATE} -g 60 -colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv`;
+const VIDEO_OPTIONS = `-c:v libx264 -r ${FRAME_RATE} -colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv`;
 const AUDIO_OPTIONS = '-c:a aac -aac_coder fast -b:a 128k';
 // GPS tags survive both a stream copy and an encode unless metadata is dropped.
 const CONTAINER_OPTIONS = '-map_metadata -1 -map_chapters -1 -movflags +faststart';
