@@ -1,12 +1,15 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useMe } from '../../session/MeProvider';
 import { showPermissionAlert } from '../../ui/confirm-action';
 import { RadioGroup, SectionHeader, SwitchRow } from '../../ui/ListRow';
-import { useMutation } from '@tanstack/react-query';
+import { useMonetization } from '../wallet/use-monetization';
 import { AUDIENCE_OPTIONS } from './audience-options';
 import { CaptionField } from './CaptionField';
 import type { PostSettings } from './draft';
 import { requestLocation } from './request-location';
+
+const SUBSCRIBERS_OPTION = { value: 'subscribers', label: 'Subscribers', icon: 'star-outline' } as const;
 
 export function PostSettingsFields({
   settings,
@@ -16,6 +19,7 @@ export function PostSettingsFields({
   onChange: (changes: Partial<PostSettings>) => void;
 }): ReactNode {
   const isAdult = useMe().ageBand === 'adult';
+  const hasSubscribersOption = useMonetization().offersSubscription || settings.audience === 'subscribers';
   const locationRequest = useMutation({
     mutationFn: requestLocation,
     onSuccess: (geo) =>
@@ -29,7 +33,7 @@ export function PostSettingsFields({
       <CaptionField caption={settings.caption} onChange={(caption) => onChange({ caption })} />
       <SectionHeader title="Who can watch" />
       <RadioGroup
-        options={AUDIENCE_OPTIONS}
+        options={hasSubscribersOption ? [...AUDIENCE_OPTIONS, SUBSCRIBERS_OPTION] : AUDIENCE_OPTIONS}
         value={settings.audience}
         onChange={(audience) => onChange({ audience })}
       />
