@@ -22,9 +22,11 @@ export function normalizeHashtag(text: string): string {
 
 export function findHashtags(text: string): HashtagMatch[] {
   return [...text.matchAll(URL_OR_HASHTAG_PATTERN)].flatMap((match) => {
-    const [matchedText, name] = match;
-    if (name === undefined || name.length > MAX_HASHTAG_LENGTH) return [];
-    return { name: normalizeHashtag(name), startIndex: match.index, endIndex: match.index + matchedText.length };
+    const [matchedText, typedName = ''] = match;
+    const name = normalizeHashtag(typedName);
+    // Checked after normalization, which expands some ligatures into several words.
+    if (name === '' || name.length > MAX_HASHTAG_LENGTH || /\s/.test(name)) return [];
+    return { name, startIndex: match.index, endIndex: match.index + matchedText.length };
   });
 }
 

@@ -87,9 +87,3 @@ export async function optimizeVideo(
     await enqueueFileDeletion(transaction, [video.mediaKey, video.coverKey], REPLACED_RENDITION_LIFETIME_MS);
   });
 }
-
-/** graphile-worker keeps the job of a killed process locked for 4 hours, so a render without heartbeats gets a new job. */
-export async function resumeStaleRenders(context: Context): Promise<void> {
-  const videoIds = await listStaleRenderIds(context, addMs(context.clock.now(), -HEARTBEAT_TIMEOUT_MS));
-  for (const videoId of videoIds) await enqueuePublishJob(context, videoId);
-}
