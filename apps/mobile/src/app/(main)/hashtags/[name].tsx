@@ -1,0 +1,1 @@
+export { HashtagScreen as default } from '../../../features/discover/HashtagScreen';

@@ -1,0 +1,1 @@
+export { StoryViewersSheet as default } from '../../../features/stories/StoryViewersSheet';

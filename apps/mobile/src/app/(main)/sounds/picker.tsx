@@ -1,0 +1,1 @@
+export { SoundPickerScreen as default } from '../../../features/sounds/SoundPickerScreen';

@@ -1,0 +1,1 @@
+export { UploadTrackScreen as default } from '../../../features/sounds/UploadTrackScreen';

@@ -1,0 +1,1 @@
+export { StoryInsightsScreen as default } from '../../features/stories/StoryInsightsScreen';

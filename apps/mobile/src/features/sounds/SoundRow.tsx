@@ -1,0 +1,28 @@
+import type { Sound } from '@short-video/contract/sounds';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { formatDuration, formatQuantity } from '../../ui/format';
+import { ResultRow } from '../discover/ResultRow';
+import { SoundCover } from './SoundCover';
+
+interface SoundRowProps {
+  sound: Sound;
+  /** With it, a press toggles the preview instead of opening the Sound page. */
+  preview?: { isPlaying: boolean; onToggle: () => void };
+  accessory?: ReactNode;
+}
+
+export function SoundRow({ sound, preview, accessory }: SoundRowProps): ReactNode {
+  const details = [formatDuration(sound.durationSec), formatQuantity(sound.useCount, 'video'), `@${sound.owner.handle}`];
+  const previewLabel = preview?.isPlaying ? 'Stop' : 'Play';
+  return (
+    <ResultRow
+      label={`${preview ? previewLabel : 'Sound'}: ${sound.title}`}
+      title={sound.title}
+      subtitle={details.join(' · ')}
+      thumbnail={<SoundCover sound={sound} isPlaying={preview?.isPlaying} />}
+      accessory={accessory}
+      onPress={preview?.onToggle ?? (() => router.push(`/sounds/${sound.id}`))}
+    />
+  );
+}

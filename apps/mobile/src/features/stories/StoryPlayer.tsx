@@ -1,0 +1,40 @@
+import { Image } from 'expo-image';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { PlaybackStatus } from '../player/PlaybackStatus';
+import { TIME_UPDATE_INTERVAL_MS } from '../player/player-pool';
+import { StoryControls, type StoryControlsProps } from './StoryControls';
+
+type StoryPlayerProps = Omit<StoryControlsProps, 'player'> & { isActive: boolean };
+
+/** Owns the player of one story. An inactive one only loads. */
+export function StoryPlayer({ isActive, ...controlsProps }: StoryPlayerProps): ReactNode {
+  const { story } = controlsProps;
+  // Not cached, so that no copy of the video outlives the story.
+  const source = { uri: story.mediaUrl ?? undefined };
+  const player = useVideoPlayer(source, (newPlayer) => {
+    newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_MS / 1000;
+  });
+  if (!isActive) return null;
+
+  const contentFit = story.height / story.width >= 1.6 ? 'cover' : 'contain';
+  return (
+    <>
+      <Image source={story.coverUrl} contentFit={contentFit} style={StyleSheet.absoluteFill} />
+      <VideoView
+        player={player}
+        contentFit={contentFit}
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+        surfaceType="textureView"
+        style={styles.video}
+      />
+      <StoryControls player={player} {...controlsProps} />
+      {/* A failed retry sets the status `error` again. */}
+      <PlaybackStatus player={player} onRetry={() => void player.replaceAsync(source).catch(() => undefined)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ video: { position: 'absolute', width: '100%', height: '100%' } });
