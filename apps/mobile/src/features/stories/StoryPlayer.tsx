@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer } from 'expo-video';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { PlaybackStatus } from '../player/PlaybackStatus';
 import { TIME_UPDATE_INTERVAL_MS } from '../player/player-pool';
+import { VideoSurface } from '../player/VideoSurface';
 import { StoryControls, type StoryControlsProps } from './StoryControls';
 
 type StoryPlayerProps = Omit<StoryControlsProps, 'player'> & { isActive: boolean };
@@ -18,23 +17,12 @@ export function StoryPlayer({ isActive, ...controlsProps }: StoryPlayerProps): R
   });
   if (!isActive) return null;
 
-  const contentFit = story.height / story.width >= 1.6 ? 'cover' : 'contain';
   return (
     <>
-      <Image source={story.coverUrl} contentFit={contentFit} style={StyleSheet.absoluteFill} />
-      <VideoView
-        player={player}
-        contentFit={contentFit}
-        nativeControls={false}
-        allowsVideoFrameAnalysis={false}
-        surfaceType="textureView"
-        style={styles.video}
-      />
+      <VideoSurface video={story} player={player} />
       <StoryControls player={player} {...controlsProps} />
       {/* A failed retry sets the status `error` again. */}
       <PlaybackStatus player={player} onRetry={() => void player.replaceAsync(source).catch(() => undefined)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ video: { position: 'absolute', width: '100%', height: '100%' } });
