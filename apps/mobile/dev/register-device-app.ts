@@ -16,7 +16,10 @@ function createDependencies(): AppDependencies {
 
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- These native modules throw on import in Expo Go.
   const { createDeviceDependencies } = require('../src/dependencies/device-dependencies') as typeof DeviceDependencies;
-  return createDeviceDependencies();
+  const deviceDependencies = createDeviceDependencies();
+  // Without JANUS_URL the server has the fake SFU, which cannot serve a real peer connection.
+  if (Constants.expoConfig?.extra?.hasJanus) return deviceDependencies;
+  return { ...deviceDependencies, rooms: createFakeRooms(deviceDependencies) };
 }
 
 registerApp({ ...createDependencies(), defaultServerUrl: getDevelopmentServerUrl(Constants.expoConfig?.hostUri) });

@@ -11,6 +11,8 @@ export const battleSchema = z.object({
   id: z.string(),
   streamAId: z.string(),
   streamBId: z.string(),
+  hostAId: z.string(),
+  hostBId: z.string(),
   /** An invitation that is withdrawn or expires is also `declined`. */
   status: z.enum(['invited', 'declined', 'active', 'ended']),
   startedAt: timestampSchema.nullable(),

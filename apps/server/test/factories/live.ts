@@ -25,3 +25,9 @@ export async function visitStream(viewer, streamId: string, { likeCount = 0, com
 export function getStoredStream(streamId: string) {
   return findStoredStream(server.context, streamId);
 }
+
+/** `viewer` must be in the room. */
+export async function promoteToGuest(host, viewer, streamId: string) {
+  await host.api.setGuestState(streamId, viewer.id, 'invited');
+  await viewer.api.setGuestState(streamId, viewer.id, 'accepted');
+}

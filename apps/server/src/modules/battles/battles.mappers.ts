@@ -19,6 +19,8 @@ export function toBattle({ clock }: Context, row: BattleRow): Battle {
     id: row.id,
     streamAId: row.invitingStreamId,
     streamBId: row.invitedStreamId,
+    hostAId: row.invitingHostId,
+    hostBId: row.invitedHostId,
     status,
     startedAt: row.startedAt?.toISOString() ?? null,
     durationSec: BATTLE_DURATION_SEC,

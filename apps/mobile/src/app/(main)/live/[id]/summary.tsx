@@ -1,0 +1,1 @@
+export { StreamSummaryScreen as default } from '../../../../features/live/StreamSummaryScreen';

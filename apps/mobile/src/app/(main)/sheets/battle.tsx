@@ -1,0 +1,1 @@
+export { BattleSheet as default } from '../../../features/battles/BattleSheet';

@@ -1,0 +1,1 @@
+export { ViewersSheet as default } from '../../../features/live/ViewersSheet';

@@ -1,0 +1,141 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { hasErrorCode } from '@short-video/contract/errors';
+import { MAX_STREAM_TITLE_LENGTH, type NewLiveStream, newLiveStreamSchema } from '@short-video/contract/live';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDependencies } from '../../dependencies/app-dependencies';
+import { getErrorMessage } from '../../errors/error-messages';
+import { useIsScreenVisible } from '../../hooks/use-is-screen-visible';
+import { useMe } from '../../session/MeProvider';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { ErrorText } from '../../ui/ErrorText';
+import { goBack } from '../../ui/go-back';
+import { IconButton } from '../../ui/IconButton';
+import { OfflineBanner } from '../../ui/OfflineBanner';
+import { Text } from '../../ui/Text';
+import { FormField } from '../../ui/TextField';
+import { colors, radii, spacing } from '../../ui/theme';
+import { CaptureFailureNotice } from '../rooms/CaptureFailureNotice';
+import { ParticipantVideo } from '../rooms/ParticipantVideo';
+import { useLocalMedia } from '../rooms/use-local-media';
+import { useMonetization } from '../wallet/use-monetization';
+import { liveQueryKeys } from './live-queries';
+
+type StreamFields = Omit<NewLiveStream, 'id'>;
+
+const AUDIENCE_OPTIONS = [
+  { value: 'everyone', label: 'Everyone' },
+  { value: 'followers', label: 'Followers' },
+  { value: 'subscribers', label: 'Subscribers' },
+] as const;
+
+/** A host who is already live, as after a lost response or a restart of the app, returns to that stream. */
+function useStartStream() {
+  const { api } = useDependencies();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (fields: StreamFields) => {
+      try {
+        return (await api.startLiveStream({ id: randomUUID(), ...fields })).id;
+      } catch (error) {
+        if (!hasErrorCode(error, 'already_live')) throw error;
+        const stream = await api.getLiveStream(String(error.data?.streamId));
+        if (stream.audience !== fields.audience) throw error;
+        return stream.id;
+      }
+    },
+    onSuccess: (streamId) => {
+      void queryClient.invalidateQueries({ queryKey: liveQueryKeys.list });
+      router.replace(`/live/${streamId}`);
+    },
+    meta: { hasInlineError: true },
+  });
+}
+
+export function GoLiveScreen(): ReactNode {
+  const me = useMe();
+  const insets = useSafeAreaInsets();
+  const isAdult = me.ageBand === 'adult';
+  const { offersSubscription } = useMonetization();
+  const preview = useLocalMedia({ isEnabled: useIsScreenVisible() && isAdult, hasVideo: true });
+  const start = useStartStream();
+  const { control, handleSubmit } = useForm<StreamFields>({
+    resolver: zodResolver(newLiveStreamSchema.omit({ id: true })),
+    defaultValues: { title: '', audience: me.privacy.postDefault === 'everyone' ? 'everyone' : 'followers' },
+  });
+  const { field: audience } = useController({ control, name: 'audience' });
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <ParticipantVideo user={me} media={preview} avatarSize={96} />
+      <View style={styles.header}>
+        <IconButton icon="close" label="Close" size={28} isOverVideo onPress={goBack} />
+        {preview.stream && (
+          <IconButton icon="camera-reverse" label="Flip camera" size={28} isOverVideo onPress={preview.flipCamera} />
+        )}
+      </View>
+      <OfflineBanner message="You need a connection to go LIVE" />
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <CaptureFailureNotice media={preview} />
+          <View style={styles.form}>
+            {isAdult ? (
+              <>
+                <FormField
+                  control={control}
+                  name="title"
+                  label="Title"
+                  placeholder="What’s happening?"
+                  returnKeyType="done"
+                  maxGraphemeCount={MAX_STREAM_TITLE_LENGTH}
+                />
+                <View>
+                  <Text variant="caption" color="textMuted">
+                    Who can watch
+                  </Text>
+                  <View style={styles.audiences}>
+                    {AUDIENCE_OPTIONS.filter(({ value }) => value !== 'subscribers' || offersSubscription).map(
+                      ({ value, label }) => (
+                        <Chip
+                          key={value}
+                          label={label}
+                          isSelected={value === audience.value}
+                          onPress={() => audience.onChange(value)}
+                        />
+                      ),
+                    )}
+                  </View>
+                </View>
+              </>
+            ) : (
+              <Text isCentered>You need to be 18 or older to go LIVE.</Text>
+            )}
+            <ErrorText message={start.error ? getErrorMessage(start.error) : undefined} />
+            <Button
+              label="Go LIVE"
+              isDisabled={!isAdult || preview.failure !== null}
+              isLoading={start.isPending}
+              onPress={handleSubmit((fields) => start.mutate(fields))}
+            />
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.xs },
+  body: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.md },
+  form: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.lg, backgroundColor: colors.scrimStrong },
+  audiences: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
