@@ -12,6 +12,7 @@ import { colors, MIN_TARGET_SIZE, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { UserName } from '../../ui/UserName';
 import { LinkedText } from '../mentions/LinkedText';
+import { SubscriberBadge } from '../subscriptions/SubscriberBadge';
 import { useCommentMenu, useSetCommentLike } from './comment-mutations';
 
 /** Aligns a reply with the text of its parent. */
@@ -61,6 +62,7 @@ export function CommentRow({ comment, video, onReply }: CommentProps): ReactNode
       <View style={styles.body}>
         <View style={styles.header}>
           <UserName user={author} variant="caption" color="textMuted" />
+          {comment.isSubscriber && <SubscriberBadge />}
           {labels.length > 0 && (
             <Text variant="micro" color="accent">
               {labels.join(' · ')}

@@ -7,6 +7,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { TabStrip } from '../../ui/TabStrip';
 import { FollowRequestsRow } from '../follows/FollowRequests';
+import { SellerListings } from '../shop/SellerListings';
 import { VideoGrid } from '../videos/VideoGrid';
 import { GRID_EMPTY_STATES, GRID_TABS, type GridName, useGridSource } from './profile-grids';
 import { ProfileHeader } from './ProfileHeader';
@@ -45,6 +46,7 @@ export function MyProfileScreen({ isTabRoot = true }: { isTabRoot?: boolean }): 
               <Button label="Edit profile" variant="secondary" onPress={() => router.push('/edit-profile')} />
               <Button label="Drafts" icon="albums-outline" variant="secondary" onPress={() => router.push('/drafts')} />
             </ProfileHeader>
+            <SellerListings sellerId={me.id} />
             <FollowRequestsRow />
             <TabStrip tabs={GRID_TABS} value={gridName} onChange={setGridName} />
           </>

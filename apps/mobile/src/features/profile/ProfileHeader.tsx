@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../ui/Avatar';
 import { formatCount } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -11,6 +10,7 @@ import { spacing } from '../../ui/theme';
 import { showErrorToast } from '../../ui/Toast';
 import { Touchable } from '../../ui/Touchable';
 import { UserName } from '../../ui/UserName';
+import { ProfileAvatar } from './ProfileAvatar';
 
 function ProfileCount({ label, count, href }: { label: string; count: number; href?: string }): ReactNode {
   const containerProps = { 'aria-label': `${count} ${label}`, style: styles.count };
@@ -55,7 +55,7 @@ export function ProfileHeader({ profile, children }: PropsWithChildren<{ profile
   const { id, counts, bio, links } = profile;
   return (
     <View style={styles.header}>
-      <Avatar user={profile} size={96} />
+      <ProfileAvatar user={profile} />
       <View style={styles.names}>
         <UserName user={profile} variant="title" />
         {profile.isBusiness && (

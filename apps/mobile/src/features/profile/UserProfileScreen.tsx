@@ -11,6 +11,8 @@ import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { useSafetyActions } from '../blocks/use-safety-actions';
+import { SellerListings } from '../shop/SellerListings';
+import { SubscribeButton } from '../subscriptions/SubscribeButton';
 import { useUserVideosSource } from '../videos/video-queries';
 import { VideoGrid } from '../videos/VideoGrid';
 import { FollowButton } from './FollowButton';
@@ -59,7 +61,9 @@ function UserProfile({ userId }: { userId: string }): ReactNode {
                 <ProfileHeader profile={profile}>
                   <FollowButton user={profile} style={styles.followButton} />
                   <Button label="Message" variant="secondary" onPress={() => router.push(`/chats/${userId}`)} />
+                  <SubscribeButton user={profile} />
                 </ProfileHeader>
+                <SellerListings sellerId={userId} />
               </>
             }
           />

@@ -2,6 +2,7 @@ import { userRoutes } from '@short-video/contract/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { scanFromURLAsync } from 'expo-camera';
 import jsQR from 'jsqr';
+import { NativeModules } from 'react-native';
 import { pressControl, setAppState } from '../../../test/app-driver';
 import { buildUser } from '../../../test/builders';
 import { mockRoute, openScreen, SERVER_URL } from '../../../test/mock-server';
@@ -12,9 +13,7 @@ jest.mock('expo-camera', () => ({
   useCameraPermissions: () => [mockPermission, jest.fn(), jest.fn()],
   scanFromURLAsync: jest.fn(),
 }));
-jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
-  default: { toDataURL: (_handle, _options, callback) => callback('iVBORw==') },
-}));
+NativeModules.RNSVGSvgViewModule.toDataURL = (_handle, _options, callback) => callback('iVBORw==');
 
 const me = buildUser();
 const leo = buildUser({ handle: 'leo' });

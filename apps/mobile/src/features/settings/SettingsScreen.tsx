@@ -1,3 +1,4 @@
+import { isStaffRole } from '@short-video/contract/staff-users';
 import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ComponentProps, ReactNode } from 'react';
@@ -16,7 +17,6 @@ export function SettingsScreen(): ReactNode {
   const me = useMe();
   const signOut = useSignOut();
   const termsUrl = useServerConfig()?.termsUrl;
-  const isStaff = me.role === 'moderator' || me.role === 'admin';
   return (
     <Screen title="Settings">
       <ScrollView>
@@ -24,10 +24,11 @@ export function SettingsScreen(): ReactNode {
         <LinkRow icon="wallet-outline" label="Wallet" href="/wallet" />
         <LinkRow icon="stats-chart-outline" label="Analytics" href="/analytics" />
         <LinkRow icon="eye-outline" label="Story insights" href="/story-insights" />
+        <LinkRow icon="musical-notes-outline" label="Your tracks" href="/sounds/mine" />
         {me.ageBand === 'adult' && (
           <LinkRow icon="pricetags-outline" label="My listings" href={`/shop?sellerId=${me.id}`} />
         )}
-        {isStaff && <LinkRow icon="shield-checkmark-outline" label="Review Queue" href="/review-queue" />}
+        {isStaffRole(me.role) && <LinkRow icon="shield-checkmark-outline" label="Review Queue" href="/review-queue" />}
 
         <SectionHeader title="Privacy and notifications" />
         <LinkRow icon="lock-closed-outline" label="Privacy" href="/settings/privacy" />

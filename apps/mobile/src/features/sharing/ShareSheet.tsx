@@ -12,6 +12,7 @@ import { QueryView } from '../../ui/QueryView';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/Toast';
+import { SendToChatRow } from '../messaging/SendToChatRow';
 import { useVideoActions } from '../video-overlay/use-video-menu';
 import { useVideoQuery } from '../videos/video-queries';
 import { ActionRow } from './ActionRow';
@@ -71,6 +72,7 @@ function ShareOptions({ video }: { video: Video }): ReactNode {
           Only this video’s audience can open it.
         </Text>
       )}
+      <SendToChatRow videoId={video.id} onSent={recordShare} />
       <ActionRow actions={[...linkActions, ...otherActions.map(closeSheetBefore)]} />
     </>
   );

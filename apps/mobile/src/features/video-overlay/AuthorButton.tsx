@@ -7,22 +7,27 @@ import { Avatar } from '../../ui/Avatar';
 import { Icon } from '../../ui/Icon';
 import { colors, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { LiveRing } from '../live/LiveRing';
+import { useLiveStreamId } from '../live/use-live-stream-id';
 import { useToggleFollow } from '../profile/use-follow';
 
-/** The author's avatar, with a follow button on its lower edge. */
+/** The author's avatar, with a follow button or the live badge on its lower edge. */
 export function AuthorButton({ author }: { author: UserSummary }): ReactNode {
   const canFollow = useMe().id !== author.id && author.followState === 'none';
+  const streamId = useLiveStreamId(author.id);
   const toggleFollow = useToggleFollow(author);
   return (
     <View style={styles.container}>
       <Touchable
-        aria-label={`Open ${author.name}’s profile`}
-        onPress={() => router.push(`/users/${author.id}`)}
+        aria-label={streamId ? `Watch ${author.name} live` : `Open ${author.name}’s profile`}
+        onPress={() => router.push(streamId ? `/live/${streamId}` : `/users/${author.id}`)}
         style={styles.avatar}
       >
-        <Avatar user={author} size={46} />
+        <LiveRing isLive={streamId !== undefined}>
+          <Avatar user={author} size={46} />
+        </LiveRing>
       </Touchable>
-      {canFollow && (
+      {canFollow && !streamId && (
         <Touchable aria-label={`Follow ${author.name}`} onPress={toggleFollow} style={styles.followTarget}>
           <View style={styles.followBadge}>
             <Icon name="add" size={18} color="onAccent" />

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatAge } from '../../ui/format';
-import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { UserName } from '../../ui/UserName';
 import { LinkedText } from '../mentions/LinkedText';
+import { VideoFooter } from './VideoFooter';
 
 export function VideoDetails({ video, maxCaptionHeight }: { video: Video; maxCaptionHeight: number }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -41,14 +41,7 @@ export function VideoDetails({ video, maxCaptionHeight }: { video: Video; maxCap
           />
         </ScrollView>
       )}
-      {video.sound && (
-        <View style={styles.sound}>
-          <Icon name="musical-note" size={14} isOverVideo />
-          <Text variant="caption" isOverVideo numberOfLines={1} style={styles.soundTitle}>
-            {video.sound.title}
-          </Text>
-        </View>
-      )}
+      <VideoFooter video={video} />
     </View>
   );
 }
@@ -64,7 +57,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   expandedCaption: { borderRadius: radii.md, backgroundColor: colors.scrimStrong },
-  sound: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.sm, pointerEvents: 'none' },
-  soundTitle: { flexShrink: 1 },
   expandedText: { padding: spacing.md },
 });

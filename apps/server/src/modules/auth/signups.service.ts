@@ -13,7 +13,7 @@ import { deleteSignup, lockSignup, upsertSignup } from './signups.repository';
 
 const SIGNUP_LIFETIME_MS = HOUR_MS;
 
-export const DEFAULT_PRIVACY: Record<User['ageBand'], Privacy> = {
+const DEFAULT_PRIVACY: Record<User['ageBand'], Privacy> = {
   adult: {
     postDefault: 'everyone',
     followingVisibility: 'everyone',

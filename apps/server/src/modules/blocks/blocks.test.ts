@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { hideUserEvent } from '@short-video/contract/blocks';
 import { expect, it } from 'vitest';
-import { countRows } from '../../../test/factories/server-state';
+import { advanceClock, countRows } from '../../../test/factories/server-state';
 import { insertSubscription } from '../../../test/factories/subscriptions';
 import { createUser } from '../../../test/factories/users';
 import { createPublishedVideo } from '../../../test/factories/videos';
@@ -58,6 +59,36 @@ it('keeps a block that the blocked user tries to lift', async () => {
   await blocked.api.unblockUser(blocker.id);
 
   await expect(blocked.api.getProfile(blocker.id)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+it('accepts an unknown id, as it does a hidden user', async () => {
+  const user = await createUser();
+
+  await expect(user.api.blockUser(randomUUID())).resolves.toBeUndefined();
+});
+
+async function createMutualBlock() {
+  const [first, second] = await createUsers(2);
+  await first.api.blockUser(second.id);
+  advanceClock(1000);
+  await second.api.blockUser(first.id);
+  return { first, second };
+}
+
+it('keeps the later of two mutual blocks after the earlier is lifted', async () => {
+  const { first, second } = await createMutualBlock();
+
+  await first.api.unblockUser(second.id);
+
+  await expect(first.api.getProfile(second.id)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+it('lists only the earlier of two mutual blocks', async () => {
+  const { first, second } = await createMutualBlock();
+
+  const pages = await Promise.all([first.api.listBlockedUsers(), second.api.listBlockedUsers()]);
+
+  expect(pages).toMatchObject([{ items: [{ id: second.id }] }, { items: [] }]);
 });
 
 it('emits user:hide to the blocked user’s devices', async () => {

@@ -41,7 +41,7 @@ export const rows: AccessRow[] = [
   { route: followRoutes.removeFollower, createRequest: requestOwner, unrelated: 204, blocked: 204 },
   { route: followRoutes.listFollowRequests, createRequest: sendFollowRequestToCaller, unrelated: 200, blocked: 200 },
   { route: followRoutes.approveFollowRequest, createRequest: sendFollowRequestToCaller, unrelated: 204, blocked: 404 },
-  { route: blockRoutes.blockUser, createRequest: requestOwner, unrelated: 204, blocked: 404 },
+  { route: blockRoutes.blockUser, createRequest: requestOwner, unrelated: 204, blocked: 204 },
   { route: blockRoutes.unblockUser, createRequest: requestOwner, unrelated: 204, blocked: 204 },
   { route: blockRoutes.listBlockedUsers, unrelated: 200, blocked: 200 },
   {
