@@ -8,10 +8,17 @@ export const MAX_SEGMENT_COUNT = 60;
 export const SPEED_FACTORS = [0.3, 0.5, 1, 2, 3] as const;
 export type SpeedFactor = (typeof SPEED_FACTORS)[number];
 export const MAX_OVERLAY_EDGE_PX = 2560;
+/** The sum over all segments of one frame's pixels. A render holds a decoder for each segment in memory. */
+export const MAX_EDIT_PIXEL_COUNT = 100_000_000;
 const MAX_LONG_EDGE_PX = 1280;
 const MAX_SHORT_EDGE_PX = 720;
 
-export const editErrorStatuses = { trim_out_of_range: 422, overlay_too_large: 422, render_failed: 422 } as const;
+export const editErrorStatuses = {
+  trim_out_of_range: 422,
+  overlay_too_large: 422,
+  edit_too_large: 422,
+  render_failed: 422,
+} as const;
 
 const segmentSchema = z.object({
   uploadId: idSchema,

@@ -44,14 +44,23 @@ function createSession(view: CameraView): CameraSession {
   };
 }
 
-export function DeviceCameraPreview({ facing, mediaType, isTorchOn, zoom, onReady, onError }: CameraPreviewProps): ReactNode {
+export function DeviceCameraPreview({
+  facing,
+  mediaType,
+  isTorchOn,
+  zoom,
+  onReady,
+  onError,
+}: CameraPreviewProps): ReactNode {
   const viewRef = useRef<CameraView>(null);
   return (
     <CameraView
       ref={viewRef}
       facing={facing}
-      mirror={facing === 'front'}
       mode={mediaType === 'video' ? 'video' : 'picture'}
+      ratio="16:9"
+      // On iOS this sets the same session preset as videoQuality.
+      pictureSize={mediaType === 'image' ? '1920x1080' : undefined}
       videoQuality="720p"
       videoBitrate={RECORDING_BITS_PER_SEC}
       enableTorch={isTorchOn}

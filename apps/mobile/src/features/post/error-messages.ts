@@ -13,5 +13,6 @@ export const postErrorMessages = {
   resolution_too_large: 'That file’s resolution is too high. Videos can be up to 8K.',
   trim_out_of_range: 'That trim is longer than your clip.',
   overlay_too_large: 'Your text, stickers and drawing are too large to add.',
+  edit_too_large: 'That’s too many high-resolution clips for one video. Remove a few.',
   render_failed: 'We couldn’t process that video.',
 };

@@ -1,5 +1,5 @@
 import { videoRoutes } from '@short-video/contract/videos';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import { enterText, pressAlertButton, pressControl, relaunchApp } from '../../../test/app-driver';
 import { buildUser, buildVideo } from '../../../test/builders';
@@ -20,6 +20,16 @@ describe('a draft', () => {
 
     expect(await screen.findByText('Half a sent')).toBeOnTheScreen();
     expect(phone.fileSystem.listPaths()).toHaveLength(1);
+  });
+
+  it('is listed with the frame of its cover', async () => {
+    const phone = await openPostScreen('Draft');
+    await fireEvent(screen.getByLabelText('Cover frame'), 'slidingComplete', 0.5);
+
+    await relaunchApp(phone, '/drafts');
+
+    const clipUri = phone.fileSystem.getUri(phone.fileSystem.listPaths()[0]);
+    await waitFor(() => expect(screen.getByTestId('thumbnail')).toHaveProp('source', [{ uri: `${clipUri}#t=0.5` }]));
   });
 
   it('loses its files when it is deleted', async () => {

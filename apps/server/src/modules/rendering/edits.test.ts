@@ -177,7 +177,7 @@ describe('the audio', () => {
   it('starts the Sound at soundStartSec, and repeats it', async () => {
     const track = await createTrack('0.5*sin(2*PI*1000*t)*lt(t,0.5)', 1);
 
-    const { mediaUrl } = await publishSegments([uploadSegment(createToneClip())], {
+    const { mediaUrl } = await publishSegments([uploadSegment(createClip({ hasAudio: false }))], {
       soundId: track.id,
       soundStartSec: 0.6,
     });
@@ -209,6 +209,16 @@ describe('bad input', () => {
       'validation_failed',
       'segments',
       (segment) => ({ segments: Array(MAX_SEGMENT_COUNT + 1).fill(segment) }),
+    ],
+    [
+      '13 segments of 4K',
+      'edit_too_large',
+      'segments',
+      async () => ({
+        segments: Array(13).fill(
+          await uploadSegment(generateMedia('-f lavfi -i color=size=3840x2160 -frames:v 1 -c:v mjpeg', 'clip.mov')),
+        ),
+      }),
     ],
     [
       "another user's clip",

@@ -3,6 +3,7 @@ import {
   type EditSpec,
   getScaleTo720p,
   getTimelineDurationSec,
+  MAX_EDIT_PIXEL_COUNT,
   MAX_VIDEO_DURATION_SEC,
   type Size,
   type Trim,
@@ -85,6 +86,14 @@ export function createRenderPlan(sources: RenderSources, editSpec: EditSpec): Re
   if (durationSec > MAX_VIDEO_DURATION_SEC + DURATION_TOLERANCE_SEC) {
     throw new ApiError('duration_too_long', `durationSec=${durationSec} exceeds ${MAX_VIDEO_DURATION_SEC}`);
   }
+  const pixelCount = segments.reduce((sum, { video }) => sum + video.width * video.height, 0);
+  if (pixelCount > MAX_EDIT_PIXEL_COUNT) {
+    throw new ApiError(
+      'edit_too_large',
+      `segments have pixelCount=${pixelCount} in total, above ${MAX_EDIT_PIXEL_COUNT}`,
+    );
+  }
+
   const coverTimeSec = Math.min(editSpec.coverTimeSec ?? 0, durationSec);
   const { filter, effect, volumes = DEFAULT_VOLUMES } = editSpec;
   const size = getOutputSize(firstSource.video);

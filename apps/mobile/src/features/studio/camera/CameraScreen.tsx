@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
+import { useIsScreenVisible } from '../../../hooks/use-is-screen-visible';
 import { Text } from '../../../ui/Text';
 import { colors, MIN_TARGET_SIZE, spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/Toast';
@@ -36,7 +37,8 @@ function useRecorder(draftId: string): Recorder {
         getSegments: () => store.state.drafts[draftId]?.segments ?? [],
         addSegment: (media, speedFactor) => store.addSegment(draftId, media, speedFactor),
         onComplete: () => openEditor(draftId),
-        onError: () => showToast('That clip couldn’t be saved. Check your free space and try again. Earlier clips are safe.'),
+        onError: () =>
+          showToast('That clip couldn’t be saved. Check your free space and try again. Earlier clips are safe.'),
       }),
   );
   return recorder;
@@ -48,20 +50,31 @@ function DraftCamera({ draft }: { draft: Draft }): ReactNode {
   const permissions = useCameraPermissions();
   const { phase, countdownSec } = useSnapshot(recorder.state);
   const [isSpeedRowOpen, setIsSpeedRowOpen] = useState(false);
+  const isVisible = useIsScreenVisible();
   const isIdle = phase === 'idle';
   const canRecord = permissions?.hasCamera && permissions.hasMicrophone;
   usePreventRemove(!isIdle, () => recorder.stopCapture());
 
   const { sound } = draft.editState;
-  const setSound = (newSound: DraftSound | undefined): void => void store.updateEditState(draft.id, { sound: newSound }).catch(showSaveError);
+  const setSound = (newSound: DraftSound | undefined): void =>
+    void store.updateEditState(draft.id, { sound: newSound }).catch(showSaveError);
 
   return (
     <SafeAreaView style={styles.screen}>
       <Stage style={styles.stage}>
         {permissions && <Viewfinder recorder={recorder} permissions={permissions} />}
-        {sound && <RecordingSound recorder={recorder} draft={draft} />}
-        <StudioControls left={isIdle && <CloseButton draft={draft} />} center={isIdle && <SoundButton sound={sound} isSynced onChange={setSound} />}>
-          {canRecord && <CameraTools recorder={recorder} isSpeedRowOpen={isSpeedRowOpen} onToggleSpeedRow={() => setIsSpeedRowOpen(!isSpeedRowOpen)} />}
+        {sound && isVisible && <RecordingSound recorder={recorder} draft={draft} />}
+        <StudioControls
+          left={isIdle && <CloseButton draft={draft} />}
+          center={isIdle && <SoundButton sound={sound} isSynced onChange={setSound} />}
+        >
+          {canRecord && (
+            <CameraTools
+              recorder={recorder}
+              isSpeedRowOpen={isSpeedRowOpen}
+              onToggleSpeedRow={() => setIsSpeedRowOpen(!isSpeedRowOpen)}
+            />
+          )}
         </StudioControls>
         <SegmentProgress recorder={recorder} segments={draft.segments} />
         {phase === 'countdown' && (
@@ -74,7 +87,9 @@ function DraftCamera({ draft }: { draft: Draft }): ReactNode {
           <CaptureBar recorder={recorder} draft={draft} />
         </LinearGradient>
       </Stage>
-      <View style={styles.footer}>{isIdle && draft.segments.length === 0 && <ModeSwitch recorder={recorder} draft={draft} />}</View>
+      <View style={styles.footer}>
+        {isIdle && draft.segments.length === 0 && <ModeSwitch recorder={recorder} draft={draft} />}
+      </View>
     </SafeAreaView>
   );
 }
