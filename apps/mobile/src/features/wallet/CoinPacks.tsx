@@ -1,7 +1,7 @@
 import { formatAmount } from '@short-video/contract/currency';
 import type { Wallet } from '@short-video/contract/wallet';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { SectionHeader } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
@@ -11,10 +11,13 @@ import { CoinAmount } from './CoinAmount';
 import { formatCoins } from './format-coins';
 import { useBuyCoins } from './wallet-mutations';
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
+
 /** Preselects the first pack that covers `missingCoins`. */
 export function CoinPacks({ wallet, missingCoins }: { wallet: Wallet; missingCoins: number }): ReactNode {
   const { coinPacks, currency } = wallet;
   const [chosenPackCoins, setChosenPackCoins] = useState<number>();
+  const { fontScale } = useWindowDimensions();
   const purchase = useBuyCoins();
   const selectedPack =
     coinPacks.find((pack) => pack.packCoins === chosenPackCoins) ??
@@ -33,7 +36,11 @@ export function CoinPacks({ wallet, missingCoins }: { wallet: Wallet; missingCoi
             aria-label={`${formatCoins(pack.packCoins)}, ${formatAmount(pack.amount, currency)}`}
             aria-checked={pack === selectedPack}
             onPress={() => setChosenPackCoins(pack.packCoins)}
-            style={[styles.pack, pack === selectedPack && styles.selectedPack]}
+            style={[
+              styles.pack,
+              { flexBasis: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%' },
+              pack === selectedPack && styles.selectedPack,
+            ]}
           >
             <CoinAmount coins={pack.packCoins} variant="heading" />
             <Text variant="caption" color="textMuted">
@@ -62,7 +69,6 @@ const styles = StyleSheet.create({
   },
   pack: {
     flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     paddingVertical: spacing.md,
     borderWidth: 2,

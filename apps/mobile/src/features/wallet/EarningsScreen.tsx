@@ -3,7 +3,7 @@ import type { Payout } from '@short-video/contract/payouts';
 import type { Wallet } from '@short-video/contract/wallet';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { usePagedQuery } from '../../queries/use-paged-query';
 import { Button } from '../../ui/Button';
@@ -40,7 +40,7 @@ function PayoutRow({ payout }: { payout: Payout }): ReactNode {
 function EarningsHeader({ wallet }: { wallet: Wallet }): ReactNode {
   const { earnedCoins, payoutTerms } = wallet;
   return (
-    <>
+    <View>
       <BalanceCard label="Available earnings" coins={earnedCoins}>
         <Text color="textMuted">
           {`Worth ${formatPayoutValue(wallet, earnedCoins)}. Payouts start at ${formatCoins(payoutTerms.minCoins)}.`}
@@ -53,7 +53,7 @@ function EarningsHeader({ wallet }: { wallet: Wallet }): ReactNode {
         />
       </BalanceCard>
       <SectionHeader title="Payouts" />
-    </>
+    </View>
   );
 }
 
