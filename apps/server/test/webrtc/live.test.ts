@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { roomClientEvents } from '@short-video/contract/rooms';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { FAKE_SDP } from '../../dev/fakes/fake-sfu-client';
-import { joinRoomAs } from '../../dev/room-participant';
 import { startJanus } from '../../dev/webrtc/media-servers';
 import { createLiveStream, promoteToGuest } from '../factories/live';
 import { createUser } from '../factories/users';
+import { enterRoom } from '../room-driver';
 import {
   expectMediaFrom,
   janusServers,
@@ -116,8 +116,7 @@ describe('an SDP document without ICE credentials and a fingerprint', () => {
   it('is rejected as an offer, and the host can then publish', async () => {
     const host = await createUser();
     const stream = await createLiveStream({ host });
-    const participant = await joinRoomAs(host, stream.id);
-    onTestFinished(participant.realtime.disconnect);
+    const participant = await enterRoom(stream.id, host);
 
     await expect(participant.publishFeed()).rejects.toMatchObject({ code: 'sdp_rejected' });
 
@@ -128,8 +127,7 @@ describe('an SDP document without ICE credentials and a fingerprint', () => {
   it('is rejected as an answer, and another viewer can then watch', async () => {
     const { host, stream } = await startBroadcast();
     await expectMediaFrom(await joinInBrowser(await createUser(), stream.id), [host]);
-    const { realtime, feeds } = await joinRoomAs(await createUser(), stream.id);
-    onTestFinished(realtime.disconnect);
+    const { realtime, feeds } = await enterRoom(stream.id);
     const subscription = { roomId: stream.id, feedId: feeds[0].id };
     await realtime.sendEvent(roomClientEvents.subscribe, subscription);
 

@@ -1,6 +1,13 @@
+import { ApiError } from '@short-video/contract/errors';
 import { type InferResult, type Insertable, sql, type Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import type { Battles } from '../../infra/database/schema.generated';
+import { isUnblockedUser } from '../access/access.predicates';
+
+export interface BattleParams {
+  viewerId: string;
+  battleId: string;
+}
 
 const IS_OPEN = sql<boolean>`battles.status in ('invited', 'active')`;
 
@@ -21,6 +28,15 @@ export function findBattle(context: QueryContext, battleId: string): Promise<Bat
 
 export function getBattle(context: QueryContext, battleId: string): Promise<BattleRow> {
   return selectBattles(context).where('battles.id', '=', battleId).executeTakeFirstOrThrow();
+}
+
+export function requireOwnBattle(context: QueryContext, { viewerId, battleId }: BattleParams): Promise<BattleRow> {
+  return selectBattles(context)
+    .where('battles.id', '=', battleId)
+    .where((eb) => eb.or({ 'inviting.hostId': viewerId, 'invited.hostId': viewerId }))
+    .where(isUnblockedUser(viewerId, 'inviting.hostId'))
+    .where(isUnblockedUser(viewerId, 'invited.hostId'))
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `battleId=${battleId} not found`));
 }
 
 /** A stream has at most one battle that is invited or active. Its deadline may have passed. */

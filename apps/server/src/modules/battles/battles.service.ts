@@ -19,19 +19,16 @@ import { getRoomChannel } from '../rooms/room-channels';
 import { emitUnlinkedFeeds, linkRooms, unlinkRooms } from '../rooms/rooms.service';
 import { getFinalStatus, toBattle } from './battles.mappers';
 import {
+  type BattleParams,
   type BattleRow,
   findBattle,
   findOpenBattle,
   getBattle,
   insertBattle,
   listOverdueBattles,
+  requireOwnBattle,
   updateBattle,
 } from './battles.repository';
-
-interface BattleParams {
-  viewerId: string;
-  battleId: string;
-}
 
 function getStreamIds(row: BattleRow): [string, string] {
   return [row.invitingStreamId, row.invitedStreamId];
@@ -46,12 +43,6 @@ export async function emitBattleUpdate(context: Context, battleId: string): Prom
   const battle = toBattle(context, row);
   emitEvent(context, channels, battleUpdateEvent, battle);
   return battle;
-}
-
-async function requireOwnBattle(context: Context, { viewerId, battleId }: BattleParams): Promise<BattleRow> {
-  const row = await findBattle(context, battleId);
-  if (row && [row.invitingHostId, row.invitedHostId].includes(viewerId)) return row;
-  throw new ApiError('not_found', `battleId=${battleId} not found`);
 }
 
 /** Each audience sees the other host, so a restricted stream cannot take part. */

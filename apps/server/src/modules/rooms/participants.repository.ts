@@ -67,14 +67,20 @@ export async function updateParticipant(
 }
 
 /** Skips the owner of a room who publishes nothing, so that a stream without a picture ends. */
-export async function extendParticipants({ db }: QueryContext, socketId: string, expiresAt: Date): Promise<void> {
-  await sql`
+export async function extendParticipants(
+  { db }: QueryContext,
+  socketId: string,
+  expiresAt: Date,
+): Promise<(ParticipantKey & { isOwner: boolean })[]> {
+  const { rows } = await sql<ParticipantKey & { isOwner: boolean }>`
     update room_participants participant set expires_at = ${expiresAt}
     from rooms
     where participant.socket_id = ${socketId} and rooms.id = participant.room_id and (
       rooms.owner_id <> participant.user_id
       or exists (select from room_feeds where room_id = participant.room_id and user_id = participant.user_id)
-    )`.execute(db);
+    )
+    returning participant.room_id, participant.user_id, rooms.owner_id = participant.user_id as is_owner`.execute(db);
+  return rows;
 }
 
 export async function deleteParticipant({ db }: QueryContext, { roomId, userId }: ParticipantKey): Promise<void> {

@@ -20,7 +20,7 @@ import {
 } from './participants.repository';
 import { getParticipantChannel, getRoomChannel } from './room-channels';
 import { assertRealtimeToken } from './room-credentials';
-import { requireAccessibleRoom } from './rooms.repository';
+import { findAccessibleRoom, requireAccessibleRoom } from './rooms.repository';
 import { closeFeeds, closeSubscriptions } from './sfu-handles.service';
 
 /** Socket.IO has a heartbeat every 25 s, so a participant outlasts one missed heartbeat. */
@@ -54,12 +54,21 @@ function evictSocket(context: Context, participant: ParticipantRow, reason: Room
   context.io.in(socketId).socketsLeave(listChannels(participant));
 }
 
+/** Also repeats the access check, because a follow or a subscription can end while its user is watching. */
+async function handleHeartbeat(context: Context, socketId: string): Promise<void> {
+  const expiresAt = addMs(context.clock.now(), PARTICIPANT_LIFETIME_MS);
+  for (const participant of await extendParticipants(context, socketId, expiresAt)) {
+    const isAdmitted = participant.isOwner || (await findAccessibleRoom(context, participant));
+    if (!isAdmitted) await removeParticipant(context, participant);
+  }
+}
+
 function trackHeartbeat(context: Context, socket: RealtimeSocket): void {
   if (joinedSockets.has(socket)) return;
   joinedSockets.add(socket);
   socket.conn.on('heartbeat', () => {
-    extendParticipants(context, socket.id, addMs(context.clock.now(), PARTICIPANT_LIFETIME_MS)).catch(
-      (error: unknown) => context.logger.warn({ err: error }, 'heartbeat was not stored'),
+    handleHeartbeat(context, socket.id).catch((error: unknown) =>
+      context.logger.warn({ err: error }, 'heartbeat was not stored'),
     );
   });
 }

@@ -3,6 +3,7 @@ import type { Insertable, Selectable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import type { Rooms } from '../../infra/database/schema.generated';
 import { isWatchableStream } from '../access/stream.predicates';
+import type { ParticipantKey } from './participants.repository';
 
 export type RoomRow = Selectable<Rooms>;
 
@@ -29,10 +30,10 @@ export async function setLinkedRoom({ db }: QueryContext, roomId: string, linked
 }
 
 /** The room of a call admits its two parties once it is answered. The room of a stream admits who may watch it. */
-export function requireAccessibleRoom(
+export function findAccessibleRoom(
   context: QueryContext,
-  { roomId, userId }: { roomId: string; userId: string },
-): Promise<RoomRow> {
+  { roomId, userId }: ParticipantKey,
+): Promise<RoomRow | undefined> {
   const { db } = context;
   const participant = db.selectFrom('roomParticipants').select('userId').where('roomId', '=', roomId);
   const stream = db.selectFrom('liveStreams').select('liveStreams.id').where('liveStreams.id', '=', roomId);
@@ -46,5 +47,11 @@ export function requireAccessibleRoom(
         eb('kind', '=', 'stream').and(exists(stream.where(isWatchableStream(context, userId)))),
       ]),
     )
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', `roomId=${roomId} not found`));
+    .executeTakeFirst();
+}
+
+export async function requireAccessibleRoom(context: QueryContext, key: ParticipantKey): Promise<RoomRow> {
+  const room = await findAccessibleRoom(context, key);
+  if (!room) throw new ApiError('not_found', `roomId=${key.roomId} not found`);
+  return room;
 }
