@@ -1,10 +1,13 @@
-import type { Page } from 'playwright-core';
 import { fileURLToPath } from 'node:url';
+import type { Page } from 'playwright-core';
+import { buildConsole } from '../../../apps/server/dev/build-console';
 import type { Tour } from '../tour';
+
+const SETTLE_DELAY_MS = 900;
 
 async function capturePage(page: Page, name: string): Promise<void> {
   const relativePath = `screenshots/console-${name}.png`;
-  await page.waitForTimeout(900);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({ path: fileURLToPath(new URL(`../../../${relativePath}`, import.meta.url)) });
   console.log(relativePath);
 }
@@ -13,6 +16,7 @@ async function capturePage(page: Page, name: string): Promise<void> {
 export const tour: Tour = {
   handle: null,
   run: async ({ page, server, users, pressControl }) => {
+    await buildConsole();
     await page.setViewportSize({ width: 1360, height: 850 });
     await page.goto(`${server.url}/console`);
     await page.getByLabel('Email').fill(users.ada.email);
