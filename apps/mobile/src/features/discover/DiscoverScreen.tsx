@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type Query, useQueryClient } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { ScrollView } from 'react-native';
@@ -11,16 +11,22 @@ import { GridPlaceholders } from '../../ui/Placeholders';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { useRefreshControl } from '../../ui/use-refresh-control';
+import { liveQueryKeys } from '../live/live-queries';
+import { LiveStreamRow } from '../live/LiveStreamRow';
 import { SoundRow } from '../sounds/SoundRow';
 import { combineQueries, hasItems } from './combine-queries';
 import { DISCOVER_QUERY_KEY, useSearchSources } from './discover-queries';
 import { ConceptCard, CreatorCard, HashtagCard } from './DiscoverCards';
 import { NearbySection } from './Nearby';
 import { SearchButton } from './SearchField';
-import { Carousel, Section } from './Section';
+import { Carousel, Section, SectionTitle } from './Section';
 
 const CARD_COUNT = 12;
 const SOUND_ROW_COUNT = 4;
+
+function isDiscoverQuery({ queryKey: [name] }: Query): boolean {
+  return name === DISCOVER_QUERY_KEY || name === liveQueryKeys.list[0];
+}
 
 function DiscoverSections(): ReactNode {
   const { api } = useDependencies();
@@ -31,7 +37,10 @@ function DiscoverSections(): ReactNode {
   const concepts = usePagedQuery({ queryKey: [DISCOVER_QUERY_KEY, 'concepts'], fetchPage: api.listConcepts });
 
   return (
-    <QueryView query={combineQueries([hashtags, creators, sounds, concepts])} placeholder={<GridPlaceholders columnCount={3} />}>
+    <QueryView
+      query={combineQueries([hashtags, creators, sounds, concepts])}
+      placeholder={<GridPlaceholders columnCount={3} />}
+    >
       {(items) => (
         <>
           {items.length === 0 && (
@@ -44,25 +53,45 @@ function DiscoverSections(): ReactNode {
           )}
           {hasItems(hashtags) && (
             <Section title="Trending hashtags" onSeeAll={() => router.push('/search?tab=hashtags')}>
-              <Carousel>{hashtags.data?.slice(0, CARD_COUNT).map((hashtag) => <HashtagCard key={hashtag.name} hashtag={hashtag} />)}</Carousel>
+              <Carousel>
+                {hashtags.data?.slice(0, CARD_COUNT).map((hashtag) => (
+                  <HashtagCard key={hashtag.name} hashtag={hashtag} />
+                ))}
+              </Carousel>
             </Section>
           )}
           {hasItems(creators) && (
             <Section title="Popular creators" onSeeAll={() => router.push('/search?tab=users')}>
-              <Carousel>{creators.data?.slice(0, CARD_COUNT).map((creator) => <CreatorCard key={creator.id} creator={creator} />)}</Carousel>
+              <Carousel>
+                {creators.data?.slice(0, CARD_COUNT).map((creator) => (
+                  <CreatorCard key={creator.id} creator={creator} />
+                ))}
+              </Carousel>
             </Section>
           )}
+          <LiveStreamRow heading={<SectionTitle title="Live now" onSeeAll={() => router.push('/live')} />} />
           {hasItems(concepts) && (
             <Section title="Concepts to try">
-              <Carousel>{concepts.data?.map((concept) => <ConceptCard key={concept.id} concept={concept} />)}</Carousel>
+              <Carousel>
+                {concepts.data?.map((concept) => (
+                  <ConceptCard key={concept.id} concept={concept} />
+                ))}
+              </Carousel>
             </Section>
           )}
           {hasItems(sounds) && (
             <Section title="Trending sounds" onSeeAll={() => router.push('/search?tab=sounds')}>
-              {sounds.data?.slice(0, SOUND_ROW_COUNT).map((sound) => <SoundRow key={sound.id} sound={sound} />)}
+              {sounds.data?.slice(0, SOUND_ROW_COUNT).map((sound) => (
+                <SoundRow key={sound.id} sound={sound} />
+              ))}
             </Section>
           )}
-          <ListRow label="Your tracks" description="Upload music for everyone to use" icon="cloud-upload-outline" onPress={() => router.push('/sounds/mine')} />
+          <ListRow
+            label="Your tracks"
+            description="Upload music for everyone to use"
+            icon="cloud-upload-outline"
+            onPress={() => router.push('/sounds/mine')}
+          />
           <NearbySection />
         </>
       )}
@@ -72,11 +101,11 @@ function DiscoverSections(): ReactNode {
 
 export function DiscoverScreen(): ReactNode {
   const queryClient = useQueryClient();
-  const refreshControl = useRefreshControl(() => queryClient.invalidateQueries({ queryKey: [DISCOVER_QUERY_KEY] }));
+  const refreshControl = useRefreshControl(() => queryClient.invalidateQueries({ predicate: isDiscoverQuery }));
   // A tab stays mounted, so its queries would otherwise not refetch when the user returns to it.
   useFocusEffect(
     useCallback(() => {
-      void queryClient.refetchQueries({ queryKey: [DISCOVER_QUERY_KEY], type: 'active', stale: true });
+      void queryClient.refetchQueries({ predicate: isDiscoverQuery, type: 'active', stale: true });
     }, [queryClient]),
   );
 

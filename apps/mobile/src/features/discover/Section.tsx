@@ -4,15 +4,28 @@ import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/theme';
 
-export function Section({ title, onSeeAll, children }: PropsWithChildren<{ title: string; onSeeAll?: () => void }>): ReactNode {
+interface SectionProps {
+  title: string;
+  onSeeAll?: () => void;
+}
+
+export function SectionTitle({ title, onSeeAll }: SectionProps): ReactNode {
   return (
-    <View style={styles.section}>
-      <View style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
-          {title}
-        </Text>
-        {onSeeAll && <Button label="See all" accessibilityLabel={`See all: ${title}`} variant="plain" onPress={onSeeAll} />}
-      </View>
+    <View style={styles.header}>
+      <Text role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Text>
+      {onSeeAll && (
+        <Button label="See all" accessibilityLabel={`See all: ${title}`} variant="plain" onPress={onSeeAll} />
+      )}
+    </View>
+  );
+}
+
+export function Section({ children, ...titleProps }: PropsWithChildren<SectionProps>): ReactNode {
+  return (
+    <View>
+      <SectionTitle {...titleProps} />
       {children}
     </View>
   );
@@ -27,8 +40,13 @@ export function Carousel({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  section: { marginBottom: spacing.md },
-  header: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
+  header: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
   title: { flex: 1 },
   carousel: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
