@@ -10,7 +10,13 @@ import type { Draft } from './draft';
 
 const PREVIEW_SIZE = { width: 81, height: 144 };
 
-export function CoverPicker({ draft, onChange }: { draft: Draft; onChange: (coverTimeSec: number) => void }): ReactNode {
+export function CoverPicker({
+  draft,
+  onChange,
+}: {
+  draft: Draft;
+  onChange: (coverTimeSec: number) => void;
+}): ReactNode {
   const { coverTimeSec = 0 } = draft.editState;
   const { startSec, endSec } = getTrim(draft);
   const [shownTimeSec, setShownTimeSec] = useState(coverTimeSec);
@@ -24,7 +30,13 @@ export function CoverPicker({ draft, onChange }: { draft: Draft; onChange: (cove
         <Text variant="caption" color="textMuted">
           Slide to pick the frame people see first.
         </Text>
-        <StudioSlider aria-label="Cover frame" value={coverTimeSec} maximumValue={endSec - startSec} onValueChange={setShownTimeSec} onSlidingComplete={onChange} />
+        <StudioSlider
+          aria-label="Cover frame"
+          value={coverTimeSec}
+          maximumValue={endSec - startSec}
+          onValueChange={setShownTimeSec}
+          onSlidingComplete={onChange}
+        />
       </View>
     </View>
   );

@@ -31,5 +31,12 @@ export function DraftThumbnail({ draft }: { draft: Draft }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  duration: { position: 'absolute', right: spacing.xs, bottom: spacing.xs, paddingHorizontal: spacing.xs, borderRadius: radii.sm, backgroundColor: colors.scrim },
+  duration: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.scrim,
+  },
 });

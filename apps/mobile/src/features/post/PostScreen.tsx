@@ -33,15 +33,21 @@ export function PostScreen(): ReactNode {
         icon="arrow-up"
         isDisabled={!captionSchema.safeParse(draft.caption).success}
         isLoading={queueDraft.isPending}
- onPress={() => queueDraft.mutate(draft, { onSuccess: () => router.dismissTo('/') })}
+        onPress={() => queueDraft.mutate(draft, { onSuccess: () => router.dismissTo('/') })}
         style={styles.button}
       />
     </View>
   );
   return (
     <FormScreen title="Post" isEdgeToEdge footer={footer}>
-      <CoverPicker draft={draft} onChange={(coverTimeSec) => void store.updateEditState(draftId, { coverTimeSec }).catch(showSaveError)} />
-      <PostSettingsFields settings={draft} onChange={(changes) => void store.updateDraft(draftId, changes).catch(showSaveError)} />
+      <CoverPicker
+        draft={draft}
+        onChange={(coverTimeSec) => void store.updateEditState(draftId, { coverTimeSec }).catch(showSaveError)}
+      />
+      <PostSettingsFields
+        settings={draft}
+        onChange={(changes) => void store.updateDraft(draftId, changes).catch(showSaveError)}
+      />
     </FormScreen>
   );
 }

@@ -19,7 +19,10 @@ export function waitMs(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
-async function uploadFiles({ segments, overlayFile }: Draft, { api, fileSystem, signal, onProgress }: PublishOptions): Promise<void> {
+async function uploadFiles(
+  { segments, overlayFile }: Draft,
+  { api, fileSystem, signal, onProgress }: PublishOptions,
+): Promise<void> {
   const files = (overlayFile ? [...segments, overlayFile] : segments).map(({ type, uploadId, path }) => ({
     id: uploadId,
     mediaType: type,

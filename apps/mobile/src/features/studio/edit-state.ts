@@ -72,6 +72,9 @@ export function isOverlayEmpty({ items, strokes }: Overlay): boolean {
   return items.length === 0 && strokes.length === 0;
 }
 
-export function toDraftSound({ id, title, audioUrl, durationSec }: Omit<DraftSound, 'isSynced'>, { isSynced }: Pick<DraftSound, 'isSynced'>): DraftSound {
+export function toDraftSound(
+  { id, title, audioUrl, durationSec }: Omit<DraftSound, 'isSynced'>,
+  { isSynced }: Pick<DraftSound, 'isSynced'>,
+): DraftSound {
   return { id, title, audioUrl, durationSec, isSynced };
 }

@@ -256,6 +256,16 @@ describe('the editor', () => {
     );
   });
 
+  it('deletes a text after a tap on it', async () => {
+    const phone = await openEditor();
+    await addText('Hello');
+
+    await performGesture('tap-item', [{ x: 195, y: 346 }]);
+    await pressControl('Delete text');
+
+    expect((await readStoredDraft(phone)).editState.items).toEqual([]);
+  });
+
   it('undoes a text and its opacity in one step', async () => {
     await openEditor();
     await addText('Hello', 50);

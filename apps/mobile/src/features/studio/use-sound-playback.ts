@@ -12,12 +12,22 @@ interface SoundPlayback extends Pick<VideoPlayer, 'volume' | 'playbackRate'> {
 }
 
 /** Plays through expo-video, because recording at 0.3x needs a rate of 3.33 and expo-audio stops at 2. */
-export function useSoundPlayback({ sound, isPlaying, startSec, restartKey, volume, playbackRate }: SoundPlayback): void {
+export function useSoundPlayback({
+  sound,
+  isPlaying,
+  startSec,
+  restartKey,
+  volume,
+  playbackRate,
+}: SoundPlayback): void {
   const audioUrl = sound?.audioUrl;
   const player = useVideoPlayer(audioUrl ? { uri: audioUrl, useCaching: true } : null);
   const currentTime = sound ? startSec % sound.durationSec : 0;
 
   useEffect(() => configurePlayer(player, { loop: true, preservesPitch: true, volume }), [player, volume]);
   useEffect(() => configurePlayer(player, { currentTime }), [player, currentTime, audioUrl, restartKey]);
-  useEffect(() => setPlaying(player, isPlaying && audioUrl !== undefined, playbackRate), [player, isPlaying, audioUrl, playbackRate]);
+  useEffect(
+    () => setPlaying(player, isPlaying && audioUrl !== undefined, playbackRate),
+    [player, isPlaying, audioUrl, playbackRate],
+  );
 }

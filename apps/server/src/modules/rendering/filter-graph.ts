@@ -10,7 +10,11 @@ function formatChain(inputLabels: string[], filters: string[], ...outputLabels: 
 function createJoinChains(plan: RenderPlan): string[] {
   const segmentChains = plan.segments.flatMap((segment, index) => [
     formatChain([`${index}:${segment.video.index}`], createSegmentVideoFilters(segment, plan), `v${index}`),
-    formatChain(segment.audio ? [`${index}:${segment.audio.index}`] : [], createSegmentAudioFilters(segment), `a${index}`),
+    formatChain(
+      segment.audio ? [`${index}:${segment.audio.index}`] : [],
+      createSegmentAudioFilters(segment),
+      `a${index}`,
+    ),
   ]);
   const labels = plan.segments.flatMap((_segment, index) => [`v${index}`, `a${index}`]);
   const concat = `concat=n=${plan.segments.length}:v=1:a=1`;
@@ -32,7 +36,11 @@ function createAudioChains({ sound, volumes }: RenderPlan, soundInputIndex: numb
   if (!sound) return [formatChain(['joinedAudio'], originalFilters, 'audio')];
   return [
     formatChain(['joinedAudio'], originalFilters, 'original'),
-    formatChain([`${soundInputIndex}:a:0`], [...createSoundFilters(sound.startSec), `volume=${volumes.music}`], 'music'),
+    formatChain(
+      [`${soundInputIndex}:a:0`],
+      [...createSoundFilters(sound.startSec), `volume=${volumes.music}`],
+      'music',
+    ),
     formatChain(['original', 'music'], MIX_FILTERS, 'audio'),
   ];
 }

@@ -10,7 +10,14 @@ import type { UploadParams } from '../uploads/uploads.service';
 import { getOutputSize, type RenderSources, type SourceSegment } from './render-plan';
 
 const PROBE_CONCURRENCY = 4;
-const PHOTO_STREAM = { index: 0, codec: 'png', pixelFormat: 'rgb24', isHdr: false, hasSquarePixels: true, frameRate: 0 };
+const PHOTO_STREAM = {
+  index: 0,
+  codec: 'png',
+  pixelFormat: 'rgb24',
+  isHdr: false,
+  hasSquarePixels: true,
+  frameRate: 0,
+};
 
 export interface EditParams {
   ownerId: string;

@@ -21,7 +21,13 @@ export function CameraTools({ recorder, isSpeedRowOpen, onToggleSpeedRow }: Came
     <>
       {flipButton}
       {mediaType === 'video' && (
-        <ToolButton icon="speedometer" label="Speed" caption={speedFactor === 1 ? undefined : `${speedFactor}x`} isSelected={isSpeedRowOpen || speedFactor !== 1} onPress={onToggleSpeedRow} />
+        <ToolButton
+          icon="speedometer"
+          label="Speed"
+          caption={speedFactor === 1 ? undefined : `${speedFactor}x`}
+          isSelected={isSpeedRowOpen || speedFactor !== 1}
+          onPress={onToggleSpeedRow}
+        />
       )}
       <ToolButton
         icon="timer"
@@ -31,7 +37,12 @@ export function CameraTools({ recorder, isSpeedRowOpen, onToggleSpeedRow }: Came
         onPress={() => recorder.updateSettings({ timerSec: nextTimerSec })}
       />
       {facing === 'back' && (
-        <ToolButton icon={isTorchOn ? 'flash' : 'flash-off'} label="Torch" isSelected={isTorchOn} onPress={() => recorder.updateSettings({ isTorchOn: !isTorchOn })} />
+        <ToolButton
+          icon={isTorchOn ? 'flash' : 'flash-off'}
+          label="Torch"
+          isSelected={isTorchOn}
+          onPress={() => recorder.updateSettings({ isTorchOn: !isTorchOn })}
+        />
       )}
     </>
   );

@@ -17,7 +17,15 @@ function GalleryButton({ draft }: { draft: Draft }): ReactNode {
   const galleryImport = useGalleryImport(draft);
   if (galleryImport.isPending) return <ActivityIndicator color={colors.text} />;
   return (
-    <IconButton icon="images" label="Choose from gallery" caption="Gallery" size={30} isOverVideo isDisabled={draft.segments.length >= MAX_SEGMENT_COUNT} onPress={galleryImport.mutate} />
+    <IconButton
+      icon="images"
+      label="Choose from gallery"
+      caption="Gallery"
+      size={30}
+      isOverVideo
+      isDisabled={draft.segments.length >= MAX_SEGMENT_COUNT}
+      onPress={galleryImport.mutate}
+    />
   );
 }
 
@@ -39,7 +47,13 @@ export function CaptureBar({ recorder, draft }: { recorder: Recorder; draft: Dra
         {phase === 'idle' && draft.segments.length > 0 && (
           <>
             <IconButton icon="backspace" label="Delete last clip" size={30} isOverVideo onPress={deleteLastSegment} />
-            <IconButton icon="checkmark" label="Done recording" color="onAccent" onPress={() => openEditor(draft.id)} style={styles.doneButton} />
+            <IconButton
+              icon="checkmark"
+              label="Done recording"
+              color="onAccent"
+              onPress={() => openEditor(draft.id)}
+              style={styles.doneButton}
+            />
           </>
         )}
       </View>

@@ -37,7 +37,8 @@ interface CaptureOptionsProps {
 /** The row above the record button: the length limits, the speeds, or the time of the recording in progress. */
 export function CaptureOptions({ recorder, draft, isSpeedRowOpen }: CaptureOptionsProps): ReactNode {
   const state = useSnapshot(recorder.state);
-  if (state.phase === 'recording') return <RecordingClock startSec={getTimelineDurationSec(draft.segments)} speedFactor={state.speedFactor} />;
+  if (state.phase === 'recording')
+    return <RecordingClock startSec={getTimelineDurationSec(draft.segments)} speedFactor={state.speedFactor} />;
   if (state.phase !== 'idle') return null;
 
   if (isSpeedRowOpen) {
@@ -51,14 +52,16 @@ export function CaptureOptions({ recorder, draft, isSpeedRowOpen }: CaptureOptio
 
   const isPhoto = state.mediaType === 'image';
   const photoOption = { label: 'Photo', isSelected: isPhoto, onSelect: () => recorder.setMediaType('image') };
-  const limitOptions = LIMITS.filter(({ limitSec }) => limitSec <= MAX_DURATIONS_SEC[draft.mode]).map(({ label, limitSec }) => ({
-    label,
-    isSelected: !isPhoto && limitSec === state.limitSec,
-    onSelect: () => {
-      recorder.setMediaType('video');
-      recorder.updateSettings({ limitSec });
-    },
-  }));
+  const limitOptions = LIMITS.filter(({ limitSec }) => limitSec <= MAX_DURATIONS_SEC[draft.mode]).map(
+    ({ label, limitSec }) => ({
+      label,
+      isSelected: !isPhoto && limitSec === state.limitSec,
+      onSelect: () => {
+        recorder.setMediaType('video');
+        recorder.updateSettings({ limitSec });
+      },
+    }),
+  );
   return <OptionRow label="Length" options={draft.mode === 'story' ? [photoOption, ...limitOptions] : limitOptions} />;
 }
 

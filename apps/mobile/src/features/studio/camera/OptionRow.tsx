@@ -15,9 +15,21 @@ export function OptionRow({ label, options }: { label: string; options: Option[]
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map((option) => (
-        <Touchable key={option.label} role="radio" aria-label={option.label} aria-checked={option.isSelected} onPress={option.onSelect} style={styles.target}>
+        <Touchable
+          key={option.label}
+          role="radio"
+          aria-label={option.label}
+          aria-checked={option.isSelected}
+          onPress={option.onSelect}
+          style={styles.target}
+        >
           <View style={[styles.pill, option.isSelected && styles.selectedPill]}>
-            <Text variant="label" color={option.isSelected ? 'background' : 'text'} isOverVideo style={option.isSelected && styles.selectedText}>
+            <Text
+              variant="label"
+              color={option.isSelected ? 'background' : 'text'}
+              isOverVideo
+              style={option.isSelected && styles.selectedText}
+            >
               {option.label}
             </Text>
           </View>

@@ -62,7 +62,15 @@ export function RecordButton({ recorder, isLimitReached }: { recorder: Recorder;
 }
 
 const styles = StyleSheet.create({
-  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full, borderWidth: 5, borderColor: colors.text },
+  ring: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 5,
+    borderColor: colors.text,
+  },
   dimmed: { opacity: 0.4 },
   core: { width: CORE_SIZE, height: CORE_SIZE, backgroundColor: colors.danger },
   photoCore: { backgroundColor: colors.text },

@@ -29,9 +29,14 @@ export function SegmentProgress({ recorder, segments }: { recorder: Recorder; se
       style={styles.track}
     >
       {segments.map((segment) => (
-        <View key={segment.uploadId} style={[styles.segment, { width: `${(100 * getTimelineDurationSec([segment])) / limitSec}%` }]} />
+        <View
+          key={segment.uploadId}
+          style={[styles.segment, { width: `${(100 * getTimelineDurationSec([segment])) / limitSec}%` }]}
+        />
       ))}
-      {(phase === 'recording' || phase === 'saving') && <ActiveSegment key={segments.length} durationMs={1000 * limitSec * speedFactor} />}
+      {(phase === 'recording' || phase === 'saving') && (
+        <ActiveSegment key={segments.length} durationMs={1000 * limitSec * speedFactor} />
+      )}
     </View>
   );
 }

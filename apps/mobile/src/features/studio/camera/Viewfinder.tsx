@@ -54,7 +54,13 @@ function ActiveCamera({ recorder, onError }: { recorder: Recorder; onError: () =
 }
 
 /** The camera's picture, or the reason why there is none. */
-export function Viewfinder({ recorder, permissions }: { recorder: Recorder; permissions: CameraPermissions }): ReactNode {
+export function Viewfinder({
+  recorder,
+  permissions,
+}: {
+  recorder: Recorder;
+  permissions: CameraPermissions;
+}): ReactNode {
   const { phase } = useSnapshot(recorder.state);
   const [hasFailed, setHasFailed] = useState(false);
   const isVisible = useIsScreenVisible();

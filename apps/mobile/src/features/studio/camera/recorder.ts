@@ -94,7 +94,8 @@ export class Recorder {
   flipCamera(): void {
     const { phase, facing } = this.state;
     if (phase === 'recording') this.stopRecording('flip');
-    if (phase === 'idle') this.restartCamera({ facing: facing === 'back' ? 'front' : 'back', zoom: 0, isTorchOn: false });
+    if (phase === 'idle')
+      this.restartCamera({ facing: facing === 'back' ? 'front' : 'back', zoom: 0, isTorchOn: false });
   }
 
   private restartCamera(changes: Partial<RecorderState> = {}): void {
@@ -150,7 +151,10 @@ export class Recorder {
     try {
       const media = await new Promise<PickedMedia>((resolve, reject) => {
         this.rejectCapture = reject;
-        (mediaType === 'image' ? this.takePhoto(session) : this.recordVideo(session, remainingSec)).then(resolve, reject);
+        (mediaType === 'image' ? this.takePhoto(session) : this.recordVideo(session, remainingSec)).then(
+          resolve,
+          reject,
+        );
       });
       this.setPhase('saving');
       await options.addSegment(media, speedFactor);

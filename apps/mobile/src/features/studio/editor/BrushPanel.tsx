@@ -13,10 +13,19 @@ export function BrushPanel({ brush, onChange }: { brush: Brush; onChange: (brush
   const { isEraser } = brush;
   return (
     <>
-      <SliderRow label="Width" value={brush.widthPx} minimumValue={MIN_WIDTH_PX} maximumValue={MAX_WIDTH_PX} onValueChange={(widthPx) => onChange({ ...brush, widthPx })} />
+      <SliderRow
+        label="Width"
+        value={brush.widthPx}
+        minimumValue={MIN_WIDTH_PX}
+        maximumValue={MAX_WIDTH_PX}
+        onValueChange={(widthPx) => onChange({ ...brush, widthPx })}
+      />
       <View style={styles.row}>
         <Chip label="Eraser" isSelected={isEraser} onPress={() => onChange({ ...brush, isEraser: !isEraser })} />
-        <ColorPicker color={isEraser ? undefined : brush.color} onChange={(color) => onChange({ ...brush, color, isEraser: false })} />
+        <ColorPicker
+          color={isEraser ? undefined : brush.color}
+          onChange={(color) => onChange({ ...brush, color, isEraser: false })}
+        />
       </View>
     </>
   );

@@ -10,7 +10,8 @@ import type { EditHistory } from './use-edit-history';
 
 function NextButton({ draft }: { draft: Draft }): ReactNode {
   const queueDraft = useQueueDraft();
-  if (draft.mode === 'post') return <Button label="Next" onPress={() => router.navigate(`/post/${draft.id}`)} style={styles.button} />;
+  if (draft.mode === 'post')
+    return <Button label="Next" onPress={() => router.navigate(`/post/${draft.id}`)} style={styles.button} />;
   return (
     <Button
       label="Post to story"
@@ -34,7 +35,11 @@ export function EditorFooter({ draft, history, isPanelOpen, onClosePanel }: Edit
     <View style={styles.footer}>
       <IconButton icon="arrow-undo" label="Undo" isDisabled={!history.canUndo} onPress={history.undoEdit} />
       <IconButton icon="arrow-redo" label="Redo" isDisabled={!history.canRedo} onPress={history.redoEdit} />
-      {isPanelOpen ? <Button label="Done" variant="secondary" onPress={onClosePanel} style={styles.button} /> : <NextButton draft={draft} />}
+      {isPanelOpen ? (
+        <Button label="Done" variant="secondary" onPress={onClosePanel} style={styles.button} />
+      ) : (
+        <NextButton draft={draft} />
+      )}
     </View>
   );
 }

@@ -71,13 +71,22 @@ function DraftEditor({ draft }: { draft: Draft }): ReactNode {
     <SafeAreaView style={styles.screen}>
       {/* The back swipe would compete with strokes and drags. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <Stage testID="measured-stage" onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)} style={styles.stage}>
+      <Stage
+        testID="measured-stage"
+        onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
+        style={styles.stage}
+      >
         <View style={[styles.frame, viewSize]}>
           {isVisible && <EditPlayer draft={draft} size={viewSize} stillTimeSec={scrubTimeSec} />}
           {panel === 'Draw' ? (
             <DrawingLayer {...layerProps} brush={brush} onChange={(strokes) => applyEdit({ strokes })} />
           ) : (
-            <ItemLayer {...layerProps} hiddenItemId={openTextItem?.id} onChange={(items) => applyEdit({ items })} onPressItem={itemActions.openItem} />
+            <ItemLayer
+              {...layerProps}
+              hiddenItemId={openTextItem?.id}
+              onChange={(items) => applyEdit({ items })}
+              onPressItem={itemActions.openItem}
+            />
           )}
         </View>
         {!isToolOpen && (
@@ -101,7 +110,14 @@ function DraftEditor({ draft }: { draft: Draft }): ReactNode {
         {panel === 'Volume' && <VolumePanel {...panelProps} />}
       </View>
       <EditorFooter draft={draft} history={history} isPanelOpen={panel !== undefined} onClosePanel={closeTool} />
-      {openTextItem && <TextEditor item={openTextItem} viewScale={viewSize.width / frame.width} onChange={itemActions.changeText} onClose={closeTool} />}
+      {openTextItem && (
+        <TextEditor
+          item={openTextItem}
+          viewScale={viewSize.width / frame.width}
+          onChange={itemActions.changeText}
+          onClose={closeTool}
+        />
+      )}
     </SafeAreaView>
   );
 }

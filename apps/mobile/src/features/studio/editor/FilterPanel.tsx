@@ -21,7 +21,12 @@ export function FilterPanel({ draft, applyEdit }: PanelProps): ReactNode {
       )}
       <ScrollRow>
         {[undefined, ...FILTER_NAMES].map((filter) => (
-          <Tile key={filter ?? 'none'} name={filter} isSelected={filter === draft.editState.filter} onPress={() => applyEdit({ filter })}>
+          <Tile
+            key={filter ?? 'none'}
+            name={filter}
+            isSelected={filter === draft.editState.filter}
+            onPress={() => applyEdit({ filter })}
+          >
             <Canvas pointerEvents="none" style={{ width: TILE_SIZE, height: TILE_SIZE }}>
               <Image image={sampleImage} rect={SAMPLE_RECT}>
                 {filter && <ColorMatrix matrix={getSkiaColorMatrix(filter)} />}

@@ -28,7 +28,13 @@ export interface PanelProps {
 
 export function ScrollRow({ children }: PropsWithChildren): ReactNode {
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} style={styles.scrollRow} contentContainerStyle={styles.scrollContent}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollRow}
+      contentContainerStyle={styles.scrollContent}
+    >
       {children}
     </ScrollView>
   );
@@ -55,11 +61,24 @@ export function Tile({ name = 'none', isSelected, onPress, children }: TileProps
   );
 }
 
-export function ColorPicker({ color, onChange }: { color: string | undefined; onChange: (color: string) => void }): ReactNode {
+export function ColorPicker({
+  color,
+  onChange,
+}: {
+  color: string | undefined;
+  onChange: (color: string) => void;
+}): ReactNode {
   return (
     <ScrollRow>
       {Object.entries(PALETTE).map(([name, value]) => (
-        <Touchable key={name} role="radio" aria-label={name} aria-checked={value === color} onPress={() => onChange(value)} style={styles.swatchTarget}>
+        <Touchable
+          key={name}
+          role="radio"
+          aria-label={name}
+          aria-checked={value === color}
+          onPress={() => onChange(value)}
+          style={styles.swatchTarget}
+        >
           <View style={[styles.ring, value === color && styles.selectedRing]}>
             <View style={[styles.swatch, { backgroundColor: value }]} />
           </View>
@@ -70,7 +89,15 @@ export function ColorPicker({ color, onChange }: { color: string | undefined; on
 }
 
 export function StudioSlider(props: Omit<SliderProps, 'ref'>): ReactNode {
-  return <Slider minimumTrackTintColor={colors.accent} maximumTrackTintColor={colors.track} thumbTintColor={colors.text} style={styles.slider} {...props} />;
+  return (
+    <Slider
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.track}
+      thumbTintColor={colors.text}
+      style={styles.slider}
+      {...props}
+    />
+  );
 }
 
 interface SliderRowProps extends Pick<SliderProps, 'minimumValue' | 'maximumValue' | 'onValueChange'> {
@@ -96,8 +123,24 @@ export function SliderRow({ label, unit = '', ...sliderProps }: SliderRowProps):
 }
 
 /** Shows a value from 0 to 1 as a percentage. */
-export function PercentRow({ label, value, onChange }: { label: string; value: number; onChange: (value: number) => void }): ReactNode {
-  return <SliderRow label={label} unit="%" value={Math.round(100 * value)} maximumValue={100} onValueChange={(percent) => onChange(percent / 100)} />;
+export function PercentRow({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+}): ReactNode {
+  return (
+    <SliderRow
+      label={label}
+      unit="%"
+      value={Math.round(100 * value)}
+      maximumValue={100}
+      onValueChange={(percent) => onChange(percent / 100)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -106,7 +149,15 @@ const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: spacing.xs, padding: spacing.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: radii.full, borderColor: colors.transparent },
   selectedRing: { borderColor: colors.accent },
-  tileContent: { width: TILE_SIZE, height: TILE_SIZE, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.full, backgroundColor: colors.surfaceRaised },
+  tileContent: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceRaised,
+  },
   swatchTarget: { alignItems: 'center', justifyContent: 'center' },
   swatch: { width: 26, height: 26, borderRadius: radii.full, borderWidth: 1, borderColor: colors.track },
   sliderRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },

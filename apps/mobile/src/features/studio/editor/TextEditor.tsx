@@ -35,7 +35,12 @@ export function TextEditor({ item, viewScale, onChange, onClose }: TextEditorPro
     onClose();
   }
 
-  const itemStyle = { width: TEXT_MAX_WIDTH_PX * viewScale, fontSize: FONT_SIZE_PX * viewScale, color: item.color, opacity: item.opacity };
+  const itemStyle = {
+    width: TEXT_MAX_WIDTH_PX * viewScale,
+    fontSize: FONT_SIZE_PX * viewScale,
+    color: item.color,
+    opacity: item.opacity,
+  };
   return (
     <KeyboardAvoidingView aria-modal behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.editor}>
       <View style={[styles.header, { marginTop: insets.top }]}>
@@ -61,7 +66,14 @@ export function TextEditor({ item, viewScale, onChange, onClose }: TextEditorPro
       <View style={[styles.controls, { paddingBottom: insets.bottom }]}>
         <ScrollRow>
           {FONT_NAMES.map((font) => (
-            <Touchable key={font} role="radio" aria-label={font} aria-checked={font === item.font} onPress={() => onChange({ ...item, font })} style={[styles.font, font === item.font && styles.selectedFont]}>
+            <Touchable
+              key={font}
+              role="radio"
+              aria-label={font}
+              aria-checked={font === item.font}
+              onPress={() => onChange({ ...item, font })}
+              style={[styles.font, font === item.font && styles.selectedFont]}
+            >
               <Text color={font === item.font ? 'accent' : 'text'} style={[styles.fontName, getFontStyle(font)]}>
                 {font}
               </Text>

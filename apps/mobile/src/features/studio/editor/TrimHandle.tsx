@@ -23,7 +23,15 @@ interface TrimHandleProps {
 }
 
 /** Each handle lies outside the kept range, so that the two never overlap. */
-export function TrimHandle({ edge, trim, liveTrim, limits, pointsPerSec, onDrag, onChange }: TrimHandleProps): ReactNode {
+export function TrimHandle({
+  edge,
+  trim,
+  liveTrim,
+  limits,
+  pointsPerSec,
+  onDrag,
+  onChange,
+}: TrimHandleProps): ReactNode {
   const isStart = edge === 'startSec';
   const moveEdgeBy = (offsetSec: number): Trim => {
     'worklet';
@@ -38,7 +46,9 @@ export function TrimHandle({ edge, trim, liveTrim, limits, pointsPerSec, onDrag,
     },
     onDeactivate: ({ translationX }) => scheduleOnRN(onChange, moveEdgeBy(translationX / pointsPerSec)),
   });
-  const positionStyle = useAnimatedStyle(() => ({ left: liveTrim.get()[edge] * pointsPerSec + (isStart ? 0 : MIN_TARGET_SIZE) }));
+  const positionStyle = useAnimatedStyle(() => ({
+    left: liveTrim.get()[edge] * pointsPerSec + (isStart ? 0 : MIN_TARGET_SIZE),
+  }));
 
   return (
     <Animated.View style={[styles.handle, positionStyle]}>
@@ -49,7 +59,11 @@ export function TrimHandle({ edge, trim, liveTrim, limits, pointsPerSec, onDrag,
           aria-label={isStart ? 'Trim start' : 'Trim end'}
           aria-valuetext={`${trim[edge].toFixed(1)} seconds`}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) => onChange(moveEdgeBy(nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP_SEC : -ACCESSIBILITY_STEP_SEC))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onChange(
+              moveEdgeBy(nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP_SEC : -ACCESSIBILITY_STEP_SEC),
+            )
+          }
           style={styles.target}
         >
           <View style={[styles.grip, isStart ? styles.startGrip : styles.endGrip]}>

@@ -51,7 +51,11 @@ export function TrimPanel({ draft, applyEdit, onScrub }: TrimPanelProps): ReactN
       <View>
         <View style={styles.strip}>
           {Array.from({ length: THUMBNAIL_COUNT }, (_thumbnail, index) => (
-            <Thumbnail key={index} segments={draft.segments} timeSec={((index + 0.5) * timelineSec) / THUMBNAIL_COUNT} />
+            <Thumbnail
+              key={index}
+              segments={draft.segments}
+              timeSec={((index + 0.5) * timelineSec) / THUMBNAIL_COUNT}
+            />
           ))}
           <View style={styles.mask}>
             <Animated.View style={[styles.excluded, leadingStyle]} />

@@ -5,7 +5,8 @@ import { type PanelProps, PercentRow } from './PanelControls';
 
 export function VolumePanel({ draft, applyEdit }: PanelProps): ReactNode {
   const { sound, volumes = DEFAULT_VOLUMES } = draft.editState;
-  const setVolume = (name: keyof Volumes, volume: number): void => applyEdit({ volumes: { ...volumes, [name]: volume } }, name);
+  const setVolume = (name: keyof Volumes, volume: number): void =>
+    applyEdit({ volumes: { ...volumes, [name]: volume } }, name);
   return (
     <>
       <PercentRow label="Original" value={volumes.original} onChange={(volume) => setVolume('original', volume)} />

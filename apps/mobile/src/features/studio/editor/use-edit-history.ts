@@ -35,12 +35,18 @@ export function useEditHistory({ id, editState }: Draft): EditHistory {
   return {
     applyEdit: (changes, mergeKey) => {
       const isMerged = mergeKey !== undefined && mergeKey === lastMergeKey;
-      const stacks = { undoStack: isMerged ? undoStack : [...undoStack, editState], redoStack: [], lastMergeKey: mergeKey };
+      const stacks = {
+        undoStack: isMerged ? undoStack : [...undoStack, editState],
+        redoStack: [],
+        lastMergeKey: mergeKey,
+      };
       saveState({ ...editState, ...changes }, stacks);
     },
     canUndo: undoStack.length > 0,
     canRedo: redoStack.length > 0,
-    undoEdit: () => saveState(undoStack.at(-1), { undoStack: undoStack.slice(0, -1), redoStack: [...redoStack, editState] }),
-    redoEdit: () => saveState(redoStack.at(-1), { undoStack: [...undoStack, editState], redoStack: redoStack.slice(0, -1) }),
+    undoEdit: () =>
+      saveState(undoStack.at(-1), { undoStack: undoStack.slice(0, -1), redoStack: [...redoStack, editState] }),
+    redoEdit: () =>
+      saveState(redoStack.at(-1), { undoStack: [...undoStack, editState], redoStack: redoStack.slice(0, -1) }),
   };
 }

@@ -21,11 +21,22 @@ export function useItemEditing(items: OverlayItem[], applyEdit: ApplyEdit) {
     applyEdit({ items: item.text.trim() ? [...listOtherItems(item), item] : listOtherItems(item) }, textEdit.mergeKey);
   }
 
-  function openItem(item: OverlayItem): void {
+  function openItem(itemId: string): void {
+    const item = items.find(({ id }) => id === itemId);
+    if (!item) return;
     if (item.type === 'text') return openText(item);
     showActionMenu('Sticker', [
-      { label: 'Bring to front', icon: 'layers-outline', onPress: () => applyEdit({ items: [...listOtherItems(item), item] }) },
-      { label: 'Delete sticker', icon: 'trash-outline', isDestructive: true, onPress: () => applyEdit({ items: listOtherItems(item) }) },
+      {
+        label: 'Bring to front',
+        icon: 'layers-outline',
+        onPress: () => applyEdit({ items: [...listOtherItems(item), item] }),
+      },
+      {
+        label: 'Delete sticker',
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: () => applyEdit({ items: listOtherItems(item) }),
+      },
     ]);
   }
 
@@ -35,6 +46,7 @@ export function useItemEditing(items: OverlayItem[], applyEdit: ApplyEdit) {
     changeText,
     closeText: () => setTextEdit(undefined),
     addText: () => openText({ ...NEW_TEXT, id: randomUUID(), placement: CENTER_PLACEMENT }),
-    addSticker: (sticker: StickerName) => applyEdit({ items: [...items, { type: 'sticker', id: randomUUID(), sticker, placement: CENTER_PLACEMENT }] }),
+    addSticker: (sticker: StickerName) =>
+      applyEdit({ items: [...items, { type: 'sticker', id: randomUUID(), sticker, placement: CENTER_PLACEMENT }] }),
   };
 }

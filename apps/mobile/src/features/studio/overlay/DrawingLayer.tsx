@@ -57,7 +57,13 @@ export function DrawingLayer({ overlay, frame, viewSize, brush, onChange }: Draw
   return (
     <GestureDetector gesture={gesture}>
       <View aria-label="Drawing area" collapsable={false} style={StyleSheet.absoluteFill}>
-        <OverlayCanvas frame={frame} viewSize={viewSize} strokes={strokes} drawnItems={drawnItems} activeStroke={<Path path={path} paint={paint} />} />
+        <OverlayCanvas
+          frame={frame}
+          viewSize={viewSize}
+          strokes={strokes}
+          drawnItems={drawnItems}
+          activeStroke={<Path path={path} paint={paint} />}
+        />
       </View>
     </GestureDetector>
   );

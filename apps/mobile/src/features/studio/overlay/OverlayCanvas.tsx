@@ -37,7 +37,14 @@ interface OverlayCanvasProps extends Omit<PlacedPictureProps, 'drawnItem'> {
   activeStroke?: ReactNode;
 }
 
-export function OverlayCanvas({ frame, viewSize, strokes, drawnItems, movingItem, activeStroke }: OverlayCanvasProps): ReactNode {
+export function OverlayCanvas({
+  frame,
+  viewSize,
+  strokes,
+  drawnItems,
+  movingItem,
+  activeStroke,
+}: OverlayCanvasProps): ReactNode {
   const { width, height } = frame;
   const strokesPicture = useMemo(() => createStrokesPicture(strokes, { width, height }), [strokes, width, height]);
   return (

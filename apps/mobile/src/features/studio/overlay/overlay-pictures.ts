@@ -1,5 +1,15 @@
 /** The editor shows these pictures, and the exported overlay is drawn from the same ones. Units are frame pixels. */
-import { BlendMode, createPicture, PaintStyle, Skia, type SkPaint, type SkPicture, StrokeCap, StrokeJoin, TextAlign } from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  createPicture,
+  PaintStyle,
+  Skia,
+  type SkPaint,
+  type SkPicture,
+  StrokeCap,
+  StrokeJoin,
+  TextAlign,
+} from '@shopify/react-native-skia';
 import type { Size } from '@short-video/contract/edit-spec';
 import type { Brush, OverlayItem, Point, Stroke, TextItem } from '../edit-state';
 import type { OverlayAssets } from './overlay-assets';

@@ -24,5 +24,30 @@ import sparkles from '../../../../assets/studio/stickers/sparkles.webp';
 import star from '../../../../assets/studio/stickers/star.webp';
 
 /** Drafts store these keys. */
-export const STICKERS = { joy, love, cool, party, crying, shocked, heart, fire, sparkles, hundred, eyes, skull, crown, confetti, rainbow, star, blossom, butterfly, cat, dog, pizza, coffee, rocket, landscape,  };
+export const STICKERS = {
+  joy,
+  love,
+  cool,
+  party,
+  crying,
+  shocked,
+  heart,
+  fire,
+  sparkles,
+  hundred,
+  eyes,
+  skull,
+  crown,
+  confetti,
+  rainbow,
+  star,
+  blossom,
+  butterfly,
+  cat,
+  dog,
+  pizza,
+  coffee,
+  rocket,
+  landscape,
+};
 export type StickerName = keyof typeof STICKERS;

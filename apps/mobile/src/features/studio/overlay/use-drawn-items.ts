@@ -11,5 +11,8 @@ export interface DrawnItem extends ItemPicture {
 /** Empty until the fonts and stickers are loaded. */
 export function useDrawnItems(items: OverlayItem[]): DrawnItem[] {
   const { data: assets } = useQuery({ ...overlayAssetsQuery, enabled: items.length > 0 });
-  return useMemo(() => (assets ? items.map((item) => ({ item, ...createItemPicture(item, assets) })) : []), [items, assets]);
+  return useMemo(
+    () => (assets ? items.map((item) => ({ item, ...createItemPicture(item, assets) })) : []),
+    [items, assets],
+  );
 }

@@ -1,6 +1,13 @@
 import type { Size } from '@short-video/contract/edit-spec';
 import { useEffect } from 'react';
-import { usePanGesture, usePinchGesture, useRotationGesture, useSimultaneousGestures } from 'react-native-gesture-handler';
+import {
+  useCompetingGestures,
+  usePanGesture,
+  usePinchGesture,
+  useRotationGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Placement } from '../edit-state';
@@ -16,25 +23,33 @@ interface ItemGestureParams {
   frame: Size;
   viewSize: Size;
   onMove: (itemId: string, placement: Placement) => void;
+  onTap: (itemId: string) => void;
 }
 
-/** Drags, pinches and rotates the topmost item under the touch. The second finger may be anywhere in the frame. */
-export function useItemGesture({ drawnItems, frame, viewSize, onMove }: ItemGestureParams) {
+/** Taps, drags, pinches and rotates the topmost item under the touch. The second finger may be anywhere in the frame. */
+export function useItemGesture({ drawnItems, frame, viewSize, onMove, onTap }: ItemGestureParams) {
   const movingItem = useSharedValue<MovingItem>(null);
   const activeGestureCount = useSharedValue(0);
-  const targets = drawnItems.map(({ item: { id, placement }, width, height }) => ({ id, placement, width, height })).reverse();
+  const targets = drawnItems
+    .map(({ item: { id, placement }, width, height }) => ({ id, placement, width, height }))
+    .reverse();
 
   // The moved item keeps its position until the draft has it, so that it does not jump back for a frame.
   useEffect(() => {
     if (activeGestureCount.get() === 0) movingItem.set(null);
   }, [drawnItems, movingItem, activeGestureCount]);
 
+  const findTarget = (viewX: number, viewY: number): MovingItem => {
+    'worklet';
+    const point = { x: viewX / viewSize.width, y: viewY / viewSize.height };
+    return targets.find((target) => containsPoint(target, point, frame)) ?? null;
+  };
+
   const startGesture = (viewX: number, viewY: number): void => {
     'worklet';
     activeGestureCount.set(activeGestureCount.get() + 1);
     if (activeGestureCount.get() > 1 && movingItem.get()) return;
-    const point = { x: viewX / viewSize.width, y: viewY / viewSize.height };
-    movingItem.set(targets.find((target) => containsPoint(target, point, frame)) ?? null);
+    movingItem.set(findTarget(viewX, viewY));
   };
 
   const applyChange = ({ changeX = 0, changeY = 0, scaleChange = 1, rotationChange = 0 }): void => {
@@ -77,5 +92,12 @@ export function useItemGesture({ drawnItems, frame, viewSize, onMove }: ItemGest
     onUpdate: applyChange,
     onDeactivate: endGesture,
   });
-  return { gesture: useSimultaneousGestures(drag, pinch, rotation), movingItem };
+  const tap = useTapGesture({
+    testID: 'tap-item',
+    onActivate: ({ x, y }) => {
+      const target = findTarget(x, y);
+      if (target) scheduleOnRN(onTap, target.id);
+    },
+  });
+  return { gesture: useCompetingGestures(useSimultaneousGestures(drag, pinch, rotation), tap), movingItem };
 }

@@ -25,7 +25,10 @@ function VideoClip({ uri, clip, isPlaying, volume, restartKey, onEnd }: ClipView
   );
   useEffect(() => configurePlayer(player, { volume }), [player, volume]);
   useEffect(() => configurePlayer(player, { currentTime: sourceStartSec }), [player, sourceStartSec, restartKey]);
-  useEffect(() => setPlaying(player, isPlaying, segment.speedFactor), [player, isPlaying, segment.speedFactor, restartKey]);
+  useEffect(
+    () => setPlaying(player, isPlaying, segment.speedFactor),
+    [player, isPlaying, segment.speedFactor, restartKey],
+  );
 
   useEventListener(player, 'playToEnd', () => {
     if (isPlaying) onEnd();
@@ -35,7 +38,15 @@ function VideoClip({ uri, clip, isPlaying, volume, restartKey, onEnd }: ClipView
   });
 
   // Android can blend and transform a TextureView, but not the default SurfaceView.
-  return <VideoView player={player} nativeControls={false} allowsVideoFrameAnalysis={false} surfaceType="textureView" style={styles.media} />;
+  return (
+    <VideoView
+      player={player}
+      nativeControls={false}
+      allowsVideoFrameAnalysis={false}
+      surfaceType="textureView"
+      style={styles.media}
+    />
+  );
 }
 
 function PhotoClip({ uri, clip, isPlaying, restartKey, onEnd }: ClipViewProps & { uri: string }): ReactNode {

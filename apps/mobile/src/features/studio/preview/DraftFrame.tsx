@@ -25,12 +25,20 @@ export function DraftFrame({ draft, bounds, children }: DraftFrameProps): ReactN
     <View style={[styles.bounds, bounds]}>
       <View style={viewSize}>
         {children(viewSize)}
-        {!isOverlayEmpty(editState) && <OverlayCanvas frame={frame} viewSize={viewSize} strokes={editState.strokes} drawnItems={drawnItems} />}
+        {!isOverlayEmpty(editState) && (
+          <OverlayCanvas frame={frame} viewSize={viewSize} strokes={editState.strokes} drawnItems={drawnItems} />
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bounds: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.sm, backgroundColor: colors.surface },
+  bounds: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surface,
+  },
 });

@@ -31,7 +31,14 @@ export function EditPlayer({ draft, size, stillTimeSec }: EditPlayerProps): Reac
   const outputStartSec = isPlaying ? (activeClip?.outputStartSec ?? 0) : stillTimeSec - trim.startSec;
   const restartKey = `${playedClipCount} ${isPlaying} ${sound?.id}`;
 
-  useSoundPlayback({ sound, isPlaying, restartKey, startSec: getSoundStartSec(draft) + Math.max(0, outputStartSec), volume: volumes.music, playbackRate: 1 });
+  useSoundPlayback({
+    sound,
+    isPlaying,
+    restartKey,
+    startSec: getSoundStartSec(draft) + Math.max(0, outputStartSec),
+    volume: volumes.music,
+    playbackRate: 1,
+  });
 
   return (
     <EffectView effect={effect} size={size} isPlaying={isPlaying} startSec={outputStartSec} restartKey={restartKey}>

@@ -1,4 +1,10 @@
-import { COLOR_GRADES, type FilterName, getColorMatrix, mapChannels, type Rgb } from '@short-video/contract/color-filters';
+import {
+  COLOR_GRADES,
+  type FilterName,
+  getColorMatrix,
+  mapChannels,
+  type Rgb,
+} from '@short-video/contract/color-filters';
 
 export interface FilterLayer {
   mixBlendMode: 'saturation' | 'multiply' | 'color-dodge' | 'screen' | 'color-burn';
