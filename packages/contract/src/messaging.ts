@@ -8,7 +8,7 @@ import { videoSchema } from './videos';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_REQUEST_MESSAGE_COUNT = 3;
-export const MAX_NEW_REQUESTS_PER_HOUR = 60;
+export const MAX_NEW_REQUESTS_PER_HOUR = 50;
 export const MAX_VOICE_DURATION_SEC = 60;
 const MAX_WAVEFORM_LENGTH = 200;
 

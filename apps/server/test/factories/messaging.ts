@@ -6,6 +6,8 @@ import { createSession } from '../../src/modules/auth/sessions.service';
 import { insertConversation } from '../../src/modules/messaging/conversations.repository';
 import { sendMessage } from '../../src/modules/messaging/messages.service';
 import { server } from '../current-server';
+import { waitForJobs } from './server-state';
+import { createUser } from './users';
 
 interface Member {
   id: string;
@@ -51,6 +53,20 @@ export async function registerPushToken(user) {
   return token;
 }
 
-export function listPushes(token: string) {
+/** The pushes to `token` after every due delivery has run. */
+export async function listPushes(token: string) {
+  await waitForJobs();
   return server.pushSender.sentPushes.filter((push) => push.token === token);
+}
+
+/** Two new users with an accepted conversation. */
+export async function createChatPair() {
+  const [sender, recipient] = await Promise.all([createUser({ name: 'Sender' }), createUser({ name: 'Recipient' })]);
+  return { sender, recipient, conversationId: await createConversation(sender, recipient) };
+}
+
+/** The history that `user` sees, oldest first. */
+export async function listHistory(user, peer: Member) {
+  const { items } = await user.api.listChatMessages(peer.id, { limit: 100 });
+  return items.toReversed();
 }

@@ -1,11 +1,18 @@
-import { once } from 'node:events';
-import { type ClientHttp2Session, connect, type IncomingHttpStatusHeader, type OutgoingHttpHeaders } from 'node:http2';
+import { type ClientHttp2Session, type ClientHttp2Stream, connect, type OutgoingHttpHeaders } from 'node:http2';
 import { text as readText } from 'node:stream/consumers';
 import { PROVIDER_TIMEOUT_MS } from './provider-requests';
 
 interface Http2Client {
   sendRequest: (headers: OutgoingHttpHeaders, body: string) => Promise<{ status: number; text: string }>;
   close: () => void;
+}
+
+function waitForStatus(stream: ClientHttp2Stream): Promise<number> {
+  return new Promise((resolve, reject) => {
+    stream.on('response', (headers) => resolve(Number(headers[':status'])));
+    stream.on('error', reject);
+    stream.on('close', () => reject(new Error(`stream closed with rstCode=${stream.rstCode} before its response`)));
+  });
 }
 
 /** APNs requires HTTP/2, which `fetch` lacks. The client keeps one connection, and replaces it after a failure. */
@@ -23,11 +30,9 @@ export function createHttp2Client(url: string): Http2Client {
   return {
     sendRequest: async (headers, body) => {
       const session = getSession();
-      const signal = AbortSignal.timeout(PROVIDER_TIMEOUT_MS);
       try {
-        const stream = session.request(headers, { signal }).end(body);
-        const [responseHeaders] = (await once(stream, 'response', { signal })) as [IncomingHttpStatusHeader];
-        return { status: Number(responseHeaders[':status']), text: await readText(stream) };
+        const stream = session.request(headers, { signal: AbortSignal.timeout(PROVIDER_TIMEOUT_MS) }).end(body);
+        return { status: await waitForStatus(stream), text: await readText(stream) };
       } catch (error) {
         session.destroy();
         throw error;

@@ -3,6 +3,7 @@ import type { PreviewSource } from '@short-video/contract/message-preview';
 import type { ConversationQuery, ConversationState } from '@short-video/contract/messaging';
 import { type InferResult, sql, type Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
 import type { ConversationMembers, Mailbox } from '../../infra/database/schema.generated';
 import { isFollowing, isVisibleUser } from '../access/access.predicates';
@@ -62,8 +63,13 @@ function selectMemberships(context: QueryContext, viewerId: string) {
 
 export type Membership = InferResult<ReturnType<typeof selectMemberships>>[number];
 
-export function findMembership(context: QueryContext, { viewerId, peerId }: PeerParams) {
-  return selectMemberships(context, viewerId).where('member.peerId', '=', peerId).executeTakeFirst();
+const selectMembership = defineQuery((context, { viewerId, peerId }: PeerParams) =>
+  selectMemberships(context, viewerId).where('member.peerId', '=', peerId),
+);
+
+export async function findMembership(context: QueryContext, params: PeerParams): Promise<Membership | undefined> {
+  const [membership] = await selectMembership(context, params);
+  return membership;
 }
 
 export function requireMembership(context: QueryContext, { viewerId, conversationId }: ConversationParams) {

@@ -2,12 +2,13 @@ import { ApiError } from '@short-video/contract/errors';
 import type { PageQuery } from '@short-video/contract/pagination';
 import { type Insertable, type RawBuilder, type Selectable, sql, type Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
 import type { Messages } from '../../infra/database/schema.generated';
 import { isVisibleContent, isVisibleUser, type ViewerId } from '../access/access.predicates';
 
 export type MessageRow = Selectable<Messages>;
-export type NewMessageRow = Omit<Insertable<Messages>, 'sequence' | 'createdAt'>;
+export type NewMessageRow = Omit<Insertable<Messages>, 'sequence' | 'coverKey' | 'unsentAt' | 'hiddenAt' | 'removedAt' | 'createdAt'>;
 
 interface Member {
   userId: string;
@@ -28,11 +29,8 @@ export function isVisibleMessage(context: QueryContext, viewerId: ViewerId): Raw
   });
 }
 
-/** Appends the message to its conversation. The result includes the recipient's settings for that conversation. */
-export function insertMessage({ db, clock }: QueryContext, message: NewMessageRow) {
-  const { conversationId, recipientId } = message;
-  const createdAt = clock.now();
-  const unreadIncrement = message.readAt ? 0 : 1;
+const insertMessageRow = defineQuery(({ db, clock }, message: NewMessageRow & { unreadIncrement: number }) => {
+  const { conversationId, recipientId, unreadIncrement } = message;
   return db
     .with('conversation', (query) =>
       query
@@ -45,7 +43,7 @@ export function insertMessage({ db, clock }: QueryContext, message: NewMessageRo
       query
         .updateTable('conversationMembers')
         .set({
-          lastMessageAt: createdAt,
+          lastMessageAt: clock.now(),
           unreadCount: sql`unread_count + case when user_id = ${recipientId} then ${unreadIncrement} else 0 end`,
         })
         .where('conversationId', '=', conversationId)
@@ -54,14 +52,39 @@ export function insertMessage({ db, clock }: QueryContext, message: NewMessageRo
     .with('message', (query) =>
       query
         .insertInto('messages')
-        .values({ ...message, createdAt, sequence: sql`(select last_sequence from conversation)` })
+        .values({
+          id: message.id,
+          conversationId,
+          sequence: sql`(select last_sequence from conversation)`,
+          senderId: message.senderId,
+          recipientId,
+          requestHash: message.requestHash,
+          type: message.type,
+          body: message.body,
+          pendingUploadId: message.pendingUploadId,
+          mediaKey: message.mediaKey,
+          width: message.width,
+          height: message.height,
+          durationSec: message.durationSec,
+          waveform: message.waveform,
+          videoId: message.videoId,
+          call: message.call,
+          readAt: message.readAt,
+          createdAt: clock.now(),
+        })
         .returningAll(),
     )
     .selectFrom(['message', 'conversation', 'member'])
     .selectAll('message')
     .select(['conversation.state', 'member.isMuted', 'member.isSilentRequest'])
-    .where('member.userId', '=', recipientId)
-    .executeTakeFirstOrThrow();
+    .where('member.userId', '=', recipientId);
+});
+
+/** Appends the message to its conversation. The result includes the recipient's settings for that conversation. */
+export async function insertMessage(context: QueryContext, message: NewMessageRow) {
+  const [row] = await insertMessageRow(context, { ...message, unreadIncrement: message.readAt ? 0 : 1 });
+  if (!row) throw new ApiError('not_found', `conversationId=${message.conversationId} not found`);
+  return row;
 }
 
 function selectMessageWithState({ db }: QueryContext, messageId: string) {
@@ -73,9 +96,14 @@ function selectMessageWithState({ db }: QueryContext, messageId: string) {
     .where('messages.id', '=', messageId);
 }
 
+const selectStoredMessage = defineQuery((context, { messageId }: { messageId: string }) =>
+  selectMessageWithState(context, messageId),
+);
+
 /** Applies no access check. */
-export function findStoredMessage(context: QueryContext, messageId: string) {
-  return selectMessageWithState(context, messageId).executeTakeFirst();
+export async function findStoredMessage(context: QueryContext, messageId: string) {
+  const [message] = await selectStoredMessage(context, { messageId });
+  return message;
 }
 
 /** Finds a message for a member of its conversation who may see it and has not deleted it. */

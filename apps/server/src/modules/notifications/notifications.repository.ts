@@ -2,6 +2,7 @@ import type { PreviewSource } from '@short-video/contract/message-preview';
 import type { PageQuery } from '@short-video/contract/pagination';
 import { type InferResult, type Insertable, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
 import type { Notifications } from '../../infra/database/schema.generated';
 import { isVisibleContent, isVisibleUser, isVisibleVideo } from '../access/access.predicates';
@@ -12,14 +13,18 @@ const MAX_UNREAD_COUNT = 100;
 /** Matches the condition of the partial indexes. */
 const IS_ACTIVITY = sql<boolean>`notifications.type not in ('message', 'call')`;
 
-/** Returns the id, or undefined when the group's latest actor repeats the action. */
-export async function upsertNotification(
-  { db }: QueryContext,
-  notification: Insertable<Notifications>,
-): Promise<string | undefined> {
-  const row = await db
+type NewNotificationRow = Omit<Insertable<Notifications>, 'id' | 'deliveredAt' | 'readAt' | 'createdAt'>;
+
+export interface DeliveryParams {
+  notificationId: string;
+  recipientId: string;
+}
+
+const upsertNotificationRow = defineQuery(({ db, clock }, notification: NewNotificationRow) => {
+  const { type, recipientId, actorId, groupKey, videoId, commentId, messageId, streamId, detail } = notification;
+  return db
     .insertInto('notifications')
-    .values(notification)
+    .values({ type, recipientId, actorId, groupKey, videoId, commentId, messageId, streamId, detail, createdAt: clock.now() })
     .onConflict((conflict) =>
       conflict
         .columns(['recipientId', 'groupKey'])
@@ -32,8 +37,12 @@ export async function upsertNotification(
         })
         .whereRef('notifications.actorId', '<>', 'excluded.actorId'),
     )
-    .returning('id')
-    .executeTakeFirst();
+    .returning('id');
+});
+
+/** Returns the id, or undefined when the group's latest actor repeats the action. */
+export async function upsertNotification(context: QueryContext, notification: NewNotificationRow): Promise<string | undefined> {
+  const [row] = await upsertNotificationRow(context, notification);
   return row?.id;
 }
 
@@ -81,19 +90,20 @@ function selectNotifications(context: QueryContext, recipientId: string) {
 
 export type NotificationRow = InferResult<ReturnType<typeof selectNotifications>>[number];
 
-export function findNotification(
-  context: QueryContext,
-  { notificationId, recipientId }: { notificationId: string; recipientId: string },
-) {
-  return selectNotifications(context, recipientId)
+const selectNotification = defineQuery((context, { notificationId, recipientId }: DeliveryParams) =>
+  selectNotifications(context, recipientId)
     .select(
       sql<boolean>`exists (
         select from disabled_notification_types disabled
         where disabled.user_id = notifications.recipient_id and disabled.type = notifications.type
       )`.as('isDisabled'),
     )
-    .where('notifications.id', '=', notificationId)
-    .executeTakeFirst();
+    .where('notifications.id', '=', notificationId),
+);
+
+export async function findNotification(context: QueryContext, params: DeliveryParams) {
+  const [row] = await selectNotification(context, params);
+  return row;
 }
 
 export function listActivity(context: QueryContext, recipientId: string, query: PageQuery) {

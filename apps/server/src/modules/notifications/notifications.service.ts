@@ -9,6 +9,7 @@ import { emitEvent, getUserChannel } from '../../infra/realtime/realtime-server'
 import { toNotification } from './notifications.mappers';
 import {
   deleteNotificationsBefore,
+  type DeliveryParams,
   findNotification,
   listActivity,
   markDelivered,
@@ -51,17 +52,13 @@ export async function createNotification(transaction: QueryContext, notification
   const { actorId, recipientId } = notification;
   if (actorId === recipientId) return;
 
-  const notificationId = await upsertNotification(transaction, {
-    ...notification,
-    groupKey: getGroupKey(notification),
-    createdAt: transaction.clock.now(),
-  });
+  const notificationId = await upsertNotification(transaction, { ...notification, groupKey: getGroupKey(notification) });
   if (notificationId) await enqueueJob(transaction, 'deliverNotification', { notificationId, recipientId });
 }
 
 export async function deliverNotification(
   context: Context,
-  params: { notificationId: string; recipientId: string },
+  params: DeliveryParams,
 ): Promise<void> {
   const row = await findNotification(context, params);
   if (!row) return;
