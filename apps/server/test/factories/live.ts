@@ -31,3 +31,8 @@ export async function promoteToGuest(host, viewer, streamId: string) {
   await host.api.setGuestState(streamId, viewer.id, 'invited');
   await viewer.api.setGuestState(streamId, viewer.id, 'accepted');
 }
+
+/** `user` joins the room of a call or a stream and publishes, until the server stops. */
+export async function publishInRoom(user, roomId: string) {
+  await (await joinRoomAs(user, roomId)).publishFeed();
+}

@@ -1,7 +1,7 @@
 import { type ClosedRoomState, isClosedState } from '@short-video/client/rooms/room-events';
 import type { LiveStreamDetail } from '@short-video/contract/live';
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,7 +35,10 @@ export function LiveRoom({ stream, onClosed }: LiveRoomProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
   const isHost = stream.hostId === useMe().id;
-  const isPublisher = isHost || stream.guestState === 'accepted';
+  // An acceptance from an earlier visit or another device must not turn this camera on.
+  const [hasAcceptedHere, setHasAcceptedHere] = useState(false);
+  const isPublisher = isHost || (stream.guestState === 'accepted' && hasAcceptedHere);
+  const isInvited = !isPublisher && ['invited', 'accepted'].includes(stream.guestState);
 
   const localMedia = useLocalMedia({ isEnabled: isPublisher && isVisible, hasVideo: true });
   const room = useRoom(isVisible ? stream.id : null, localMedia);
@@ -70,7 +73,7 @@ export function LiveRoom({ stream, onClosed }: LiveRoomProps): ReactNode {
           <View style={styles.sideButtons}>{isPublisher && <MediaButtons media={localMedia} />}</View>
         </View>
         {isPublisher && <CaptureFailureNotice media={localMedia} />}
-        {stream.guestState === 'invited' && <GuestInvitation stream={stream} />}
+        {isInvited && <GuestInvitation streamId={stream.id} onAccept={() => setHasAcceptedHere(true)} />}
         {stream.battle && isHost && <BattleInvitation battle={stream.battle} streamId={stream.id} />}
         <LiveToolbar stream={stream} onLike={addLike} />
         <LikeBursts likeCount={likeCount} />

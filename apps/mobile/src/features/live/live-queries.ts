@@ -28,7 +28,7 @@ export function useLiveStreamsQuery(options?: { staleTime: number }): PagedQuery
 
 export function useLiveStreamQuery(streamId: string): UseQueryResult<LiveStreamDetail> {
   const { api } = useDependencies();
-  // Not kept after its screen closes: a stale guestState would start the camera.
+  // Only the events of an open room keep it current, so it is not kept after its screen closes.
   return useQuery({ queryKey: liveQueryKeys.stream(streamId), queryFn: () => api.getLiveStream(streamId), gcTime: 0 });
 }
 
