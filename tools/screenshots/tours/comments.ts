@@ -1,7 +1,7 @@
 import type { Tour } from '../tour';
 
 export const tour: Tour = {
-  handle: 'leo',
+  handle: 'tomas',
   run: async ({ page, users, videos, openPath, pressControl, captureScreen }) => {
     await page.getByRole('button', { name: 'Comments' }).first().waitFor();
     await captureScreen('video-overlay');

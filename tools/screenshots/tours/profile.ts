@@ -14,11 +14,14 @@ export const tour: Tour = {
     await pressControl('Back');
     await pressControl('QR code');
     await captureScreen('profile-qr');
+    // Without a BarcodeDetector, expo-camera loads a decoder from a CDN.
+    await page.evaluate('void (window.BarcodeDetector = class { async detect() { return []; } })');
     await pressControl('Scan a code');
     await captureScreen('profile-scan');
 
     for (const [handle, screenName] of [
       ['alexandria.montgomery_24', 'profile-long-name'],
+      ['leo', 'profile-creator'],
       ['trailgoods', 'profile-business'],
     ] as const) {
       await openPath(`/handles/${handle}`);

@@ -9,17 +9,22 @@ const LABELS: Record<FollowState, string> = { none: 'Follow', requested: 'Reques
 
 export function FollowButton({
   user,
+  isMainAction,
   style,
 }: {
   user: UserSummary & { isFollower?: boolean };
+  /** Fills the button with the accent colour until the user is followed. */
+  isMainAction?: boolean;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const toggleFollow = useToggleFollow(user);
+  const canFollow = user.followState === 'none';
   if (useMe().id === user.id) return null;
   return (
     <Button
-      label={user.isFollower && user.followState === 'none' ? 'Follow back' : LABELS[user.followState]}
-      variant={user.followState === 'none' ? 'primary' : 'secondary'}
+      label={canFollow && user.isFollower ? 'Follow back' : LABELS[user.followState]}
+      icon={canFollow && !isMainAction ? 'add' : undefined}
+      variant={canFollow && isMainAction ? 'primary' : 'secondary'}
       onPress={toggleFollow}
       style={style}
     />

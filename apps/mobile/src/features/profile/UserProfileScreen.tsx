@@ -59,7 +59,7 @@ function UserProfile({ userId }: { userId: string }): ReactNode {
             header={
               <>
                 <ProfileHeader profile={profile}>
-                  <FollowButton user={profile} style={styles.followButton} />
+                  <FollowButton isMainAction user={profile} style={styles.followButton} />
                   <Button label="Message" variant="secondary" onPress={() => router.push(`/chats/${userId}`)} />
                   <SubscribeButton user={profile} />
                 </ProfileHeader>

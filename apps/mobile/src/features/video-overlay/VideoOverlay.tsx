@@ -31,7 +31,7 @@ export const VideoOverlay = memo(function VideoOverlay({
 });
 
 const styles = StyleSheet.create({
-  gradient: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '40%', pointerEvents: 'none' },
+  gradient: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '60%', pointerEvents: 'none' },
   overlay: {
     position: 'absolute',
     left: spacing.md,
