@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import { execa } from 'execa';
 import Fastify from 'fastify';
+import { sql } from 'kysely';
 import { launchChromium } from '../../apps/server/dev/chromium';
 import { seedDemoData } from '../../apps/server/dev/seed/seed-demo-data';
 import { startTemporaryServer } from '../../apps/server/dev/temporary-server';
@@ -41,6 +42,10 @@ await runMain(async () => {
   const server = await startTemporaryServer();
   try {
     const demoData = await seedDemoData(server);
+    // Optimized renditions look the same, and their encoding would slow the tours.
+    await sql`select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs where task_identifier = 'optimizeVideo'`.execute(
+      server.context.db,
+    );
     for (const name of tourNames) {
       const { tour } = (await import(new URL(`${name}.ts`, TOURS_URL).href)) as { tour: Tour };
       await runTour({ name, tour, browser, previewUrl, demoData });
