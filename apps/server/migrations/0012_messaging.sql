@@ -44,6 +44,7 @@ create table messages (
   conversation_id uuid not null references conversations on delete cascade,
   -- The position in the conversation, from 1. The server assigns it.
   sequence integer not null,
+  -- The deletion of either user cascades through the conversation.
   sender_id uuid not null,
   recipient_id uuid not null,
   request_hash text not null,
@@ -68,4 +69,3 @@ create table messages (
 );
 create index on messages (conversation_id, recipient_id, sequence) where read_at is null;
 create index on messages (video_id) where video_id is not null;
-create index on messages (created_at) where pending_upload_id is not null;

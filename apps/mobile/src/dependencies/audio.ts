@@ -94,23 +94,29 @@ async function startRecording(): Promise<AudioRecording | null> {
 
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
   const recorder = new AudioModule.AudioRecorder(VOICE_OPTIONS);
-  // Unlike the constructor, prepareToRecordAsync applies the `ios` and `android` parts of the options.
-  await recorder.prepareToRecordAsync(VOICE_OPTIONS);
-  recorder.record();
+  async function releaseRecorder(): Promise<void> {
+    recorder.release();
+    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+  }
+
+  try {
+    // Unlike the constructor, prepareToRecordAsync applies the `ios` and `android` parts of the options.
+    await recorder.prepareToRecordAsync(VOICE_OPTIONS);
+    recorder.record();
+  } catch (error) {
+    await releaseRecorder();
+    throw error;
+  }
   return {
     getStatus: () => {
       const { durationMillis, metering = SILENCE_DB } = recorder.getStatus();
       return { durationSec: durationMillis / 1000, level: Math.min(1, Math.max(0, 1 - metering / SILENCE_DB)) };
     },
-    stop: async () => {
-      try {
-        await recorder.stop();
-        return recorder.uri;
-      } finally {
-        recorder.release();
-        await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
-      }
-    },
+    stop: () =>
+      recorder
+        .stop()
+        .then(() => recorder.uri)
+        .finally(releaseRecorder),
   };
 }
 

@@ -60,7 +60,7 @@ describe('check 10: a message from someone who is not followed', () => {
     await screen.unmount();
 
     await openAppAs(ana, '/inbox');
-    await pressControl('Requests', 'tab');
+    await pressControl(/^Requests/, 'tab');
 
     expect(await screen.findByRole('button', { name: 'Ben, Hi Ana, 1 unread' })).toBeOnTheScreen();
   });
@@ -85,6 +85,19 @@ describe('an accepted chat', () => {
     await callFactory('sendText', ana, ben, 'Are you there?');
 
     expect(await screen.findByText('Are you there?')).toBeOnTheScreen();
+  });
+
+  it('receives a video from the share sheet', async () => {
+    const [ana, ben] = await createUsers();
+    await callFactory('createConversation', ana, ben);
+    const video = await callFactory('createPublishedVideo');
+    await openAppAs(ben, `/sheets/share?videoId=${video.id}`);
+
+    await pressControl('Send to Ana');
+
+    await waitFor(async () =>
+      expect((await ana.api.listChatMessages(ben.id)).items).toMatchObject([{ video: { id: video.id } }]),
+    );
   });
 
   it('delivers a picked photo', async () => {

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import type { AudioPlayerStatus } from '../../dependencies/audio';
@@ -28,20 +28,23 @@ export function VoicePlaybackProvider({ children }: PropsWithChildren): ReactNod
   const { audio } = useDependencies();
   const isVisible = useIsScreenVisible();
   const progress = useSharedValue(0);
-  const [track, setTrack] = useState<(VoiceTrack & { startSec: number }) | null>(null);
+  const positionSecRef = useRef(0);
+  const [track, setTrack] = useState<VoiceTrack | null>(null);
   const [isPlaying, setIsPlaying] = useState(false);
   if (isPlaying && !isVisible) setIsPlaying(false);
 
   const handleStatus = useEffectEvent(({ positionSec, didFinish, hasError }: AudioPlayerStatus) => {
     if (hasError) showToast('Couldn’t play that voice message.');
-    if (didFinish || hasError) setTrack(null);
-    else if (track) progress.set(Math.max(track.startSec, positionSec) / track.durationSec);
+    if (!track || didFinish || hasError) return setTrack(null);
+    // A new player reports 0 until it has sought.
+    positionSecRef.current = Math.max(positionSecRef.current, positionSec);
+    progress.set(positionSecRef.current / track.durationSec);
   });
   useEffect(() => {
     if (!track || !isPlaying) return;
     const player = audio.createPlayer(track.uri);
     const removeListener = player.addStatusListener((status) => handleStatus(status));
-    void player.seekTo(track.startSec);
+    void player.seekTo(positionSecRef.current);
     player.play();
     return () => {
       removeListener();
@@ -50,12 +53,11 @@ export function VoicePlaybackProvider({ children }: PropsWithChildren): ReactNod
   }, [audio, track, isPlaying]);
 
   function togglePlayback(newTrack: VoiceTrack): void {
-    const isCurrent = newTrack.messageId === track?.messageId;
-    if (isCurrent && isPlaying) return setIsPlaying(false);
+    if (newTrack.messageId === track?.messageId) return setIsPlaying(!isPlaying);
 
-    const startFraction = isCurrent ? progress.get() : 0;
-    progress.set(startFraction);
-    setTrack({ ...newTrack, startSec: startFraction * newTrack.durationSec });
+    positionSecRef.current = 0;
+    progress.set(0);
+    setTrack(newTrack);
     setIsPlaying(true);
   }
 

@@ -27,6 +27,16 @@ async function sendText(text: string) {
   await pressControl('Send');
 }
 
+function isTouchable(element) {
+  return !element || (element.props.pointerEvents !== 'none' && isTouchable(element.parent));
+}
+
+/** The list ignores touches until it has scrolled to its end. */
+async function pressBubble(name: string) {
+  await waitFor(() => expect(isTouchable(screen.getByRole('button', { name }))).toBe(true));
+  await pressControl(name);
+}
+
 async function expectSentMessage(phone, fields) {
   await waitFor(() => expect(phone.receiveMessage).toHaveBeenCalledWith(expect.objectContaining(fields)));
 }
@@ -50,7 +60,9 @@ describe('sending', () => {
     await sendText('Once');
     await expectSentMessage(phone, { body: 'Once' });
 
-    await phone.realtime.emitServerEvent(messagingEvents.messageReceived, { message: buildOwnMessage(phone.receiveMessage.mock.lastCall[0]) });
+    await phone.realtime.emitServerEvent(messagingEvents.messageReceived, {
+      message: buildOwnMessage(phone.receiveMessage.mock.lastCall[0]),
+    });
 
     await screen.findByText('Sent');
     expect(screen.getAllByText('Once')).toHaveLength(1);
@@ -121,7 +133,9 @@ describe('the history', () => {
     let resolvePage;
     const pagePromise = new Promise((resolve) => (resolvePage = resolve));
     const phone = await openChat(() => pagePromise);
-    await phone.realtime.emitServerEvent(messagingEvents.messageReceived, { message: buildMessage({ sequence: 2, body: 'Newer' }) });
+    await phone.realtime.emitServerEvent(messagingEvents.messageReceived, {
+      message: buildMessage({ sequence: 2, body: 'Newer' }),
+    });
 
     resolvePage({ items: [buildMessage()], nextCursor: null });
 
@@ -129,7 +143,10 @@ describe('the history', () => {
   });
 
   it('loads an earlier page under its day separator', async () => {
-    const olderPage = { items: [buildMessage({ createdAt: dayjs().subtract(1, 'day').toISOString() })], nextCursor: null };
+    const olderPage = {
+      items: [buildMessage({ createdAt: dayjs().subtract(1, 'day').toISOString() })],
+      nextCursor: null,
+    };
     const newestPage = { items: [buildMessage({ sequence: 2 })], nextCursor: 'older' };
 
     await openChat(({ query }) => (query.cursor ? olderPage : newestPage));
@@ -167,9 +184,18 @@ describe('the history', () => {
   ])('opens an attachment of type=%s in the viewer', async (type, bubbleLabel, viewerLabel) => {
     await openChat([buildMessage({ type, mediaUrl: `${SERVER_URL}/file` })]);
 
-    await pressControl(bubbleLabel);
+    await pressBubble(bubbleLabel);
 
     expect(await screen.findByLabelText(viewerLabel)).toBeOnTheScreen();
+  });
+
+  it('opens the report sheet for a received message', async () => {
+    await openChat([buildMessage()]);
+
+    await pressBubble('Hello');
+    await pressControl('Report');
+
+    expect(await screen.findByRole('heading', { name: /^Report/ })).toBeOnTheScreen();
   });
 
   it('unsends the user’s own message', async () => {
@@ -177,7 +203,7 @@ describe('the history', () => {
     mockRoute(messagingRoutes.unsendMessage, () => Object.assign(message, { isUnsent: true, body: null }));
     await openChat([message]);
 
-    await pressControl('Hello');
+    await pressBubble('Hello');
     await pressControl('Unsend');
 
     expect(await screen.findByText('Message unsent')).toBeOnTheScreen();
@@ -202,7 +228,12 @@ describe('a voice message', () => {
     const phone = await openChat();
     await startRecording(phone, 2);
 
-    await performGesture('record-voice', [{ translationX: 0 }, { translationX: -150 }, { translationX: -150 }, { translationX: -150 }]);
+    await performGesture('record-voice', [
+      { translationX: 0 },
+      { translationX: -150 },
+      { translationX: -150 },
+      { translationX: -150 },
+    ]);
 
     await waitFor(() => expect(phone.audio.isRecording).toBe(false));
     expect(phone.fileSystem.listPaths()).toEqual([]);
@@ -214,7 +245,9 @@ describe('a voice message', () => {
 
     await startRecording(phone, 60);
 
-    expect(await screen.findByRole('button', { name: 'Play voice message' })).toHaveAccessibilityValue({ text: '1:00' });
+    expect(await screen.findByRole('button', { name: 'Play voice message' })).toHaveAccessibilityValue({
+      text: '1:00',
+    });
   });
 
   it('releases the microphone in the background', async () => {
@@ -237,7 +270,7 @@ describe('a voice message', () => {
 
   it('resumes from where it was paused', async () => {
     const phone = await openChat([buildMessage({ type: 'voice', mediaUrl: `${SERVER_URL}/voice`, durationSec: 8 })]);
-    await pressControl('Play voice message');
+    await pressBubble('Play voice message');
     phone.audio.players[0].emitStatus({ positionSec: 2 });
     await pressControl('Pause voice message');
 

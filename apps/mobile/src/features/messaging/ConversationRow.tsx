@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
-import { formatAge, formatCount } from '../../ui/format';
+import { CountBadge } from '../../ui/CountBadge';
+import { formatAge } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { type ColorName, colors, radii, spacing } from '../../ui/theme';
+import { type ColorName, colors, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { UserName } from '../../ui/UserName';
 import { useOutboxEntries } from './OutboxProvider';
@@ -45,13 +46,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
           <Text color={preview.color} numberOfLines={1} style={styles.preview}>
             {preview.text}
           </Text>
-          {unreadCount > 0 && (
-            <View style={[styles.badge, isMuted && styles.mutedBadge]}>
-              <Text variant="micro" color="onAccent">
-                {formatCount(unreadCount)}
-              </Text>
-            </View>
-          )}
+          <CountBadge count={unreadCount} style={isMuted && styles.mutedBadge} />
         </View>
       </View>
     </Touchable>
@@ -64,13 +59,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   age: { marginLeft: 'auto' },
   preview: { flex: 1 },
-  badge: {
-    minWidth: 20,
-    alignItems: 'center',
-    paddingHorizontal: 6,
-    paddingVertical: 3,
-    borderRadius: radii.full,
-    backgroundColor: colors.accent,
-  },
   mutedBadge: { backgroundColor: colors.textMuted },
 });

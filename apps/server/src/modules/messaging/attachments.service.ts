@@ -2,12 +2,10 @@ import type { EditSpec } from '@short-video/contract/edit-spec';
 import { ApiError } from '@short-video/contract/errors';
 import { MAX_VOICE_DURATION_SEC, type NewMessage } from '@short-video/contract/messaging';
 import type { Context } from '../../context';
-import { addMs, MINUTE_MS } from '../../infra/clock';
-import { isInputError } from '../../infra/ffmpeg/ffmpeg';
-import { enqueueJob } from '../../infra/jobs/job-queue';
 import { runInTemporaryDirectory } from '../../infra/temporary-directory';
 import type { MediaLocation } from '../media/media-keys';
-import { renderEdit, validateEdit } from '../rendering/rendering.service';
+import { enqueueFileDeletion, renderStoredEdit } from '../rendering/render-jobs.service';
+import { validateEdit } from '../rendering/rendering.service';
 import { storeAudio } from '../uploads/uploaded-audio.service';
 import { storeImage } from '../uploads/uploaded-images.service';
 import { openAudioUpload } from '../uploads/uploaded-media.service';
@@ -23,7 +21,6 @@ import {
 const IMAGE_RESIZE = { width: 2048, height: 2048, fit: 'inside', withoutEnlargement: true } as const;
 /** A recorder stops a moment after it is told to. */
 const VOICE_DURATION_TOLERANCE_SEC = 1;
-const STALE_RENDER_AGE_MS = 10 * MINUTE_MS;
 
 export type ContentColumns = Partial<NewMessageRow>;
 
@@ -67,11 +64,7 @@ export async function storeAttachment(
   return { pendingUploadId: uploadId, durationSec, width, height };
 }
 
-export async function enqueueRenderJob(context: Context, messageId: string): Promise<void> {
-  await enqueueJob(context, 'renderMessageVideo', { messageId }, { jobKey: `renderMessageVideo:${messageId}` });
-}
-
-/** A video that cannot be rendered ends without a `mediaKey`. Any other error is thrown, so that the job runs again. */
+/** A video that cannot be rendered ends without a `mediaKey`. */
 export async function renderMessageVideo(
   context: Context,
   { messageId }: { messageId: string },
@@ -80,24 +73,14 @@ export async function renderMessageVideo(
   const message = await findStoredMessage(context, messageId);
   if (!message?.pendingUploadId) return;
 
-  const files = await renderEdit(context, {
+  const files = await renderStoredEdit(context, {
     ownerId: message.senderId,
     editSpec: createEditSpec(message.pendingUploadId),
     location: getMessageLocation(message),
     rendition: 'initial',
     signal,
-  }).catch((error: unknown) => {
-    if (!(error instanceof ApiError) && !isInputError(error)) throw error;
-    context.logger.warn({ err: error, messageId }, 'render failed');
-    return null;
   });
 
   if (await completePendingVideo(context, messageId, files)) return emitMessageUpdate(context, message);
-  if (files) await Promise.all([files.mediaKey, files.coverKey].map((key) => context.storage.deleteFiles(key)));
-}
-
-/** graphile-worker keeps the job of a killed process locked for 4 hours, so an old pending video gets a new job. */
-export async function resumeMessageRenders(context: Context): Promise<void> {
-  const messageIds = await listPendingVideoIds(context, addMs(context.clock.now(), -STALE_RENDER_AGE_MS));
-  for (const messageId of messageIds) await enqueueRenderJob(context, messageId);
+  if (files) await enqueueFileDeletion(context, [files.mediaKey, files.coverKey]);
 }

@@ -8,7 +8,10 @@ import type { Messages } from '../../infra/database/schema.generated';
 import { isVisibleContent, isVisibleUser, type ViewerId } from '../access/access.predicates';
 
 export type MessageRow = Selectable<Messages>;
-export type NewMessageRow = Omit<Insertable<Messages>, 'sequence' | 'coverKey' | 'unsentAt' | 'hiddenAt' | 'removedAt' | 'createdAt'>;
+export type NewMessageRow = Omit<
+  Insertable<Messages>,
+  'sequence' | 'coverKey' | 'unsentAt' | 'hiddenAt' | 'removedAt' | 'createdAt'
+>;
 
 interface Member {
   userId: string;
@@ -193,14 +196,4 @@ export async function completePendingVideo(
     .where('pendingUploadId', 'is not', null)
     .executeTakeFirst();
   return result.numUpdatedRows === 1n;
-}
-
-export async function listPendingVideoIds({ db }: QueryContext, createdBefore: Date): Promise<string[]> {
-  const rows = await db
-    .selectFrom('messages')
-    .select('id')
-    .where('pendingUploadId', 'is not', null)
-    .where('createdAt', '<', createdBefore)
-    .execute();
-  return rows.map((row) => row.id);
 }
