@@ -44,15 +44,18 @@ create index on users (created_at, id) where role in ('moderator', 'admin');
 create table daily_insert_counts (
   date date not null,
   table_name text not null,
+  -- Spreads connections over several rows, so that concurrent inserts do not wait for one row lock.
+  shard integer not null default pg_backend_pid() % 16,
   row_count integer not null,
-  primary key (date, table_name)
+  primary key (date, table_name, shard)
 ) with (fillfactor = 50);
 
 create function update_daily_insert_counts() returns trigger language plpgsql as $$
 begin
   insert into daily_insert_counts (date, table_name, row_count)
   select get_utc_date(created_at), tg_table_name, count(*) from inserted_rows group by 1
-  on conflict (date, table_name) do update set row_count = daily_insert_counts.row_count + excluded.row_count;
+  on conflict (date, table_name, shard)
+  do update set row_count = daily_insert_counts.row_count + excluded.row_count;
   return null;
 end $$;
 create trigger update_daily_insert_counts after insert on users referencing new table as inserted_rows

@@ -61,7 +61,11 @@ export function AppealCard({ appeal }: { appeal: Appeal }): ReactNode {
           <UserText text={appeal.text} />
           <UserText text={appeal.response && `Staff replied: ${appeal.response}`} />
         </Section>
-        {evidence && <EvidenceView evidence={evidence} mediaHeight={220} />}
+        {evidence && (
+          <Section title="What was reported">
+            <EvidenceView evidence={evidence} mediaHeight={220} />
+          </Section>
+        )}
       </SimpleGrid>
     </Card>
   );

@@ -28,7 +28,7 @@ export function LiveStreamsPage(): ReactNode {
           <NoteActionButton
             label="End stream"
             title={`End the stream of @${host.handle}`}
-            field={{ label: 'Reason', description: 'Kept in the audit log.', schema: reasonSchema }}
+            field={{ label: 'Reason', description: 'The host sees it.', schema: reasonSchema }}
             isDestructive
             successMessage="Stream ended"
             sendRequest={(reason) => api.endLiveStreamAsStaff(id, { reason })}

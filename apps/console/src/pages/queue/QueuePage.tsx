@@ -1,4 +1,4 @@
-import { Card, Flex, Group, Kbd, ScrollArea, SegmentedControl, Select, Stack, Text } from '@mantine/core';
+import { Box, Card, Flex, Group, Kbd, SegmentedControl, Select, Stack, Text } from '@mantine/core';
 import { reasonLabels, targetTypeLabels } from '@short-video/contract/moderation-labels';
 import type { CaseFilter } from '@short-video/contract/staff';
 import { type ReactNode, useState } from 'react';
@@ -67,11 +67,7 @@ export function QueuePage(): ReactNode {
       <Flex gap="md" direction={{ base: 'column', md: 'row' }} align={{ md: 'flex-start' }}>
         <Stack gap="xs" w={{ base: '100%', md: selectedCase ? 340 : '100%' }}>
           <Card p="xs">
-            <ScrollArea.Autosize
-              mah={{ base: 280, md: 'calc(100dvh - 180px)' }}
-              scrollbars="y"
-              styles={{ content: { display: 'block' } }}
-            >
+            <Box mah={{ base: 280, md: 'calc(100dvh - 180px)' }} style={{ overflowY: 'auto' }}>
               <PagedView query={casesQuery} emptyMessage="Nothing to review here.">
                 {(items) =>
                   items.map((item) => (
@@ -84,7 +80,7 @@ export function QueuePage(): ReactNode {
                   ))
                 }
               </PagedView>
-            </ScrollArea.Autosize>
+            </Box>
           </Card>
           {selectedCase && (
             <Group justify="center" visibleFrom="md">

@@ -38,7 +38,7 @@ function ReportSteps({ target, authorId }: { target: ReportTarget; authorId: str
   if (!reason) {
     return (
       <FormSheet title={title} isEdgeToEdge>
-        <SectionHeader title="What’s wrong? They won’t know who reported it." />
+        <SectionHeader title="What’s wrong? We won’t tell them your name." />
         <ReasonList onSelect={setReason} />
       </FormSheet>
     );

@@ -17,14 +17,14 @@ const RESOLUTION_MESSAGES = { dismiss: 'Report dismissed', remove: 'Content remo
 
 export const moderationQueryKeys = { notices: ['notices'], queue: ['review-queue'] };
 
-/** On success, the reported content leaves every screen. */
+/** The reported content leaves every screen, also when it is not found because other reports have hidden it. */
 export function useCreateReport(): UseMutationResult<Report, Error, NewReport> {
   const { api } = useDependencies();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (report: NewReport) => api.createReport(report),
-    onSuccess: ({ targetType, targetId }) => {
-      if (targetType === 'user') return;
+    onSettled: (_report, error, { targetType, targetId }) => {
+      if (targetType === 'user' || (error && !hasErrorCode(error, 'not_found'))) return;
       removeCachedItems(queryClient, (item) => item.id === targetId);
       void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(targetId) });
     },

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { createLiveStream, getStoredStream } from '../../../test/factories/live';
 import { attemptSignIn } from '../../../test/factories/moderation';
 import { advanceClock, countRows, waitForJobs } from '../../../test/factories/server-state';
 import { createAnonymousApi, createTeen, createUser } from '../../../test/factories/users';
 import { createPublishedVideo } from '../../../test/factories/videos';
-import { server, setUpTestServer } from '../../../test/test-server';
+import { connectSocket, server, setUpTestServer } from '../../../test/test-server';
 import { DAY_MS } from '../../infra/clock';
 import { getSuspensionNotice } from './notices.repository';
 
@@ -46,6 +47,23 @@ describe('a suspension', () => {
     await moderator.api.restoreUser(user.id);
 
     await expect(user.api.getMe()).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
+  it('closes the user’s socket', async () => {
+    const user = await createUser();
+    const socket = await connectSocket(user);
+
+    await moderator.api.suspendUser(user.id, INDEFINITE);
+
+    await expect.poll(socket.isConnected).toBe(false);
+  });
+
+  it('ends the user’s live stream', async () => {
+    const stream = await createLiveStream();
+
+    await moderator.api.suspendUser(stream.hostId, INDEFINITE);
+
+    expect((await getStoredStream(stream.id)).endedAt).not.toBeNull();
   });
 
   it('shows its reason and an appeal token at sign-in', async () => {

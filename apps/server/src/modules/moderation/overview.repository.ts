@@ -7,7 +7,7 @@ const QUEUE_AGE_THRESHOLDS_HOURS = [0, 1, 6, 24, 72];
 export async function getOverview({ db, clock }: QueryContext): Promise<Overview> {
   const now = sql`${clock.now()}::timestamptz`;
   const selectDailyCount = (tableName: string) =>
-    sql`coalesce((select row_count from daily_insert_counts where date = day and table_name = ${tableName}), 0)`;
+    sql`coalesce((select sum(row_count) from daily_insert_counts where date = day and table_name = ${tableName}), 0)`;
 
   const overview = await db
     .selectNoFrom([
