@@ -52,7 +52,11 @@ async function visitEditor(context: TourContext): Promise<void> {
       ]),
     Filters: () => pressControl('Teal', 'radio'),
     Effects: () => pressControl('Vignette', 'radio'),
-    Trim: () => page.getByLabel('Trim start').dragTo(page.getByTestId('thumbnail').nth(2), { force: true, steps: 4 }),
+    Trim: async () => {
+      const thumbnails = page.getByTestId('thumbnail');
+      await thumbnails.last().locator('img').waitFor();
+      await page.getByLabel('Trim start').dragTo(thumbnails.nth(2), { force: true, steps: 4 });
+    },
     Volume: () => Promise.resolve(),
   };
   for (const [panel, runStep] of Object.entries(panelSteps)) {

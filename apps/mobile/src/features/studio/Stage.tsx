@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
-import { radii } from '../../ui/theme';
 import { PORTRAIT_FRAME_SIZE } from './frame-size';
 
 /** The area of the picture in the camera and in the editor. It takes the free height, up to that of a portrait frame. */
@@ -9,4 +8,4 @@ export function Stage({ style, ...props }: ViewProps): ReactNode {
   return <View style={[styles.stage, { maxHeight }, style]} {...props} />;
 }
 
-const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden', borderRadius: radii.lg } });
+const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden' } });

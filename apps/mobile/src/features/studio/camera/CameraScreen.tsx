@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
 import { useIsScreenVisible } from '../../../hooks/use-is-screen-visible';
 import { Text } from '../../../ui/Text';
-import { colors, MIN_TARGET_SIZE, spacing } from '../../../ui/theme';
+import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/Toast';
 import type { Draft } from '../../post/draft';
 import { useDraft, useDraftServices } from '../../post/DraftsProvider';
@@ -101,7 +101,7 @@ export function CameraScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
-  stage: { justifyContent: 'flex-end', backgroundColor: colors.surface },
+  stage: { justifyContent: 'flex-end', borderRadius: radii.lg, backgroundColor: colors.surface },
   countdown: { position: 'absolute', top: '30%', width: '100%', fontSize: 140, lineHeight: 160 },
   captureControls: { paddingTop: spacing.xxl, pointerEvents: 'box-none' },
   footer: { minHeight: MIN_TARGET_SIZE + spacing.md, justifyContent: 'center' },

@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useIsScreenVisible } from '../../../hooks/use-is-screen-visible';
 import { goBack } from '../../../ui/go-back';
 import { IconButton } from '../../../ui/IconButton';
-import { colors, radii, spacing } from '../../../ui/theme';
+import { colors, spacing } from '../../../ui/theme';
 import type { Draft } from '../../post/draft';
 import { useDraft } from '../../post/DraftsProvider';
 import { MissingDraft } from '../../post/MissingDraft';
@@ -76,7 +76,7 @@ function DraftEditor({ draft }: { draft: Draft }): ReactNode {
         onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
         style={styles.stage}
       >
-        <View style={[styles.frame, viewSize]}>
+        <View style={viewSize}>
           {isVisible && <EditPlayer draft={draft} size={viewSize} stillTimeSec={scrubTimeSec} />}
           {panel === 'Draw' ? (
             <DrawingLayer {...layerProps} brush={brush} onChange={(strokes) => applyEdit({ strokes })} />
@@ -130,6 +130,5 @@ export function EditorScreen(): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
   stage: { alignItems: 'center', justifyContent: 'center' },
-  frame: { overflow: 'hidden', borderRadius: radii.lg },
   panel: { paddingTop: spacing.sm },
 });
