@@ -10,6 +10,7 @@ import { useDependencies } from '../../dependencies/app-dependencies';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { FormScreen } from '../../ui/FormScreen';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { FormField } from '../../ui/TextField';
 import { showErrorToast, showToast } from '../../ui/Toast';
@@ -31,12 +32,15 @@ export function UploadTrackScreen(): ReactNode {
   const { api, fileSystem } = useDependencies();
   const queryClient = useQueryClient();
   const [file, setFile] = useState<PickedFile | null>(null);
+  const [progress, setProgress] = useState(0);
   const form = useForm({ resolver: zodResolver(trackFormSchema), defaultValues: { title: '' } });
   const leaveScreen = useDiscardGuard(form.formState.isDirty || file !== null);
 
   const upload = useMutation({
     mutationFn: async ({ uri, uploadId, soundId, title }: PickedFile & { title: string }) => {
-      await api.uploadFile({ id: uploadId, mediaType: 'audio', source: fileSystem.openUploadSource(uri) });
+      const source = fileSystem.openUploadSource(uri);
+      const onProgress = (uploadedByteCount: number): void => setProgress(uploadedByteCount / source.byteCount);
+      await api.uploadFile({ id: uploadId, mediaType: 'audio', source, onProgress });
       await api.createTrack({ id: soundId, uploadId, title });
     },
     meta: { hasInlineError: true },
@@ -62,7 +66,9 @@ export function UploadTrackScreen(): ReactNode {
           label="Upload"
           isDisabled={!file}
           isLoading={upload.isPending}
-          onPress={form.handleSubmit(({ title }) => file && upload.mutate({ ...file, title }, { onSuccess: leaveScreen }))}
+          onPress={form.handleSubmit(
+            ({ title }) => file && upload.mutate({ ...file, title }, { onSuccess: leaveScreen }),
+          )}
         />
       }
     >
@@ -77,8 +83,10 @@ export function UploadTrackScreen(): ReactNode {
         onPress={() => pickFile().catch(showErrorToast)}
       />
       <Text variant="caption" color="textMuted">
-        MP3, M4A, WAV, FLAC or Ogg. Up to {MAX_SOURCE_DURATION_SEC / 60} minutes and {MAX_UPLOAD_BYTE_COUNTS.audio / 2 ** 20} MB.
+        MP3, M4A, WAV, FLAC or Ogg. Up to {MAX_SOURCE_DURATION_SEC / 60} minutes and{' '}
+        {MAX_UPLOAD_BYTE_COUNTS.audio / 2 ** 20} MB.
       </Text>
+      {upload.isPending && <ProgressBar label="Upload progress" progress={progress} />}
       <ErrorText message={upload.error && getTrackErrorMessage(upload.error)} />
       <FormField control={form.control} name="title" label="Title" maxGraphemeCount={MAX_SOUND_TITLE_LENGTH} />
     </FormScreen>

@@ -40,12 +40,13 @@ export function StoryControls({ story, player, index, storyCount, onPrevious, on
   });
   useRecordStoryView(story);
 
-  const shouldPlay = useIsFocused() && !isHeld && !isPaused;
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const shouldPlay = useIsFocused() && !isHeld && !isPaused && status !== 'error';
   useEffect(() => {
-    if (shouldPlay && status !== 'error') player.play();
-    else player.pause();
-  }, [player, shouldPlay, status]);
+    if (!shouldPlay) return;
+    player.play();
+    return () => player.pause();
+  }, [player, shouldPlay]);
   useEventListener(player, 'playToEnd', onNext);
 
   const holdProps = {
@@ -56,13 +57,23 @@ export function StoryControls({ story, player, index, storyCount, onPrevious, on
   return (
     <>
       <View style={styles.tapZones}>
-        <Pressable role="button" aria-label="Previous story" onPress={onPrevious} style={styles.previousZone} {...holdProps} />
+        <Pressable
+          role="button"
+          aria-label="Previous story"
+          onPress={onPrevious}
+          style={styles.previousZone}
+          {...holdProps}
+        />
         <Pressable role="button" aria-label="Next story" onPress={onNext} style={styles.nextZone} {...holdProps} />
       </View>
       <LinearGradient colors={[colors.scrim, colors.transparent]} style={[styles.header, isHeld && styles.hidden]}>
         <StoryProgressBars player={player} durationSec={story.durationSec} index={index} storyCount={storyCount} />
         <View style={styles.headerRow}>
-          <Touchable aria-label={`Profile of ${author.name}`} onPress={() => router.push(`/users/${author.id}`)} style={styles.author}>
+          <Touchable
+            aria-label={`Profile of ${author.name}`}
+            onPress={() => router.push(`/users/${author.id}`)}
+            style={styles.author}
+          >
             <Avatar user={author} size={34} />
             <UserName user={author} isOverVideo />
             <Text variant="caption" isOverVideo>

@@ -36,7 +36,11 @@ function InsightRow({ story }: { story: Story }): ReactNode {
   const statusText = formatStatus(story);
   return (
     <View style={styles.row}>
-      <Touchable aria-label={`${viewsText}, ${statusText}`} onPress={() => openStoryViewers(story.id)} style={styles.story}>
+      <Touchable
+        aria-label={`${viewsText}, ${statusText}`}
+        onPress={() => openStoryViewers(story.id)}
+        style={styles.story}
+      >
         <Image source={story.coverUrl} style={styles.cover} />
         <View style={styles.texts}>
           <Text variant="heading">{viewsText}</Text>
@@ -65,9 +69,12 @@ export function StoryInsightsScreen(): ReactNode {
         getKey={(story) => story.id}
         renderItem={(story) => <InsightRow story={story} />}
         header={
-          <Text variant="caption" color="textMuted" style={styles.explanation}>
-            A story lasts {STORY_LIFETIME_HOURS} hours. You can see its viewers for {STORY_INSIGHTS_LIFETIME_HOURS} hours after that.
-          </Text>
+          <View style={styles.explanation}>
+            <Text variant="caption" color="textMuted">
+              A story lasts {STORY_LIFETIME_HOURS} hours. You can see its viewers for {STORY_INSIGHTS_LIFETIME_HOURS}{' '}
+              hours after that.
+            </Text>
+          </View>
         }
         emptyState={{
           icon: 'time-outline',

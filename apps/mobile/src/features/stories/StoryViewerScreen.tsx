@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
@@ -54,6 +54,8 @@ export function StoryViewerScreen(): ReactNode {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      {/* The back gesture of iOS would take the swipe to the previous author. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
       <GestureDetector gesture={gesture}>
         <Animated.View onAccessibilityEscape={goBack} style={[styles.frame, dragStyle]}>
           <QueryView query={storiesQuery}>
@@ -66,7 +68,14 @@ export function StoryViewerScreen(): ReactNode {
               />
             )}
           </QueryView>
-          <IconButton icon="close" label="Close story" size={28} isOverVideo onPress={goBack} style={styles.closeButton} />
+          <IconButton
+            icon="close"
+            label="Close story"
+            size={28}
+            isOverVideo
+            onPress={goBack}
+            style={styles.closeButton}
+          />
         </Animated.View>
       </GestureDetector>
     </View>

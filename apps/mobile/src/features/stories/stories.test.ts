@@ -66,6 +66,16 @@ describe('the story row', () => {
 
     await waitFor(() => expect(getPlayer(noorStory)?.playing).toBe(true));
   });
+
+  it('goes to the previous author on a swipe right', async () => {
+    const [leoStory, noorStory] = await openRow();
+    await pressControl('New story of Noor');
+    await waitForStory(noorStory);
+
+    await performGesture('switch-author', [{ translationX: 200 }]);
+
+    await waitFor(() => expect(getPlayer(leoStory)?.playing).toBe(true));
+  });
 });
 
 describe('the story viewer', () => {

@@ -61,15 +61,19 @@ export function fetchCaptionMatches(
   const prefixMatches = sql`
     select video_id, published_at from caption_words where ${hasPrefix}
     order by word, published_at desc limit ${MAX_CAPTION_MATCH_COUNT}`;
+  // The rarest word selects the candidates, and the other words filter them.
   const matches = sql<{ videoId: string; publishedAt: Date }>`(
-    with prefixes as (select unnest(split_search_words(${query.q})) as prefix),
-      rarest as (select prefix from prefixes order by (select count(*) from (${prefixMatches}) counted), prefix limit 1)
-    select distinct published_at, video_id from rarest, lateral (${prefixMatches}) candidates
-    where not exists (
-      select from (table prefixes except table rarest) other_prefixes
-      where (select count(*) from caption_words where video_id = candidates.video_id and ${hasPrefix}) = 0
+    with prefixes as (
+      select prefix, row_number() over (order by (select count(*) from (${prefixMatches}) counted), prefix) = 1 as is_rarest
+      from unnest(split_search_words(${query.q})) prefix
+    ), candidates as (
+      select distinct published_at, video_id from prefixes, lateral (${prefixMatches}) entries where is_rarest
+      order by published_at desc, video_id desc limit ${MAX_CAPTION_MATCH_COUNT}
     )
-    order by published_at desc, video_id desc
+    select * from candidates where (
+      select bool_and(exists (select from caption_words where video_id = candidates.video_id and ${hasPrefix}))
+      from prefixes where not is_rarest
+    ) is not false
   )`.as('matches');
   return fetchPage(selectVisibleVideos(context, viewerId).innerJoin(matches, 'matches.videoId', 'videos.id'), query, {
     sortColumn: 'matches.publishedAt',

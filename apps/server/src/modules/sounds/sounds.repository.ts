@@ -1,6 +1,6 @@
 import { ApiError } from '@short-video/contract/errors';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
-import { type InferResult, type Insertable, type Selectable, sql } from 'kysely';
+import { type InferResult, type Insertable, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { fetchPage } from '../../infra/database/pagination';
 import type { Sounds } from '../../infra/database/schema.generated';
@@ -68,11 +68,6 @@ export async function syncVideoSound({ db, clock }: QueryContext, videoId: strin
       returning id
     )
     update videos set sound_id = new_sound.id from new_sound where videos.id = ${videoId}`.execute(db);
-}
-
-/** Applies no access check. */
-export function findStoredSound({ db }: QueryContext, soundId: string): Promise<Selectable<Sounds> | undefined> {
-  return db.selectFrom('sounds').selectAll().where('id', '=', soundId).executeTakeFirst();
 }
 
 export async function insertSound({ db }: QueryContext, sound: Insertable<Sounds>): Promise<void> {

@@ -162,6 +162,12 @@ describe('a Sound that staff remove', () => {
     expect((await moderator.api.getVideo(video.id)).sound).toBeNull();
   });
 
+  it('is announced to its owner', async () => {
+    const { track } = await removeTrack();
+
+    expect(await countRows('notifications', { type: 'moderation', recipientId: track.ownerId })).toBe(1);
+  });
+
   it('has an audit entry', async () => {
     const { track } = await removeTrack();
 

@@ -66,6 +66,15 @@ describe('posting a story', () => {
     expect((await author.api.listMyStories()).items).toHaveLength(1);
   });
 
+  it('keeps one video and one cover when the render job runs twice', async () => {
+    const author = await createUser();
+    const { id } = await author.api.createStory(await createStoryRequest(author));
+
+    await runJob('publishStory', { storyId: id });
+
+    expect(await listStoredFiles(author)).toHaveLength(2);
+  });
+
   it('refuses a trim that is out of range', async () => {
     const author = await createUser();
     const request = await createStoryRequest(author, { trim: { startSec: 0, endSec: 9 } });
