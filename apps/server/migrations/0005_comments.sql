@@ -14,8 +14,8 @@ create table comments (
   created_at timestamptz not null,
   check (parent_id is null or not is_pinned)
 ) with (fillfactor = 90);
-create index on comments (video_id);
-create index on comments (video_id, created_at, id) where parent_id is null;
+-- Also serves the foreign key. Given a second index on video_id, a generic plan could sort all comments of a video.
+create index on comments (video_id, (parent_id is null), created_at, id);
 create unique index on comments (video_id) where is_pinned;
 create index on comments (parent_id, created_at, id) where parent_id is not null;
 create index on comments (author_id);
