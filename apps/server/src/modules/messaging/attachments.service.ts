@@ -11,12 +11,7 @@ import { storeImage } from '../uploads/uploaded-images.service';
 import { openAudioUpload } from '../uploads/uploaded-media.service';
 import type { UploadParams } from '../uploads/uploads.service';
 import { emitMessageUpdate } from './message-events.service';
-import {
-  completePendingVideo,
-  findStoredMessage,
-  listPendingVideoIds,
-  type NewMessageRow,
-} from './messages.repository';
+import { completePendingVideo, findStoredMessage, type NewMessageRow } from './messages.repository';
 
 const IMAGE_RESIZE = { width: 2048, height: 2048, fit: 'inside', withoutEnlargement: true } as const;
 /** A recorder stops a moment after it is told to. */

@@ -1,9 +1,10 @@
 import { ApiError } from '@short-video/contract/errors';
-import type { PageQuery } from '@short-video/contract/pagination';
+import type { Page, PageQuery } from '@short-video/contract/pagination';
 import { type Insertable, type RawBuilder, type Selectable, sql, type Updateable } from 'kysely';
+import { z } from 'zod';
+import { decodeCursor, encodeCursor } from '../../infra/database/cursor';
 import type { QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
-import { fetchPage } from '../../infra/database/pagination';
 import type { Messages } from '../../infra/database/schema.generated';
 import { isVisibleContent, isVisibleUser, type ViewerId } from '../access/access.predicates';
 
@@ -134,9 +135,21 @@ function filterHistory(context: QueryContext, member: Member) {
     .where(isVisibleMessage(context, member.userId));
 }
 
-export function listMessageRows(context: QueryContext, member: Member, query: PageQuery) {
-  const messages = filterHistory(context, member).selectAll();
-  return fetchPage(messages, query, { sortColumn: 'sequence', sortType: 'integer', idColumn: 'id' });
+/** The cursor is the sequence alone. With the id as a tie-breaker, PostgreSQL would sort the whole conversation. */
+export async function listMessageRows(
+  context: QueryContext,
+  member: Member,
+  { cursor, limit }: PageQuery,
+): Promise<Page<MessageRow>> {
+  let query = filterHistory(context, member)
+    .selectAll()
+    .orderBy('sequence', 'desc')
+    .limit(sql.lit(limit + 1));
+  if (cursor) query = query.where('sequence', '<', decodeCursor(cursor, z.int32()));
+
+  const rows = await query.execute();
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? encodeCursor(items.at(-1)?.sequence) : null };
 }
 
 export async function countUnreadMessages(context: QueryContext, member: Member): Promise<number> {

@@ -1,4 +1,5 @@
 import { APP_NAME } from '@short-video/contract/app-links';
+import { RING_TIMEOUT_MS } from '@short-video/contract/calls';
 import type { Notification } from '@short-video/contract/notifications';
 import type { Context } from '../../context';
 import { DAY_MS, SECOND_MS } from '../../infra/clock';
@@ -9,8 +10,6 @@ import { deletePushToken, listPushTokens, type SessionPushToken, upsertPushToken
 /** The Socket.IO room of the sockets whose app is in the background. */
 const BACKGROUND_CHANNEL = 'background';
 const PUSH_LIFETIME_MS = DAY_MS;
-/** The time for which a call rings. */
-const CALL_PUSH_LIFETIME_MS = 45 * SECOND_MS;
 
 export async function setPresence(socket: RealtimeSocket, isForeground: boolean): Promise<void> {
   await (isForeground ? socket.leave(BACKGROUND_CHANNEL) : socket.join(BACKGROUND_CHANNEL));
@@ -37,7 +36,7 @@ async function listBackgroundTokens(context: Context, userId: string): Promise<S
 }
 
 function getTtlSec({ clock }: Context, { type, createdAt }: Notification): number {
-  const lifetimeMs = type === 'call' ? CALL_PUSH_LIFETIME_MS : PUSH_LIFETIME_MS;
+  const lifetimeMs = type === 'call' ? RING_TIMEOUT_MS : PUSH_LIFETIME_MS;
   return Math.ceil((Date.parse(createdAt) + lifetimeMs - clock.now().getTime()) / SECOND_MS);
 }
 
