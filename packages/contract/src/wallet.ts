@@ -26,7 +26,6 @@ export const walletErrorStatuses = {
 export const amountSchema = z.number();
 
 const coinPackSchema = z.object({ packCoins: z.number(), amount: amountSchema });
-export type CoinPack = z.infer<typeof coinPackSchema>;
 
 const creatorSettingsSchema = z.object({
   giftsOn: z.boolean(),

@@ -11,5 +11,8 @@ export const tour: Tour = {
     await captureScreen('shop-listing');
     await pressControl('Edit listing');
     await captureScreen('shop-edit-listing');
+    await openPath('/profile');
+    await page.getByText('Lagoon beach towel').waitFor();
+    await captureScreen('shop-profile');
   },
 };

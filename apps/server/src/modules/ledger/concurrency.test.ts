@@ -3,7 +3,7 @@ import { hasErrorCode } from '@short-video/contract/errors';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
-import { advanceClock, runJob } from '../../../test/factories/server-state';
+import { advanceClock, countRows, runJob } from '../../../test/factories/server-state';
 import { createUser } from '../../../test/factories/users';
 import { buyCoins, sendGift, sendSignedCallback } from '../../../test/factories/wallet';
 import { server, setUpTestServer } from '../../../test/test-server';
@@ -94,4 +94,8 @@ it('creates and loses no coin under concurrent purchases, gifts, refunds, renewa
 
   // A violation stays in the shared database, so shrinking could not isolate it.
   await fc.assert(property, { seed: 7, numRuns: 8, endOnFailure: true });
+  // The property would also hold if every operation were refused.
+  for (const kind of ['refund', 'gift', 'subscription', 'payout_payment', 'payout_rejection']) {
+    expect(await countRows('ledgerTransfers', { kind }), `kind=${kind}`).toBeGreaterThan(0);
+  }
 });

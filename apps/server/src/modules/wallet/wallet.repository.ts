@@ -73,18 +73,20 @@ export function fetchWalletEntries(context: QueryContext, viewerId: string, quer
   const entries = db
     .selectFrom('ledgerEntries as entry')
     .innerJoin('ledgerTransfers as transfer', 'transfer.id', 'entry.transferId')
-    .select(({ selectFrom }) => [
+    .select((eb) => [
       'entry.id',
       'transfer.kind',
       'entry.account',
       'entry.coins',
       'entry.createdAt',
-      selectFrom('giftSends')
+      eb
+        .selectFrom('giftSends')
         .select('giftId')
         .whereRef('giftSends.id', '=', 'transfer.referenceId')
         .where('transfer.kind', '=', 'gift')
         .as('giftId'),
-      selectFrom('ledgerEntries as otherEntry')
+      eb
+        .selectFrom('ledgerEntries as otherEntry')
         .innerJoin('wallets', 'wallets.id', 'otherEntry.walletId')
         .select(selectUserSummary(viewerId, 'wallets.userId').as('summary'))
         .where('transfer.kind', 'in', ['gift', 'subscription'])
