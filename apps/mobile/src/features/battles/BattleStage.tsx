@@ -30,8 +30,8 @@ function Countdown({ remainingMs }: { remainingMs: number }): ReactNode {
 function WinnerBadge({ name }: { name: string }): ReactNode {
   return (
     <View accessible aria-label={`${name} wins`} style={styles.winner}>
-      <Icon name="trophy" size={48} isOverVideo />
-      <Text variant="title" isOverVideo>
+      <Icon name="trophy" size={22} color="background" />
+      <Text variant="title" color="background" maxFontSizeMultiplier={1}>
         Winner
       </Text>
     </View>
@@ -93,5 +93,16 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrimStrong,
   },
   time: { fontVariant: ['tabular-nums'] },
-  winner: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  winner: {
+    position: 'absolute',
+    bottom: spacing.xxl,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.text,
+  },
 });

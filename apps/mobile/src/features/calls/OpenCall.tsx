@@ -50,6 +50,7 @@ export function OpenCall({ call, hasVideo }: { call: Call; hasVideo: boolean }):
   const isConnected = call.status === 'connected';
   const localMedia = useLocalMedia({ isEnabled: true, hasVideo });
   const room = useRoom(isConnected ? call.id : null, localMedia);
+  const [peerStream] = room.remoteStreams;
   const endCall = useEndCall(call.id);
   useAudioSession(hasVideo ? 'video' : 'audio', true);
   useTone('ringback', !isConnected);
@@ -73,7 +74,7 @@ export function OpenCall({ call, hasVideo }: { call: Call; hasVideo: boolean }):
   return (
     <CallLayout
       peer={call.peer}
-      peerMedia={room.remoteStreams[0]}
+      peerMedia={peerStream && { ...peerStream, isCameraOn: hasVideo && peerStream.isCameraOn }}
       status={isConnected ? <ConnectedStatus room={room} /> : 'Ringing…'}
     >
       {hasVideo && (

@@ -39,7 +39,11 @@ export function ClosedRoom({
         <Avatar user={stream.host} size={96} />
         <UserName user={stream.host} variant="heading" />
       </View>
-      {canRetry && onRetry ? <Button label="Reconnect" onPress={onRetry} /> : <FollowButton user={stream.host} />}
+      {canRetry && onRetry ? (
+        <Button label="Reconnect" onPress={onRetry} />
+      ) : (
+        <FollowButton user={stream.host} isMainAction />
+      )}
       <Button label="Close" variant="secondary" onPress={goBack} />
     </View>
   );

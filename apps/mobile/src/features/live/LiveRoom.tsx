@@ -71,10 +71,12 @@ export function LiveRoom({ stream, onClosed }: LiveRoomProps): ReactNode {
         <View style={styles.activity}>
           <LiveCommentList streamId={stream.id} hostId={stream.hostId} />
           <View style={styles.sideButtons}>{isPublisher && <MediaButtons media={localMedia} />}</View>
+          <View style={styles.prompts}>
+            {isPublisher && <CaptureFailureNotice media={localMedia} />}
+            {isInvited && <GuestInvitation streamId={stream.id} onAccept={() => setHasAcceptedHere(true)} />}
+            {stream.battle && isHost && <BattleInvitation battle={stream.battle} streamId={stream.id} />}
+          </View>
         </View>
-        {isPublisher && <CaptureFailureNotice media={localMedia} />}
-        {isInvited && <GuestInvitation streamId={stream.id} onAccept={() => setHasAcceptedHere(true)} />}
-        {stream.battle && isHost && <BattleInvitation battle={stream.battle} streamId={stream.id} />}
         <LiveToolbar stream={stream} onLike={addLike} />
         <LikeBursts likeCount={likeCount} />
       </KeyboardStickyView>
@@ -84,8 +86,9 @@ export function LiveRoom({ stream, onClosed }: LiveRoomProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.surface },
+  screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.background },
   footer: { gap: spacing.sm, padding: spacing.sm },
   activity: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  prompts: { position: 'absolute', left: 0, right: 0, bottom: 0, gap: spacing.sm },
   sideButtons: { width: MIN_TARGET_SIZE, gap: spacing.xs },
 });

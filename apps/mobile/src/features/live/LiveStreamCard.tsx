@@ -23,7 +23,7 @@ export function LiveStreamCard({ stream, style }: { stream: LiveStream; style: S
       <View style={styles.avatar}>
         <Avatar user={host} size={72} />
       </View>
-      <Text variant="label" numberOfLines={1} isOverVideo>
+      <Text variant="label" numberOfLines={2} isOverVideo>
         {title}
       </Text>
       <UserName user={host} variant="caption" isOverVideo />

@@ -216,4 +216,14 @@ describe('ending a stream', () => {
       { action: 'stream_ended', detail: 'Spam' },
     ]);
   });
+
+  it('by a moderator tells the host the reason', async () => {
+    const [{ streamId, host }, moderator] = await Promise.all([startBroadcast(), createUser({ role: 'moderator' })]);
+
+    await moderator.api.endLiveStreamAsStaff(streamId, { reason: 'Spam' });
+
+    expect((await host.api.listNotifications()).items).toMatchObject([
+      { text: 'A moderator ended your live stream: Spam' },
+    ]);
+  });
 });
