@@ -7,7 +7,7 @@ import { encodeCursor } from '../../src/infra/database/cursor';
 export const SEED = Number(process.env.BAD_INPUT_SEED ?? 1);
 const SAMPLE_COUNT = 250;
 const MAX_ACCEPTED_COUNT = 20;
-const MAX_REFUSED_COUNT = 6;
+const MAX_REFUSED_COUNT = 4;
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const NUMBERS = [0, -1, 0.5, 1e-9, 2 ** 15, 2 ** 31 - 1, 2 ** 31, Number.MAX_SAFE_INTEGER, -(2 ** 53), 1e308];

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { roomClientEvents } from '@short-video/contract/rooms';
+import { videoRoutes } from '@short-video/contract/videos';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
+import { uploadBytes } from '../../dev/signed-in-user';
 import { serverModules } from '../../src/modules';
 import type { AccessRow } from '../access/access-row';
+import { createClip } from '../factories/clips';
 import { createLiveStream } from '../factories/live';
 import { createConversation } from '../factories/messaging';
 import { createUser } from '../factories/users';
@@ -12,13 +15,18 @@ import { sampleBadInputs } from './arbitraries';
 
 // The access test ensures that every route has a row, and each row builds a valid request.
 const rowFiles = import.meta.glob<AccessRow[]>('../access/rows/*.ts', { eager: true, import: 'rows' });
-const rows = Object.values(rowFiles)
-  .flat()
+const rows = [...Object.values(rowFiles).flat(), { route: videoRoutes.createVideo, createRequest: createPostRequest }]
   .filter(({ route }) => route.params || route.query || route.body)
   .map((row) => ({ ...row, title: `${row.route.method} ${row.route.path}` }));
 const events = serverModules.flatMap((module) => module.events ?? []).map(({ event }) => event);
 
 setUpTestServer({ environment: { PROCESS_ROLES: 'api,worker' } });
+
+/** Unlike the access row, it has an upload, so that the EditSpec is checked against a real file. */
+async function createPostRequest({ caller }) {
+  const uploadId = await uploadBytes(caller.api, 'video', await createClip());
+  return { body: { id: randomUUID(), caption: '', editSpec: { segments: [{ uploadId, speedFactor: 1 }] } } };
+}
 
 function getRequestSchema({ params, query, body }) {
   return z.object({ ...(params && { params }), ...(query && { query }), ...(body && { body }) });
@@ -63,9 +71,11 @@ describe('generated input causes no server error', () => {
     const stream = await createLiveStream({ host: caller });
     const socket = await connectSocket(caller);
     await socket.sendEvent(roomClientEvents.join, { roomId: stream.id, ...(await caller.api.createRoomCredentials()) });
+    const ids = [peer.id, conversationId, stream.id];
     const failedPayloads = [];
 
-    for (const payload of sampleBadInputs(event.payload, { ids: [peer.id, conversationId, stream.id] })) {
+    for (const payload of sampleBadInputs(event.payload, { ids })) {
+      if (ids.includes(payload.id)) payload.id = randomUUID();
       // An unacknowledged event has no status.
       const { status = 500 } = await socket.sendEvent(event, payload).then(
         () => ({ status: 200 }),

@@ -1,12 +1,13 @@
 import { EventEmitter } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { parseCronItems, type TaskList, type WorkerEvents } from 'graphile-worker';
 import type { Config } from '../../config';
 import type { Context } from '../../context';
 import { createPool } from '../database/database';
 import type { JobHandler, RunnerName } from './job-handler';
 import { createJobLogger } from './job-logger';
 import { startRunnerHeartbeats } from './runner-heartbeats';
+import { startSupervisedRunner } from './supervised-runner';
 
 const RUNNERS: { name: RunnerName; role: Config['PROCESS_ROLES'][number]; concurrency: number }[] = [
   { name: 'default', role: 'worker', concurrency: 4 },
@@ -28,13 +29,16 @@ export async function startJobRunners(context: Context, jobs: JobHandler[]): Pro
   const cronItems = jobs.flatMap((job) =>
     job.cron ? { task: job.name, match: job.cron, options: { jobKey: job.name } } : [],
   );
-  const runnerIds: string[] = [];
+  const runnerIds = new Set<string>();
   const events: WorkerEvents = new EventEmitter();
-  events.on('pool:create', ({ workerPool }) => runnerIds.push(workerPool.id));
+  events.on('pool:create', ({ workerPool }) => {
+    runnerIds.add(workerPool.id);
+    void Promise.allSettled([workerPool.promise]).then(() => runnerIds.delete(workerPool.id));
+  });
 
-  const runners = await Promise.all(
+  const stopFunctions = await Promise.all(
     RUNNERS.filter(({ role }) => roles.includes(role)).map(({ name, concurrency }) =>
-      run({
+      startSupervisedRunner({
         pgPool,
         concurrency,
         taskList: createTaskList(
@@ -45,21 +49,12 @@ export async function startJobRunners(context: Context, jobs: JobHandler[]): Pro
         logger: createJobLogger(context.logger),
         noHandleSignals: true,
         events,
-        // Only in batch mode does the library retry the release of a job after a lost connection.
-        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       }),
     ),
   );
   const stopHeartbeats = await startRunnerHeartbeats(context, runnerIds);
-
-  let isStopping = false;
-  // A runner stops by itself after a long database outage. The rejection ends the process, so that it is restarted.
-  void Promise.race(runners.map((runner) => runner.promise)).then(() => {
-    if (!isStopping) throw new Error('a job runner stopped unexpectedly');
-  });
   return async () => {
-    isStopping = true;
-    await Promise.allSettled(runners.map((runner) => runner.stop()));
+    await Promise.all(stopFunctions.map((stopRunner) => stopRunner()));
     stopHeartbeats();
     await pgPool.end();
   };

@@ -6,9 +6,9 @@ const HEARTBEAT_INTERVAL_MS = 4 * SECOND_MS;
 const HEARTBEAT_TIMEOUT = sql`interval '20 seconds'`;
 
 /** Heartbeats use the clock of the database, because the clocks of two machines can differ. */
-async function recordHeartbeats({ db }: Context, runnerIds: string[]): Promise<void> {
+async function recordHeartbeats({ db }: Context, runnerIds: Set<string>): Promise<void> {
   await sql`
-    insert into job_runners (id, heartbeat_at) select unnest(${runnerIds}::text[]), now()
+    insert into job_runners (id, heartbeat_at) select unnest(${[...runnerIds]}::text[]), now()
     on conflict (id) do update set heartbeat_at = now()`.execute(db);
 }
 
@@ -23,7 +23,7 @@ async function unlockAbandonedJobs({ db, logger }: Context): Promise<void> {
  * graphile-worker keeps the jobs of a killed process locked for 4 hours. So each process reports that its runners
  * are alive, and unlocks the jobs of runners that have stopped reporting. Returns the function that stops this.
  */
-export async function startRunnerHeartbeats(context: Context, runnerIds: string[]): Promise<() => void> {
+export async function startRunnerHeartbeats(context: Context, runnerIds: Set<string>): Promise<() => void> {
   async function exchangeHeartbeats(): Promise<void> {
     try {
       await recordHeartbeats(context, runnerIds);

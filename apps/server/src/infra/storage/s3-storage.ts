@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import path from 'node:path';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { paginateListObjectsV2, S3, type S3ClientConfig, S3ServiceException } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
@@ -69,7 +69,8 @@ export async function createS3Storage(config: Config, Bucket: string): Promise<S
     await reply
       .type(send.mime.getType(Key) ?? 'application/octet-stream')
       .headers({ 'Accept-Ranges': 'bytes', 'Content-Length': object.ContentLength, ETag: object.ETag })
-      .send('Body' in object ? object.Body : undefined);
+      // Fastify keeps the Content-Length of a response to HEAD only when the payload is a stream.
+      .send('Body' in object ? object.Body : Readable.from([]));
   }
 
   return {

@@ -11,7 +11,7 @@ import { ERRORS, Upload as TusUpload } from '@tus/server';
 import type { Context } from '../../context';
 import { addMs, DAY_MS, HOUR_MS } from '../../infra/clock';
 import { createSignedUrl } from '../../infra/crypto';
-import { runTransaction } from '../../infra/database/database';
+import { acquireLock, runTransaction } from '../../infra/database/database';
 import { deleteExpiredUploadLocks } from './upload-locks.repository';
 import { deleteExpiredUpload, insertUpload, renewUpload, sumUploadedBytes, type UploadRow } from './uploads.repository';
 
@@ -40,8 +40,9 @@ function assertByteCount({ mediaType, byteCount }: NewUpload): void {
   }
 }
 
-async function assertDailyQuota(context: Context, ownerId: string): Promise<void> {
-  const byteCount = await sumUploadedBytes(context, { ownerId, since: addMs(context.clock.now(), -DAY_MS) });
+async function assertDailyQuota(transaction: Context, ownerId: string): Promise<void> {
+  await acquireLock(transaction, `upload-quota:${ownerId}`);
+  const byteCount = await sumUploadedBytes(transaction, { ownerId, since: addMs(transaction.clock.now(), -DAY_MS) });
   if (byteCount > MAX_UPLOAD_BYTE_COUNT_PER_DAY) {
     throw new ApiError(
       'upload_quota_exceeded',

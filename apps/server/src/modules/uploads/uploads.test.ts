@@ -92,13 +92,14 @@ it.each([
   await expect(api.createUpload({ id: randomUUID(), mediaType: 'video', byteCount })).rejects.toMatchObject({ code });
 });
 
-it('refuses an upload past the daily quota', async () => {
+it('holds the daily quota under concurrent requests', async () => {
   const { api } = await createUser();
   const createLargestUpload = () =>
     api.createUpload({ id: randomUUID(), mediaType: 'video', byteCount: MAX_UPLOAD_BYTE_COUNTS.video });
-  await Promise.all(Array.from({ length: 20 }, createLargestUpload));
 
-  await expect(createLargestUpload()).rejects.toMatchObject({ code: 'upload_quota_exceeded' });
+  const results = await Promise.allSettled(Array.from({ length: 21 }, createLargestUpload));
+
+  expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual(['upload_quota_exceeded']);
 });
 
 it('deletes the files of abandoned uploads', async () => {
