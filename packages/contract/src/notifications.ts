@@ -40,6 +40,10 @@ const notificationSchema = z.object({
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
+/** With `isSilent`, lists update and no banner shows. */
+const notificationEventSchema = z.object({ notification: notificationSchema, isSilent: z.boolean() });
+export type NotificationEvent = z.infer<typeof notificationEventSchema>;
+
 const pushTokenSchema = z.object({
   platform: z.enum(['ios', 'android']),
   /** APNs takes the token in the request path, so its characters are restricted. */
@@ -84,9 +88,5 @@ export const notificationRoutes = {
 export const notificationEvents = {
   /** A socket counts as being in the foreground until it says otherwise. */
   setPresence: defineClientEvent({ name: 'presence:set', payload: z.object({ isForeground: z.boolean() }) }),
-  notificationReceived: defineServerEvent({
-    name: 'notification:receive',
-    /** `isSilent` means that the user has switched the type off: lists update, and no banner shows. */
-    payload: z.object({ notification: notificationSchema, isSilent: z.boolean() }),
-  }),
+  notificationReceived: defineServerEvent({ name: 'notification:receive', payload: notificationEventSchema }),
 };

@@ -90,13 +90,17 @@ describe('an accepted chat', () => {
   it('receives a video from the share sheet', async () => {
     const [ana, ben] = await createUsers();
     await callFactory('createConversation', ana, ben);
+    await callFactory('sendText', ana, ben);
     const video = await callFactory('createPublishedVideo');
     await openAppAs(ben, `/sheets/share?videoId=${video.id}`);
 
     await pressControl('Send to Ana');
 
     await waitFor(async () =>
-      expect((await ana.api.listChatMessages(ben.id)).items).toMatchObject([{ video: { id: video.id } }]),
+      expect((await ana.api.listChatMessages(ben.id)).items).toMatchObject([
+        { video: { id: video.id } },
+        { type: 'text' },
+      ]),
     );
   });
 

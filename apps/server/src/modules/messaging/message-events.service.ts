@@ -1,12 +1,19 @@
 import { type Message, messagingEvents } from '@short-video/contract/messaging';
+import type { NotificationEvent } from '@short-video/contract/notifications';
 import type { Context } from '../../context';
 import { emitEvent, getUserChannel } from '../../infra/realtime/realtime-server';
+import { emitNotification } from '../notifications/notifications.service';
 import { loadMessage } from './message-history.service';
 import { findVisibleMessage, type MessageRow } from './messages.repository';
 import type { MessageWithState } from './messaging.mappers';
 
+export interface AppendedMessage {
+  row: MessageWithState;
+  notificationEvent: NotificationEvent | null;
+}
+
 /** Emits a new message to the devices of both members, and returns it as its sender sees it. */
-export async function emitNewMessage(context: Context, row: MessageWithState): Promise<Message> {
+export async function emitNewMessage(context: Context, { row, notificationEvent }: AppendedMessage): Promise<Message> {
   const { messageReceived } = messagingEvents;
   const message = await loadMessage(context, row.senderId, row);
   emitEvent(context, [getUserChannel(row.senderId)], messageReceived, { message });
@@ -14,6 +21,7 @@ export async function emitNewMessage(context: Context, row: MessageWithState): P
     const payload = { message: await loadMessage(context, row.recipientId, row) };
     emitEvent(context, [getUserChannel(row.recipientId)], messageReceived, payload);
   }
+  if (notificationEvent) emitNotification(context, row.recipientId, notificationEvent);
   return message;
 }
 

@@ -6,12 +6,12 @@ import { assertSameRequest, hashRequest } from '../../infra/idempotency';
 import { enqueueJob } from '../../infra/jobs/job-queue';
 import { lockUserPair, requireVisibleVideo } from '../access/access.repository';
 import { getMediaKeyPrefix } from '../media/media-keys';
+import { prepareMessageNotification } from '../notifications/message-notifications.service';
 import { deleteMessageNotification } from '../notifications/notifications.repository';
-import { createNotification } from '../notifications/notifications.service';
 import { type ContentColumns, getMessageLocation, storeAttachment } from './attachments.service';
 import { findMembership } from './conversations.repository';
 import { getChat, openConversation } from './conversations.service';
-import { emitMessageUpdate, emitNewMessage } from './message-events.service';
+import { type AppendedMessage, emitMessageUpdate, emitNewMessage } from './message-events.service';
 import { loadMessage } from './message-history.service';
 import { assertSendPermission } from './message-policy';
 import {
@@ -21,7 +21,6 @@ import {
   type NewMessageRow,
   requireVisibleMessage,
 } from './messages.repository';
-import type { MessageWithState } from './messaging.mappers';
 
 interface SendParams {
   viewerId: string;
@@ -36,50 +35,36 @@ interface CallLogParams extends CallLog {
   durationSec?: number | null;
 }
 
-async function appendMessage(transaction: Context, newRow: NewMessageRow): Promise<MessageWithState> {
+async function appendMessage(transaction: Context, newRow: NewMessageRow): Promise<AppendedMessage> {
   const row = await insertMessage(transaction, newRow);
-  const { id: messageId, senderId: actorId, recipientId } = row;
-  const isSilent = row.isMuted || row.isSilentRequest || row.state === 'declined' || row.readAt !== null;
-  if (!isSilent) await createNotification(transaction, { type: 'message', actorId, recipientId, messageId });
-  if (row.pendingUploadId) await enqueueJob(transaction, 'renderMessageVideo', { messageId });
-  return row;
-}
+  if (row.pendingUploadId) await enqueueJob(transaction, 'renderMessageVideo', { messageId: row.id });
 
-async function findRepeatedMessage(
-  context: Context,
-  { viewerId, message }: SendParams,
-): Promise<MessageWithState | undefined> {
-  const row = await findStoredMessage(context, message.id);
-  if (row) assertSameRequest(row, hashRequest(viewerId, message));
-  return row;
+  const isSilent = row.isMuted || row.isSilentRequest || row.state === 'declined' || row.readAt !== null;
+  if (isSilent) return { row, notificationEvent: null };
+  const message = { ...row, call: row.call as CallLog | null, isUnsent: false };
+  return { row, notificationEvent: await prepareMessageNotification(transaction, message) };
 }
 
 /** Runs before the transaction, so that converting an attachment holds no lock. */
-async function prepareContent(context: Context, params: SendParams): Promise<ContentColumns> {
-  const { viewerId, message } = params;
+async function prepareContent(context: Context, { viewerId, message }: SendParams): Promise<ContentColumns> {
   if ('body' in message) return { body: message.body };
-  if (await findRepeatedMessage(context, params)) return {};
+  if (message.type === 'shared_video') {
+    await requireVisibleVideo(context, { viewerId, videoId: message.videoId });
+    return { videoId: message.videoId };
+  }
 
+  // The transaction makes both checks too. Here they keep a refused or repeated message from storing a file.
+  if (await findStoredMessage(context, message.id)) throw new ApiError('id_conflict', `id=${message.id} is in use`);
   const { permission } = await getChat(context, { viewerId, peerId: message.recipientId });
   assertSendPermission(permission, message);
-  if (message.type !== 'shared_video') return storeAttachment(context, viewerId, message);
-
-  await requireVisibleVideo(context, { viewerId, videoId: message.videoId });
-  return { videoId: message.videoId };
+  return storeAttachment(context, viewerId, message);
 }
 
-function storeMessage(
-  context: Context,
-  params: SendParams,
-  content: ContentColumns,
-): Promise<{ row: MessageWithState; isNew: boolean }> {
-  const { viewerId, message } = params;
+async function storeMessage(context: Context, { viewerId, message }: SendParams): Promise<AppendedMessage> {
+  const content = await prepareContent(context, { viewerId, message });
   return runTransaction(context, async (transaction) => {
     await lockUserPair(transaction, [viewerId, message.recipientId]);
-    const repeatedRow = await findRepeatedMessage(transaction, params);
-    if (repeatedRow) return { row: repeatedRow, isNew: false };
-
-    const row = await appendMessage(transaction, {
+    return appendMessage(transaction, {
       ...content,
       id: message.id,
       conversationId: await openConversation(transaction, viewerId, message),
@@ -88,15 +73,22 @@ function storeMessage(
       requestHash: hashRequest(viewerId, message),
       type: message.type,
     });
-    return { row, isNew: true };
   });
 }
 
 /** Idempotent: a repeated call returns the stored message, and emits and pushes nothing. */
-export async function sendMessage(context: Context, params: SendParams): Promise<Message> {
-  const content = await prepareContent(context, params);
-  const { row, isNew } = await storeMessage(context, params, content);
-  return isNew ? emitNewMessage(context, row) : loadMessage(context, params.viewerId, row);
+export async function sendMessage(context: Context, { viewerId, message }: SendParams): Promise<Message> {
+  let appendedMessage: AppendedMessage;
+  try {
+    appendedMessage = await storeMessage(context, { viewerId, message });
+  } catch (error) {
+    // A repeat always fails: on the primary key, or on a rule such as the limit that its first call reached.
+    const storedRow = await findStoredMessage(context, message.id);
+    if (!storedRow) throw error;
+    assertSameRequest(storedRow, hashRequest(viewerId, message));
+    return loadMessage(context, viewerId, storedRow);
+  }
+  return emitNewMessage(context, appendedMessage);
 }
 
 /** Removes the content for both members. The message keeps its position as a placeholder. */
@@ -121,7 +113,7 @@ export async function unsendMessage(context: Context, params: { viewerId: string
  */
 export async function appendCallLog(context: Context, params: CallLogParams): Promise<void> {
   const { callId, callerId, calleeId, kind, status, durationSec } = params;
-  const row = await runTransaction(context, async (transaction) => {
+  const appendedMessage = await runTransaction(context, async (transaction) => {
     await lockUserPair(transaction, [callerId, calleeId]);
     const membership = await findMembership(transaction, { viewerId: callerId, peerId: calleeId });
     if (!membership || (await findStoredMessage(transaction, callId))) return null;
@@ -138,5 +130,5 @@ export async function appendCallLog(context: Context, params: CallLogParams): Pr
       readAt: status === 'missed' ? null : context.clock.now(),
     });
   });
-  if (row) await emitNewMessage(context, row);
+  if (appendedMessage) await emitNewMessage(context, appendedMessage);
 }

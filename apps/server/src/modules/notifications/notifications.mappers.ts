@@ -1,10 +1,12 @@
-import { formatMessagePreview } from '@short-video/contract/message-preview';
+import { formatMessagePreview, type PreviewSource } from '@short-video/contract/message-preview';
 import type { Notification } from '@short-video/contract/notifications';
 import type { Context } from '../../context';
 import { getMediaUrl } from '../media/media-urls';
 import { toUserSummary } from '../users/users.mappers';
 import { createExcerpt } from './excerpt';
 import type { NotificationRow } from './notifications.repository';
+
+type Content = Pick<Notification, 'text' | 'targetPath'>;
 
 function formatLikeText(likeCount: number): string {
   const otherCount = likeCount - 1;
@@ -16,13 +18,16 @@ function appendExcerpt(text: string, quotedText: string | null): string {
   return quotedText ? `${text}: ${createExcerpt(quotedText)}` : text;
 }
 
-function getContent(row: NotificationRow): Pick<Notification, 'text' | 'targetPath'> {
-  const chatPath = `/chats/${row.actorId}`;
+export function getMessageContent(senderId: string | null, message: PreviewSource | null): Content {
+  return { text: message ? createExcerpt(formatMessagePreview(message)) : '', targetPath: `/chats/${senderId}` };
+}
+
+function getContent(row: NotificationRow): Content {
   const profilePath = `/users/${row.actorId}`;
   const videoPath = `/videos/${row.videoId}`;
   switch (row.type) {
     case 'message':
-      return { text: row.message ? createExcerpt(formatMessagePreview(row.message)) : '', targetPath: chatPath };
+      return getMessageContent(row.actorId, row.message);
     case 'like':
       return { text: formatLikeText(row.likeCount ?? 0), targetPath: videoPath };
     case 'comment':
@@ -36,7 +41,7 @@ function getContent(row: NotificationRow): Pick<Notification, 'text' | 'targetPa
     case 'follow_request':
       return { text: 'asked to follow you', targetPath: '/follow-requests' };
     case 'call':
-      return { text: 'is calling you', targetPath: chatPath };
+      return { text: 'is calling you', targetPath: `/chats/${row.actorId}` };
     case 'live_start':
       return { text: appendExcerpt('went live', row.detail), targetPath: `/live/${row.streamId}` };
     case 'gift':

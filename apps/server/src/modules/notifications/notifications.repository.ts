@@ -1,6 +1,7 @@
+import { ApiError } from '@short-video/contract/errors';
 import type { PreviewSource } from '@short-video/contract/message-preview';
 import type { PageQuery } from '@short-video/contract/pagination';
-import { type InferResult, type Insertable, sql } from 'kysely';
+import { type Expression, type InferResult, type Insertable, type RawBuilder, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
@@ -24,7 +25,18 @@ const upsertNotificationRow = defineQuery(({ db, clock }, notification: NewNotif
   const { type, recipientId, actorId, groupKey, videoId, commentId, messageId, streamId, detail } = notification;
   return db
     .insertInto('notifications')
-    .values({ type, recipientId, actorId, groupKey, videoId, commentId, messageId, streamId, detail, createdAt: clock.now() })
+    .values({
+      type,
+      recipientId,
+      actorId,
+      groupKey,
+      videoId,
+      commentId,
+      messageId,
+      streamId,
+      detail,
+      createdAt: clock.now(),
+    })
     .onConflict((conflict) =>
       conflict
         .columns(['recipientId', 'groupKey'])
@@ -41,7 +53,10 @@ const upsertNotificationRow = defineQuery(({ db, clock }, notification: NewNotif
 });
 
 /** Returns the id, or undefined when the group's latest actor repeats the action. */
-export async function upsertNotification(context: QueryContext, notification: NewNotificationRow): Promise<string | undefined> {
+export async function upsertNotification(
+  context: QueryContext,
+  notification: NewNotificationRow,
+): Promise<string | undefined> {
   const [row] = await upsertNotificationRow(context, notification);
   return row?.id;
 }
@@ -90,20 +105,45 @@ function selectNotifications(context: QueryContext, recipientId: string) {
 
 export type NotificationRow = InferResult<ReturnType<typeof selectNotifications>>[number];
 
+function isTypeDisabled(recipientId: string, type: Expression<unknown>): RawBuilder<boolean> {
+  return sql`exists (
+    select from disabled_notification_types disabled where disabled.user_id = ${recipientId} and disabled.type = ${type}
+  )`;
+}
+
 const selectNotification = defineQuery((context, { notificationId, recipientId }: DeliveryParams) =>
   selectNotifications(context, recipientId)
-    .select(
-      sql<boolean>`exists (
-        select from disabled_notification_types disabled
-        where disabled.user_id = notifications.recipient_id and disabled.type = notifications.type
-      )`.as('isDisabled'),
-    )
+    .select(isTypeDisabled(recipientId, sql.ref('notifications.type')).as('isDisabled'))
     .where('notifications.id', '=', notificationId),
 );
 
 export async function findNotification(context: QueryContext, params: DeliveryParams) {
   const [row] = await selectNotification(context, params);
   return row;
+}
+
+interface MessageParties {
+  actorId: string;
+  recipientId: string;
+}
+
+const selectMessageDeliveryInfo = defineQuery(({ db }, { actorId, recipientId }: MessageParties) =>
+  db
+    .selectFrom('users')
+    .select([
+      selectUserSummary(recipientId, 'users.id').as('actor'),
+      isTypeDisabled(recipientId, sql.lit('message')).as('isDisabled'),
+      sql<string[]>`array(
+        select session_id from push_tokens join sessions on sessions.id = session_id where user_id = ${recipientId}
+      )`.as('pushSessionIds'),
+    ])
+    .where('id', '=', actorId),
+);
+
+export async function getMessageDeliveryInfo(context: QueryContext, parties: MessageParties) {
+  const [deliveryInfo] = await selectMessageDeliveryInfo(context, parties);
+  if (!deliveryInfo) throw new ApiError('not_found', `userId=${parties.actorId} not found`);
+  return deliveryInfo;
 }
 
 export function listActivity(context: QueryContext, recipientId: string, query: PageQuery) {

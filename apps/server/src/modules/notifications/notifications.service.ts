@@ -1,4 +1,9 @@
-import { type Notification, notificationEvents, type NotificationType } from '@short-video/contract/notifications';
+import {
+  type Notification,
+  type NotificationEvent,
+  notificationEvents,
+  type NotificationType,
+} from '@short-video/contract/notifications';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import type { Context } from '../../context';
 import { addMs, DAY_MS } from '../../infra/clock';
@@ -52,21 +57,24 @@ export async function createNotification(transaction: QueryContext, notification
   const { actorId, recipientId } = notification;
   if (actorId === recipientId) return;
 
-  const notificationId = await upsertNotification(transaction, { ...notification, groupKey: getGroupKey(notification) });
+  const notificationId = await upsertNotification(transaction, {
+    ...notification,
+    groupKey: getGroupKey(notification),
+  });
   if (notificationId) await enqueueJob(transaction, 'deliverNotification', { notificationId, recipientId });
 }
 
-export async function deliverNotification(
-  context: Context,
-  params: DeliveryParams,
-): Promise<void> {
+export function emitNotification(context: Context, recipientId: string, event: NotificationEvent): void {
+  emitEvent(context, [getUserChannel(recipientId)], notificationEvents.notificationReceived, event);
+}
+
+export async function deliverNotification(context: Context, params: DeliveryParams): Promise<void> {
   const row = await findNotification(context, params);
   if (!row) return;
 
   const notification = toNotification(context, row);
   const isSilent = row.isDisabled || row.deliveredAt !== null;
-  const channels = [getUserChannel(row.recipientId)];
-  emitEvent(context, channels, notificationEvents.notificationReceived, { notification, isSilent });
+  emitNotification(context, row.recipientId, { notification, isSilent });
   if (isSilent) return;
 
   await pushNotification(context, row.recipientId, notification);

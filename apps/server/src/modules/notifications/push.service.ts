@@ -4,7 +4,7 @@ import type { Notification } from '@short-video/contract/notifications';
 import type { Context } from '../../context';
 import { DAY_MS, SECOND_MS } from '../../infra/clock';
 import { acquireLock, runTransaction } from '../../infra/database/database';
-import { getUserChannel, type RealtimeSocket } from '../../infra/realtime/realtime-server';
+import { getSessionChannel, getUserChannel, type RealtimeSocket } from '../../infra/realtime/realtime-server';
 import { deletePushToken, listPushTokens, type SessionPushToken, upsertPushToken } from './push-tokens.repository';
 
 /** The Socket.IO room of the sockets whose app is in the background. */
@@ -13,6 +13,13 @@ const PUSH_LIFETIME_MS = DAY_MS;
 
 export async function setPresence(socket: RealtimeSocket, isForeground: boolean): Promise<void> {
   await (isForeground ? socket.leave(BACKGROUND_CHANNEL) : socket.join(BACKGROUND_CHANNEL));
+}
+
+/** It asks no other server, so it returns false for a session that is in the foreground on one. */
+export function isForegroundOnThisServer({ io }: Context, sessionId: string): boolean {
+  const { rooms } = io.of('/').adapter;
+  const socketIds = [...(rooms.get(getSessionChannel(sessionId)) ?? [])];
+  return socketIds.some((socketId) => !rooms.get(BACKGROUND_CHANNEL)?.has(socketId));
 }
 
 /** Takes the token from any other session, such as one whose sign-out did not reach the server. */
