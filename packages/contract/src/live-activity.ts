@@ -34,7 +34,6 @@ const liveGiftSchema = streamPayloadSchema.extend({
   sender: liveAuthorSchema,
   gift: giftSchema,
 });
-export type LiveGift = z.infer<typeof liveGiftSchema>;
 
 /** Each requires a socket that has joined the room of the stream. */
 export const liveClientEvents = {

@@ -41,10 +41,10 @@ export function findAccessibleRoom(
     .selectFrom('rooms')
     .selectAll()
     .where('id', '=', roomId)
-    .where(({ eb, or, exists }) =>
-      or([
-        eb('kind', '=', 'call').and(exists(participant.where('userId', '=', userId))),
-        eb('kind', '=', 'stream').and(exists(stream.where(isWatchableStream(context, userId)))),
+    .where((eb) =>
+      eb.or([
+        eb('kind', '=', 'call').and(eb.exists(participant.where('userId', '=', userId))),
+        eb('kind', '=', 'stream').and(eb.exists(stream.where(isWatchableStream(context, userId)))),
       ]),
     )
     .executeTakeFirst();
