@@ -10,7 +10,6 @@ import {
   openConsole,
   page,
   submitDialog,
-  waitForText,
 } from '../console-driver';
 
 async function searchForUser(user) {

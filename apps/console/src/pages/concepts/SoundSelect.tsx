@@ -31,7 +31,7 @@ export function SoundSelect({
       filter={({ options }) => options}
       value={sound?.id ?? null}
       onSearchChange={setSearch}
-      onChange={(id, option) => onChange(id === null ? null : { id, title: option.label })}
+      onChange={(_id, option) => onChange(option && { id: option.value, title: option.label })}
     />
   );
 }

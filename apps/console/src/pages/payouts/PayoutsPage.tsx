@@ -52,7 +52,7 @@ export function PayoutsPage(): ReactNode {
       description="Send the money yourself, then mark the request as paid."
       controls={<SegmentedControl data={toOptions(STATUS_LABELS)} value={status} onChange={setStatus} />}
     >
-      <PagedTable
+      <PagedTable<StaffPayout>
         query={payoutsQuery}
         emptyMessage="No payouts here."
         columns={{
