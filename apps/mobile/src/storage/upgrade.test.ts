@@ -25,6 +25,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('the database %s', (fileName) => 
     await launchApp(phone, '/drafts');
 
     await pressControl('Edit');
+    await pressControl('Next');
     await pressControl('Post');
 
     await waitFor(() => expect(createVideo).toHaveBeenCalled());

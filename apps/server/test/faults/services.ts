@@ -50,12 +50,15 @@ export async function startPostgres() {
   const settings = [`--port=${port}`, '--listen_addresses=127.0.0.1', '--unix_socket_directories='];
   const checkReady = () =>
     execa`${binDirectory}/pg_isready --host=127.0.0.1 --port=${port} --username=test --dbname=postgres`;
-  process.env.DATABASE_URL = `postgres://test@127.0.0.1:${port}/postgres`;
+  process.env.DATABASE_URL = `postgres://owner@127.0.0.1:${port}/postgres`;
   const service = await startLocalService(`${binDirectory}/postgres`, ['-D', 'data', ...settings], {
     ...options,
     checkReady,
   });
-  return stopAfterAll(service, 'SIGQUIT');
+  stopAfterAll(service, 'SIGQUIT');
+  // As in production, the server is no superuser.
+  await execa`${binDirectory}/createuser --host=127.0.0.1 --port=${port} --username=test --createdb owner`;
+  return service;
 }
 
 export async function startRedis() {

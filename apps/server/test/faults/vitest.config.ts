@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['apps/server/test/faults/*.test.ts'],
-    globalSetup: 'apps/server/test/faults/global-setup.ts',
+    globalSetup: `${import.meta.dirname}/global-setup.ts`,
     maxWorkers: 2,
     testTimeout: 120_000,
     hookTimeout: 120_000,

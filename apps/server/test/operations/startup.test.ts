@@ -60,3 +60,19 @@ it('runs the job of a stopped runner again, and leaves that of a live runner', a
   const listJobs = async () => (await sql`select locked_by from graphile_worker.jobs`.execute(context.db)).rows;
   await expect.poll(listJobs).toEqual([{ lockedBy: 'live' }]);
 });
+
+it('replaces a runner that could not record the end of a job', async () => {
+  const context = await startInRole(await createEnvironment(process.env.TEMPLATE_DATABASE_NAME), 'worker');
+  const listJobs = async () => (await sql`select key from graphile_worker.jobs`.execute(context.db)).rows;
+  // The foreign key makes the deletion of the first job fail.
+  await sql`
+    create table injected_fault (job_id bigint references graphile_worker._private_jobs);
+    insert into injected_fault
+    select id from graphile_worker.add_job('deleteFiles', '{"keyPrefix":"absent"}', job_key => 'first')
+  `.execute(context.db);
+  await expect.poll(() => context.db.selectFrom('jobRunners').select('id').execute()).toHaveLength(2);
+
+  await enqueueJob(context, 'deleteFiles', { keyPrefix: 'absent' }, { jobKey: 'second' });
+
+  await expect.poll(listJobs).toEqual([{ key: 'first' }]);
+});

@@ -152,6 +152,16 @@ export function defineStorageTests() {
       expect(await readStoredFile(getUploadKey(upload.id))).toEqual(bytes);
     });
 
+    it('starts again after the storage has lost it', async () => {
+      const bytes = randomBytes(1000);
+      const { user, id } = await createEmptyUpload(bytes.length);
+      await server.context.storage.uploadStore.remove(getUploadKey(id));
+
+      await user.api.uploadFile({ id, mediaType: 'video', source: { byteCount: 1000, readChunk: async () => bytes } });
+
+      expect(await readStoredFile(getUploadKey(id))).toEqual(bytes);
+    });
+
     it('leaves no file after it has expired', async () => {
       const { user, uploadUrl } = await createEmptyUpload(2000);
       await fetch(uploadUrl, { method: 'PATCH', headers: PATCH_HEADERS, body: randomBytes(1000) });
