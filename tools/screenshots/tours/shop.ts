@@ -6,7 +6,7 @@ export const tour: Tour = {
     await openPath('/shop');
     await page.getByText('Sunrise balloon ride').waitFor();
     await captureScreen('shop');
-    await pressControl('My listings');
+    await pressControl('Your listings');
     await pressControl(/^Night skyline/);
     await captureScreen('shop-listing');
     await pressControl('Edit listing');

@@ -1,9 +1,8 @@
 import { Redirect, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { FormSheet } from './FormSheet';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
-import { Sheet } from './Sheet';
 
 export interface MenuAction {
   label: string;
@@ -36,12 +35,10 @@ export function ActionMenuSheet(): ReactNode {
   }
 
   return (
-    <Sheet title={menu.title}>
-      <ScrollView>
-        {menu.actions.map((action) => (
-          <ListRow key={action.label} {...action} hasChevron={false} onPress={() => runAction(action)} />
-        ))}
-      </ScrollView>
-    </Sheet>
+    <FormSheet title={menu.title} isEdgeToEdge>
+      {menu.actions.map((action) => (
+        <ListRow key={action.label} {...action} hasChevron={false} onPress={() => runAction(action)} />
+      ))}
+    </FormSheet>
   );
 }

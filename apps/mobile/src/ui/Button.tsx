@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { colors, radii, spacing } from './theme';
@@ -19,6 +19,8 @@ interface ButtonProps {
   accessibilityLabel?: string;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
+  /** For a list row. It looks smaller, and its target keeps its size. */
+  isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -30,19 +32,22 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  isCompact,
   isLoading,
   isDisabled,
   style,
 }: ButtonProps): ReactNode {
-  const { background, foreground } = VARIANTS[variant];
+  // The label of a dimmed accent fill would be illegible.
+  const { background, foreground } = VARIANTS[isDisabled && variant === 'primary' ? 'secondary' : variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => void onPress()}
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      style={[styles.button, isCompact && styles.compactButton, style]}
     >
+      <View style={[styles.fill, isCompact && styles.compactFill, { backgroundColor: colors[background] }]} />
       {isLoading ? (
         <ActivityIndicator color={colors[foreground]} />
       ) : (
@@ -63,7 +68,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderRadius: radii.md,
   },
+  compactButton: { paddingHorizontal: spacing.md },
+  fill: { ...StyleSheet.absoluteFill, borderRadius: radii.md },
+  compactFill: { top: 5, bottom: 5 },
   label: { flexShrink: 1 },
 });

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, type ScreenProps } from './Screen';
-import { colors, spacing } from './theme';
+import { ScreenFooter } from './ScreenFooter';
+import { spacing } from './theme';
 
 /** Keeps the focused input and its error above the footer. */
 const FOCUSED_INPUT_OFFSET = 110;
@@ -29,7 +30,7 @@ export function FormScreen({ footer, isEdgeToEdge, children, ...screenProps }: F
       </KeyboardAwareScrollView>
       {footer !== undefined && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View style={styles.footer}>{footer}</View>
+          <ScreenFooter>{footer}</ScreenFooter>
         </KeyboardStickyView>
       )}
     </Screen>
@@ -38,10 +39,4 @@ export function FormScreen({ footer, isEdgeToEdge, children, ...screenProps }: F
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.lg },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    backgroundColor: colors.background,
-  },
 });

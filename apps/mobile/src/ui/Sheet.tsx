@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { colors, MIN_TARGET_SIZE, radii, spacing } from './theme';
 
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
+const TALL_HEIGHT_RATIO = 0.7;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -24,6 +25,7 @@ interface SheetProps extends PropsWithChildren {
 /** The content of a route under `app/(main)/sheets/`. Being a route, it closes on Android's back button. */
 export function Sheet({ title, isTall, onClose = goBack, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const tallFrameStyle = { flexBasis: TALL_HEIGHT_RATIO * useWindowDimensions().height };
   const offsetY = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   const dragGesture = usePanGesture({
@@ -42,7 +44,7 @@ export function Sheet({ title, isTall, onClose = goBack, children }: SheetProps)
       style={[styles.backdrop, { paddingTop: insets.top + spacing.lg }]}
     >
       <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <Animated.View entering={SlideInDown.duration(220)} style={[styles.frame, isTall && styles.tallFrame]}>
+      <Animated.View entering={SlideInDown.duration(220)} style={[styles.frame, isTall && tallFrameStyle]}>
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.sm) }, dragStyle]}
@@ -65,7 +67,6 @@ export function Sheet({ title, isTall, onClose = goBack, children }: SheetProps)
 const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   frame: { flexShrink: 1 },
-  tallFrame: { flexBasis: 560 },
   sheet: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type ColorName, colors, overVideoShadow, typography } from './theme';
-
-/** Controls over video have no room to scroll, so their text scales less. */
-const MAX_FONT_SCALE = { default: 2, overVideo: 1.3 };
+import { type ColorName, colors, MAX_FONT_SCALE, overVideoShadow, typography } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;

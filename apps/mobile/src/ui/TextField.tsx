@@ -1,13 +1,16 @@
 import { countGraphemes } from '@short-video/contract/text';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { type StyleProp, StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
-import { colors, radii, spacing, typography } from './theme';
+import { TextInput } from './TextInput';
+import { colors, radii, spacing } from './theme';
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends ComponentProps<typeof TextInput> {
   label: string;
+  /** Shown under the input while there is no error. */
+  hint?: string;
   error?: string;
   /** Shows a counter. Longer text is kept, so that a paste is never cut silently. */
   maxGraphemeCount?: number;
@@ -16,6 +19,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
+  hint,
   error,
   maxGraphemeCount,
   containerStyle,
@@ -38,9 +42,7 @@ export function TextField({
       </View>
       <TextInput
         aria-label={label}
-        keyboardAppearance="dark"
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+
         style={[
           styles.input,
           inputProps.multiline && styles.multilineInput,
@@ -50,6 +52,11 @@ export function TextField({
         {...inputProps}
       />
       <ErrorText message={error} />
+      {hint !== undefined && error === undefined && (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }
@@ -67,11 +74,13 @@ export function FormField<Values extends FieldValues, Output>({
   ...props
 }: FormFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={fieldState.error?.message ?? error}
       {...props}
     />
@@ -88,8 +97,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
-    color: colors.text,
-    fontSize: typography.heading.fontSize,
   },
   multilineInput: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
   invalidInput: { borderColor: colors.danger },

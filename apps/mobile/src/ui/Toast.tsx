@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
     maxWidth: '88%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.md,
     backgroundColor: colors.surfaceRaised,
     pointerEvents: 'none',

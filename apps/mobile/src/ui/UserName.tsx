@@ -7,10 +7,10 @@ import { spacing } from './theme';
 
 type UserNameProps = { user: Pick<UserSummary, 'name' | 'verified'> } & Pick<
   ComponentProps<typeof Text>,
-  'variant' | 'color' | 'isOverVideo'
+  'variant' | 'color' | 'isOverVideo' | 'isCentered' | 'numberOfLines'
 >;
 
-/** The name on one line, with the verified badge. */
+/** The name, by default on one line, with the verified badge. */
 export function UserName({ user, variant = 'label', ...textProps }: UserNameProps): ReactNode {
   return (
     <View style={styles.row}>

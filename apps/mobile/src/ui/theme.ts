@@ -37,6 +37,9 @@ export const typography = {
   micro: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
+/** Controls over video have no room to scroll, so their text scales less. */
+export const MAX_FONT_SCALE = { default: 2, overVideo: 1.3 };
+
 export const overVideoShadow: TextStyle = {
   textShadowColor: colors.scrim,
   textShadowOffset: { width: 0, height: 1 },

@@ -1,12 +1,14 @@
 import { type PeriodDays, TOP_VIDEO_CANDIDATE_COUNT } from '@short-video/contract/analytics';
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
-import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useRefreshControl } from '../../ui/use-refresh-control';
@@ -15,7 +17,10 @@ import type { MetricName } from './metrics';
 import { MetricTabs } from './MetricTabs';
 import { TopVideoRow } from './TopVideoRow';
 
-const PERIODS: PeriodDays[] = [7, 28];
+const PERIOD_OPTIONS = [
+  { value: 7, label: 'Last 7 days' },
+  { value: 28, label: 'Last 28 days' },
+] as const;
 
 export function AnalyticsScreen(): ReactNode {
   const { api } = useDependencies();
@@ -28,43 +33,35 @@ export function AnalyticsScreen(): ReactNode {
     <Screen title="Analytics">
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <View style={styles.periods}>
-          {PERIODS.map((days) => (
-            <Chip
-              key={days}
-              label={`Last ${days} days`}
-              isSelected={days === periodDays}
-              onPress={() => setPeriodDays(days)}
-            />
-          ))}
+          <ChipGroup options={PERIOD_OPTIONS} value={periodDays} onChange={setPeriodDays} />
         </View>
         <QueryView query={query}>
           {(analytics) => (
             <>
-              <MetricTabs analytics={analytics} value={metricName} onChange={setMetricName} />
-              <Text
-                variant="caption"
-                color="textMuted"
-              >{`Compared with the ${periodDays} days before. Days are in UTC.`}</Text>
-              <DailyChart days={analytics.dailyStats} metricName={metricName} />
-              <View style={styles.sectionHeader}>
-                <Text role="heading" variant="heading">
-                  Top videos
-                </Text>
+              <View style={styles.metrics}>
+                <MetricTabs analytics={analytics} value={metricName} onChange={setMetricName} />
                 <Text
                   variant="caption"
                   color="textMuted"
-                >{`All-time views of your last ${TOP_VIDEO_CANDIDATE_COUNT} posts`}</Text>
+                >{`Compared with the ${periodDays} days before. Days are in UTC.`}</Text>
+                <DailyChart days={analytics.dailyStats} metricName={metricName} />
               </View>
-              {analytics.topVideos.map((topVideo) => (
-                <TopVideoRow key={topVideo.video.id} {...topVideo} />
-              ))}
-              {analytics.topVideos.length === 0 && (
-                <EmptyState
-                  icon="stats-chart-outline"
-                  title="No views yet"
-                  message="Post a video to see how it does."
-                />
-              )}
+              <Section
+                title="Top videos"
+                description={`All-time views of your last ${TOP_VIDEO_CANDIDATE_COUNT} posts`}
+              >
+                {analytics.topVideos.map((topVideo) => (
+                  <TopVideoRow key={topVideo.video.id} {...topVideo} />
+                ))}
+                {analytics.topVideos.length === 0 && (
+                  <EmptyState
+                    icon="stats-chart-outline"
+                    title="No views yet"
+                    message="Post a video to see how it does."
+                    action={{ label: 'Create a video', onPress: () => router.push('/create') }}
+                  />
+                )}
+              </Section>
             </>
           )}
         </QueryView>
@@ -74,7 +71,7 @@ export function AnalyticsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  periods: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  sectionHeader: { marginTop: spacing.md },
+  content: { flexGrow: 1, paddingBottom: spacing.lg },
+  periods: { paddingHorizontal: spacing.lg },
+  metrics: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -2,9 +2,9 @@ import type { Analytics } from '@short-video/contract/analytics';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../ui/format';
+import { OptionTile } from '../../ui/OptionTile';
 import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { spacing } from '../../ui/theme';
 import { formatChange, METRIC_LABELS, type MetricName } from './metrics';
 
 const METRIC_NAMES = Object.keys(METRIC_LABELS) as MetricName[];
@@ -22,13 +22,14 @@ export function MetricTabs({ analytics: { totals, previousTotals }, value, onCha
       {METRIC_NAMES.map((name) => {
         const change = formatChange(totals[name], previousTotals[name]);
         return (
-          <Touchable
+          <OptionTile
             key={name}
+            isSelected={name === value}
             role="tab"
             aria-label={`${METRIC_LABELS[name]}: ${totals[name]}, ${change}`}
             aria-selected={name === value}
             onPress={() => onChange(name)}
-            style={[styles.tab, name === value && styles.selectedTab]}
+            style={styles.tab}
           >
             <Text variant="caption" color="textMuted">
               {METRIC_LABELS[name]}
@@ -37,7 +38,7 @@ export function MetricTabs({ analytics: { totals, previousTotals }, value, onCha
             <Text variant="caption" color={totals[name] > previousTotals[name] ? 'success' : 'textMuted'}>
               {change}
             </Text>
-          </Touchable>
+          </OptionTile>
         );
       })}
     </View>
@@ -46,14 +47,5 @@ export function MetricTabs({ analytics: { totals, previousTotals }, value, onCha
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tab: {
-    flexGrow: 1,
-    minWidth: '26%',
-    padding: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 2,
-    borderColor: colors.transparent,
-    backgroundColor: colors.surface,
-  },
-  selectedTab: { borderColor: colors.accent },
+  tab: { flexGrow: 1, minWidth: '26%', paddingHorizontal: spacing.sm },
 });

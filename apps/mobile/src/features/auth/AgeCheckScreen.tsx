@@ -29,7 +29,7 @@ const formSchema = z.object({
 export function AgeCheckScreen(): ReactNode {
   const { signupToken } = useLocalSearchParams<{ signupToken: string }>();
   const { api } = useDependencies();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { birthDate: { day: '', month: '', year: '' } },
     reValidateMode: 'onSubmit',
@@ -67,8 +67,23 @@ export function AgeCheckScreen(): ReactNode {
         message="It won’t be shown to anyone, and you can’t change it later."
       />
       <View style={styles.fields}>
-        <FormField {...fieldProps} name="birthDate.day" label="Day" placeholder="DD" maxLength={2} autoFocus />
-        <FormField {...fieldProps} name="birthDate.month" label="Month" placeholder="MM" maxLength={2} />
+        <FormField
+          {...fieldProps}
+          name="birthDate.day"
+          label="Day"
+          placeholder="DD"
+          maxLength={2}
+          autoFocus
+          onChange={({ nativeEvent }) => nativeEvent.text.length === 2 && setFocus('birthDate.month')}
+        />
+        <FormField
+          {...fieldProps}
+          name="birthDate.month"
+          label="Month"
+          placeholder="MM"
+          maxLength={2}
+          onChange={({ nativeEvent }) => nativeEvent.text.length === 2 && setFocus('birthDate.year')}
+        />
         <FormField {...fieldProps} name="birthDate.year" label="Year" placeholder="YYYY" maxLength={4} />
       </View>
       <ErrorText

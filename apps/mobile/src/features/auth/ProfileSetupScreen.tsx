@@ -35,7 +35,14 @@ export function ProfileSetupScreen(): ReactNode {
       <AuthHeading title="Set up your profile" message="You can change all of this later." />
       <PhotoPicker photoUri={photoUri} onChange={setPhotoUri} />
       <FormField control={control} name="name" label="Name" autoComplete="name" />
-      <FormField control={control} name="handle" label="Username" autoCapitalize="none" autoCorrect={false} />
+      <FormField
+        control={control}
+        name="handle"
+        label="Username"
+        hint="3 to 24 letters, numbers, underscores or dots. People find you by it."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <View>
         <Touchable
           role="checkbox"

@@ -16,14 +16,18 @@ function isLoadedFeed({ queryKey, state }: Query): boolean {
   return queryKey[0] === 'feed' && state.data !== undefined;
 }
 
+/** A block can change any response. Feeds are left out, because a refetch would replace the video that is playing. */
+export function refetchAfterBlockChange(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ predicate: (query) => !isLoadedFeed(query) });
+}
+
 /** Removes a user and their content from every loaded response, the offline feed included. */
 export async function hideUser(queryClient: QueryClient, userId: string): Promise<void> {
   // A page request in progress would restore the earlier pages as they were at its start.
   await queryClient.cancelQueries({ predicate: isLoadedFeed });
   removeCachedItems(queryClient, (item) => refersToUser(item, userId));
   void queryClient.resetQueries({ predicate: ({ state }) => refersToUser(state.data, userId) });
-  // Refetching a feed would replace the video that is playing.
-  void queryClient.invalidateQueries({ predicate: (query) => !isLoadedFeed(query) });
+  refetchAfterBlockChange(queryClient);
 }
 
 /** Applies the blocks that are made on another device, or by the other user. */

@@ -1,14 +1,15 @@
 import { type Comment, commentTextSchema } from '@short-video/contract/comments';
 import { randomUUID } from 'expo-crypto';
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 import { getErrorMessage } from '../../errors/error-messages';
 import { useMe } from '../../session/MeProvider';
 import { Avatar } from '../../ui/Avatar';
+import { ComposerField, SendButton } from '../../ui/Composer';
 import { ErrorText } from '../../ui/ErrorText';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { colors, MIN_TARGET_SIZE, spacing, typography } from '../../ui/theme';
+import { colors, spacing } from '../../ui/theme';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { MentionSuggestions } from '../mentions/MentionSuggestions';
 import { useCreateComment } from './comment-mutations';
@@ -81,7 +82,7 @@ export function CommentComposer({ videoId, replyTarget, onCancelReply, onPosted 
       )}
       <View style={[styles.row, !replyTarget && styles.paddedRow]}>
         <Avatar user={me} size={36} />
-        <TextInput
+        <ComposerField
           ref={inputRef}
           aria-label="Add a comment"
           placeholder="Add a comment…"
@@ -89,19 +90,8 @@ export function CommentComposer({ videoId, replyTarget, onCancelReply, onPosted 
           value={text}
           onChangeText={setText}
           onSelectionChange={({ nativeEvent }) => setCaretIndex(nativeEvent.selection.end)}
-          keyboardAppearance="dark"
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
-          style={styles.input}
         />
-        <IconButton
-          icon="arrow-up-circle"
-          label="Post comment"
-          size={36}
-          color="accent"
-          isDisabled={!validation.success || creation.isPending}
-          onPress={postComment}
-        />
+        <SendButton label="Post comment" isDisabled={!validation.success || creation.isPending} onPress={postComment} />
       </View>
     </View>
   );
@@ -118,16 +108,4 @@ const styles = StyleSheet.create({
   },
   paddedRow: { paddingTop: spacing.sm },
   replyLabel: { flex: 1 },
-  input: {
-    flex: 1,
-    minHeight: MIN_TARGET_SIZE,
-    maxHeight: 104,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-    borderRadius: MIN_TARGET_SIZE / 2,
-    backgroundColor: colors.surfaceRaised,
-    color: colors.text,
-    fontSize: typography.body.fontSize,
-  },
 });

@@ -32,7 +32,15 @@ export function InterestsScreen(): ReactNode {
       headerRight={
         <IconButton icon="add" label="Add interests" onPress={() => router.push('/sheets/choose-interests')} />
       }
-      footer={<Button label="Reset interests" variant="danger" isLoading={reset.isPending} onPress={confirmReset} />}
+      footer={
+        <Button
+          label="Reset interests"
+          variant="danger"
+          isDisabled={!query.data?.items.length}
+          isLoading={reset.isPending}
+          onPress={confirmReset}
+        />
+      }
     >
       <Text color="textMuted">For You learns these from what you watch, like, comment on and share.</Text>
       <QueryView query={query}>

@@ -2,15 +2,14 @@ import type { RankingExplanation } from '@short-video/contract/feed-controls';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { Button } from '../../ui/Button';
+import { FactRow } from '../../ui/FactRow';
 import { formatCount } from '../../ui/format';
-import { Icon, type IconName } from '../../ui/Icon';
+import { FormSheet } from '../../ui/FormSheet';
+import type { IconName } from '../../ui/Icon';
 import { QueryView } from '../../ui/QueryView';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
 
 function formatFactor(factor: number): string {
   const magnitude = Math.max(factor, 1 / factor);
@@ -18,17 +17,17 @@ function formatFactor(factor: number): string {
   return `${factor < 0.95 ? '÷' : '×'} ${amount}`;
 }
 
-function Reason({ icon, text, factor }: { icon: IconName; text: string; factor?: number }): ReactNode {
+function Reason({ icon, text, factor }: { icon: IconName; text: string; factor: number }): ReactNode {
   return (
-    <View accessible style={styles.reason}>
-      <Icon name={icon} size={22} color="textMuted" />
-      <Text style={styles.reasonText}>{text}</Text>
-      {factor !== undefined && (
+    <FactRow
+      icon={icon}
+      title={text}
+      accessory={
         <Text variant="label" color={factor > 1 ? 'accent' : 'textMuted'}>
           {formatFactor(factor)}
         </Text>
-      )}
-    </View>
+      }
+    />
   );
 }
 
@@ -54,7 +53,7 @@ function Reasons({ explanation }: { explanation: RankingExplanation }): ReactNod
       <Reason icon="time-outline" text="How long ago it was posted" factor={explanation.ageFactor} />
       <Reason icon="hourglass-outline" text="Its length" factor={explanation.durationFactor} />
       {explanation.isUnderexposed && (
-        <Reason icon="sparkles-outline" text="It’s new and few people have seen it, so it gets an extra chance" />
+        <FactRow icon="sparkles-outline" title="It’s new and few people have seen it, so it gets an extra chance" />
       )}
     </>
   );
@@ -65,24 +64,12 @@ export function WhyThisVideoSheet(): ReactNode {
   const { api } = useDependencies();
   const query = useQuery({ queryKey: ['ranking-explanation', videoId], queryFn: () => api.explainRanking(videoId) });
   return (
-    <Sheet title="Why this video">
-      <ScrollView contentContainerStyle={styles.content}>
-        <Text variant="caption" color="textMuted">
-          For You multiplies these together and shows the highest results first.
-        </Text>
-        <QueryView query={query}>{(explanation) => <Reasons explanation={explanation} />}</QueryView>
-        <Button
-          label="Manage your interests"
-          variant="secondary"
-          onPress={() => router.replace('/settings/interests')}
-        />
-      </ScrollView>
-    </Sheet>
+    <FormSheet title="Why this video">
+      <Text variant="caption" color="textMuted">
+        For You multiplies these together and shows the highest results first.
+      </Text>
+      <QueryView query={query}>{(explanation) => <Reasons explanation={explanation} />}</QueryView>
+      <Button label="Manage your interests" variant="secondary" onPress={() => router.replace('/settings/interests')} />
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  reasonText: { flex: 1 },
-});

@@ -31,10 +31,10 @@ function FollowerList({ userId }: { userId: string }): ReactNode {
       emptyState={{ icon: 'people-outline', title: 'No followers yet' }}
       renderAccessory={(user) => (
         <View style={isOwnList && styles.buttons}>
-          <FollowButton user={user} style={styles.followButton} />
+          <FollowButton user={user} />
           {isOwnList && (
             <RemoveRowButton
-              isCompact
+              isIconOnly
               label="Remove"
               confirmationMessage="They’ll stop following you, and won’t be notified."
               item={user}
@@ -56,7 +56,7 @@ function FollowingList({ profile }: { profile: Profile }): ReactNode {
       label="Following"
       source={{ queryKey: ['following', profile.id], fetchPage: (query) => api.listFollowing(profile.id, query) }}
       emptyState={{ icon: 'people-outline', title: 'Not following anyone yet' }}
-      renderAccessory={(user) => <FollowButton user={user} style={styles.followButton} />}
+      renderAccessory={(user) => <FollowButton user={user} />}
     />
   );
 }
@@ -77,5 +77,4 @@ export function FollowListsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', marginRight: -spacing.md },
-  followButton: { minWidth: 96, paddingHorizontal: spacing.sm },
 });

@@ -45,7 +45,7 @@ export function FollowRequestsScreen(): ReactNode {
           <>
             <RemoveRowButton label="Accept" item={user} queryKey={QUERY_KEY} sendRequest={api.approveFollowRequest} />
             <RemoveRowButton
-              isCompact
+              isIconOnly
               label="Decline"
               item={user}
               queryKey={QUERY_KEY}

@@ -3,10 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
+import { OptionTile } from '../../ui/OptionTile';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { spacing } from '../../ui/theme';
 import { CoinAmount } from '../wallet/CoinAmount';
 import { formatCoins } from '../wallet/format-coins';
 import { GiftArt } from './GiftArt';
@@ -25,19 +25,20 @@ export function GiftTray({ selectedGift, onSelect }: GiftTrayProps): ReactNode {
         {({ items }) => (
           <View style={styles.grid}>
             {items.map((gift) => (
-              <Touchable
+              <OptionTile
                 key={gift.id}
+                isSelected={gift.id === selectedGift?.id}
                 aria-label={`${gift.name}, ${formatCoins(gift.coinCost)}`}
                 aria-selected={gift.id === selectedGift?.id}
                 onPress={() => gift.id !== selectedGift?.id && onSelect(gift)}
-                style={[styles.tile, gift.id === selectedGift?.id && styles.selectedTile]}
+                style={styles.tile}
               >
                 <GiftArt giftId={gift.id} size={54} />
                 <Text variant="caption" numberOfLines={1} style={styles.name}>
                   {gift.name}
                 </Text>
                 <CoinAmount coins={gift.coinCost} variant="micro" color="textMuted" />
-              </Touchable>
+              </OptionTile>
             ))}
           </View>
         )}
@@ -50,14 +51,6 @@ const styles = StyleSheet.create({
   // The height of two rows, so that the sheet keeps its size when the catalogue arrives.
   content: { minHeight: 220, paddingHorizontal: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  tile: {
-    width: '25%',
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
-    borderWidth: 2,
-    borderColor: colors.transparent,
-    borderRadius: radii.md,
-  },
-  selectedTile: { borderColor: colors.accent, backgroundColor: colors.surfaceRaised },
+  tile: { width: '25%', alignItems: 'center' },
   name: { marginTop: spacing.xs },
 });

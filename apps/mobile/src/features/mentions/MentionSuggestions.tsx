@@ -1,10 +1,11 @@
 import { findMentionPrefix } from '@short-video/contract/mentions';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import { Avatar } from '../../ui/Avatar';
+import { Carousel } from '../../ui/Carousel';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -31,13 +32,7 @@ export function MentionSuggestions({ text, caretIndex, onChangeText }: MentionSu
     onChangeText(`${text.slice(0, caretIndex - prefix.length)}${handle} ${text.slice(caretIndex).trimStart()}`);
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
+    <Carousel contentContainerStyle={styles.content}>
       {suggestions.items.map((user) => (
         <Touchable
           key={user.id}
@@ -49,12 +44,11 @@ export function MentionSuggestions({ text, caretIndex, onChangeText }: MentionSu
           <Text variant="label">{`@${user.handle}`}</Text>
         </Touchable>
       ))}
-    </ScrollView>
+    </Carousel>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.lg },
   suggestion: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { FormSheet } from '../../ui/FormSheet';
 import { AppealForm } from './AppealForm';
-import { FormSheet } from './FormSheet';
 
 export function AppealSheet(): ReactNode {
   const { appealToken } = useLocalSearchParams<{ appealToken: string }>();

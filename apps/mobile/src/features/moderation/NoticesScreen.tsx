@@ -54,7 +54,7 @@ export function NoticesScreen(): ReactNode {
     staleTime: 0,
   });
   return (
-    <Screen title="Notices">
+    <Screen title="Account notices">
       <PagedList
         label="Notices"
         query={noticesQuery}

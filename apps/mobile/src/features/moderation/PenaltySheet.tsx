@@ -3,18 +3,18 @@ import { suspensionPeriods } from '@short-video/contract/moderation-labels';
 import type { ReportCase } from '@short-video/contract/staff';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
+import { FormSheet } from '../../ui/FormSheet';
 import { TextField } from '../../ui/TextField';
-import { spacing } from '../../ui/theme';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
-import { FormSheet } from './FormSheet';
 import { returnToQueue, useReportCaseQuery, useResolveCase } from './moderation-queries';
 import { ReasonList } from './ReasonList';
 import { SelectedReason } from './SelectedReason';
 
 export type PenaltyAction = 'remove' | 'suspend';
+
+const PERIOD_OPTIONS = suspensionPeriods.map(({ label, durationDays }) => ({ label, value: durationDays }));
 
 function PenaltySteps({ reportCase, action }: { reportCase: ReportCase; action: PenaltyAction }): ReactNode {
   const [reason, setReason] = useState(reportCase.reasons[0]);
@@ -38,18 +38,7 @@ function PenaltySteps({ reportCase, action }: { reportCase: ReportCase; action: 
   return (
     <FormSheet title={title}>
       <SelectedReason reason={reason} onClear={() => setReason(undefined)} />
-      {action === 'suspend' && (
-        <View style={styles.periods}>
-          {suspensionPeriods.map((period) => (
-            <Chip
-              key={period.label}
-              label={period.label}
-              isSelected={period.durationDays === durationDays}
-              onPress={() => setDurationDays(period.durationDays)}
-            />
-          ))}
-        </View>
-      )}
+      {action === 'suspend' && <ChipGroup options={PERIOD_OPTIONS} value={durationDays} onChange={setDurationDays} />}
       <TextField
         label="Note to the user (optional)"
         multiline
@@ -74,5 +63,3 @@ export function PenaltySheet(): ReactNode {
   const reportCase = useReportCaseQuery(caseId).data;
   return reportCase ? <PenaltySteps reportCase={reportCase} action={action} /> : <Redirect href="/review-queue" />;
 }
-
-const styles = StyleSheet.create({ periods: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });

@@ -11,6 +11,7 @@ import { SectionHeader } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { UserRow } from '../../ui/UserRow';
@@ -61,19 +62,21 @@ function CaseReview({ reportCase }: { reportCase: ReportCase }): ReactNode {
           </View>
         }
       />
-      <View style={styles.actions}>
-        <Button
-          label="Dismiss"
-          variant="secondary"
-          isLoading={dismissal.isPending}
-          onPress={() => dismissal.mutate({ action: 'dismiss' })}
-          style={styles.action}
-        />
-        {targetType !== 'user' && (
-          <Button label="Remove" variant="danger" onPress={() => openPenaltySheet('remove')} style={styles.action} />
-        )}
-        <Button label="Suspend" variant="danger" onPress={() => openPenaltySheet('suspend')} style={styles.action} />
-      </View>
+      <ScreenFooter>
+        <View style={styles.actions}>
+          <Button
+            label="Dismiss"
+            variant="secondary"
+            isLoading={dismissal.isPending}
+            onPress={() => dismissal.mutate({ action: 'dismiss' })}
+            style={styles.action}
+          />
+          {targetType !== 'user' && (
+            <Button label="Remove" variant="danger" onPress={() => openPenaltySheet('remove')} style={styles.action} />
+          )}
+          <Button label="Suspend" variant="danger" onPress={() => openPenaltySheet('suspend')} style={styles.action} />
+        </View>
+      </ScreenFooter>
     </>
   );
 }
@@ -90,6 +93,6 @@ export function ReviewCaseScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   report: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -8,11 +8,11 @@ import { useDependencies } from '../../dependencies/app-dependencies';
 import { usePagedQuery } from '../../queries/use-paged-query';
 import { formatAge, formatQuantity } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
+import { ItemRow } from '../../ui/ItemRow';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { colors, radii } from '../../ui/theme';
 import { moderationQueryKeys } from './moderation-queries';
 
 function renderCase({
@@ -28,35 +28,34 @@ function renderCase({
   const title = `${targetTypeLabels[targetType]} · @${author.handle}`;
   const summary = `${formatQuantity(reportCount, 'report')} · ${reasons.map((reason) => reasonLabels[reason]).join(', ')}`;
   return (
-    <Touchable
-      aria-label={`${title}, ${summary}`}
+    <ItemRow
+      picture={
+        <View style={styles.thumbnail}>
+          <Icon name="flag-outline" color="textMuted" />
+          {evidence.imageUrl !== null && (
+            <Image source={evidence.imageUrl} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+          )}
+        </View>
+      }
+      title={title}
+      subtitle={summary}
+      accessibilityLabel={`${title}, ${summary}`}
       onPress={() => router.push(`/review-queue/${id}`)}
-      style={styles.row}
-    >
-      <View style={styles.thumbnail}>
-        <Icon name="flag-outline" color="textMuted" />
-        {evidence.imageUrl !== null && (
-          <Image source={evidence.imageUrl} cachePolicy="memory" style={StyleSheet.absoluteFill} />
-        )}
-      </View>
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
-          {title}
-        </Text>
-        {evidence.text !== '' && <Text numberOfLines={1}>{evidence.text}</Text>}
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+      accessory={
+        <View style={styles.status}>
+          <Text variant="caption" color="textMuted">
+            {formatAge(createdAt)}
+          </Text>
           {isHidden && (
             <Text variant="caption" color="danger">
-              {'Hidden · '}
+              Hidden
             </Text>
           )}
-          {summary}
-        </Text>
-      </View>
-      <Text variant="caption" color="textMuted">
-        {formatAge(createdAt)}
-      </Text>
-    </Touchable>
+        </View>
+      }
+    >
+      {evidence.text !== '' && <Text numberOfLines={1}>{evidence.text}</Text>}
+    </ItemRow>
   );
 }
 
@@ -82,21 +81,14 @@ export function ReviewQueueScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   thumbnail: {
     width: 56,
-    height: 72,
+    height: 74,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.sm,
     backgroundColor: colors.surface,
   },
-  texts: { flex: 1 },
+  status: { alignItems: 'flex-end' },
 });

@@ -1,6 +1,6 @@
 import type { FollowState, UserSummary } from '@short-video/contract/users';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useMe } from '../../session/MeProvider';
 import { Button } from '../../ui/Button';
 import { useToggleFollow } from './use-follow';
@@ -13,7 +13,7 @@ export function FollowButton({
   style,
 }: {
   user: UserSummary & { isFollower?: boolean };
-  /** Fills the button with the accent colour until the user is followed. */
+  /** A full-size button that is filled with the accent colour until the user is followed. */
   isMainAction?: boolean;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
@@ -24,9 +24,13 @@ export function FollowButton({
     <Button
       label={canFollow && user.isFollower ? 'Follow back' : LABELS[user.followState]}
       icon={canFollow && !isMainAction ? 'add' : undefined}
+      isCompact={!isMainAction}
       variant={canFollow && isMainAction ? 'primary' : 'secondary'}
       onPress={toggleFollow}
-      style={style}
+      style={[styles.button, style]}
     />
   );
 }
+
+// The width of the longest label, so that a press does not move the row.
+const styles = StyleSheet.create({ button: { minWidth: 96 } });

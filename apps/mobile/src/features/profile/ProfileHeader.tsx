@@ -43,7 +43,7 @@ function ProfileLink({ url }: { url: string }): ReactNode {
       style={styles.link}
     >
       <Icon name="link" size={16} color="accent" />
-      <Text variant="label" color="accent" numberOfLines={1} style={styles.linkLabel}>
+      <Text variant="caption" color="accent" numberOfLines={1} style={styles.linkLabel}>
         {label}
       </Text>
     </Touchable>
@@ -57,7 +57,7 @@ export function ProfileHeader({ profile, children }: PropsWithChildren<{ profile
     <View style={styles.header}>
       <ProfileAvatar user={profile} />
       <View style={styles.names}>
-        <UserName user={profile} variant="title" />
+        <UserName user={profile} variant="title" isCentered numberOfLines={2} />
         {profile.isBusiness && (
           <Text variant="caption" color="textMuted">
             Business account
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   names: { alignSelf: 'stretch', alignItems: 'center' },
   row: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   count: { minWidth: 84, alignItems: 'center' },
-  links: { marginVertical: -spacing.md, rowGap: 0, columnGap: spacing.lg },
+  links: { marginVertical: -spacing.md, rowGap: 0, columnGap: spacing.md },
   link: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  linkLabel: { flexShrink: 1 },
+  linkLabel: { flexShrink: 1, fontWeight: '600' },
 });

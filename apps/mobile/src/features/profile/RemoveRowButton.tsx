@@ -15,7 +15,7 @@ interface RemoveRowButtonProps {
   /** With it, the button asks before it sends the request. */
   confirmationMessage?: string;
   /** Shows a cross instead of the label. */
-  isCompact?: boolean;
+  isIconOnly?: boolean;
 }
 
 /** Sends a request that takes an item out of a list, and refetches the list and the user's counts. */
@@ -25,7 +25,7 @@ export function RemoveRowButton({
   queryKey,
   sendRequest,
   confirmationMessage,
-  isCompact,
+  isIconOnly,
 }: RemoveRowButtonProps): ReactNode {
   const queryClient = useQueryClient();
   const { mutate, isPending } = useMutation({
@@ -41,13 +41,14 @@ export function RemoveRowButton({
       confirmAction({ title: `${fullLabel}?`, message: confirmationMessage, confirmLabel: label, onConfirm: mutate });
   }
 
-  return isCompact ? (
+  return isIconOnly ? (
     <IconButton icon="close" color="textMuted" label={fullLabel} isDisabled={isPending} onPress={handlePress} />
   ) : (
     <Button
       label={label}
       accessibilityLabel={fullLabel}
       variant="secondary"
+      isCompact
       isLoading={isPending}
       onPress={handlePress}
     />

@@ -8,8 +8,10 @@ import { useMe } from '../../session/MeProvider';
 import { showActionMenu } from '../../ui/ActionMenu';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { QueryStatusScreen } from '../../ui/QueryStatusScreen';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/theme';
 import { useSafetyActions } from '../blocks/use-safety-actions';
 import { SellerListings } from '../shop/SellerListings';
 import { SubscribeButton } from '../subscriptions/SubscribeButton';
@@ -59,9 +61,14 @@ function UserProfile({ userId }: { userId: string }): ReactNode {
             header={
               <>
                 <ProfileHeader profile={profile}>
-                  <FollowButton isMainAction user={profile} style={styles.followButton} />
-                  <Button label="Message" variant="secondary" onPress={() => router.push(`/chats/${userId}`)} />
-                  <SubscribeButton user={profile} />
+                  <FollowButton isMainAction user={profile} style={styles.button} />
+                  <Button
+                    label="Message"
+                    variant="secondary"
+                    onPress={() => router.push(`/chats/${userId}`)}
+                    style={styles.button}
+                  />
+                  <SubscribeButton user={profile} style={styles.button} />
                 </ProfileHeader>
                 <SellerListings sellerId={userId} />
               </>
@@ -84,11 +91,10 @@ export function HandleProfileScreen(): ReactNode {
   const { api } = useDependencies();
   const query = useQuery({ queryKey: ['handle', handle], queryFn: () => api.getProfileByHandle(handle) });
   if (query.data) return <UserProfile userId={query.data.id} />;
-  return (
-    <Screen title={`@${handle}`}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryStatusScreen title={`@${handle}`} query={query} />;
 }
 
-const styles = StyleSheet.create({ followButton: { minWidth: 112 } });
+// Three buttons fit one row of a 320-point screen.
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: 72, maxWidth: 150, gap: spacing.xs, paddingHorizontal: spacing.sm },
+});

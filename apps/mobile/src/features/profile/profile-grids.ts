@@ -27,12 +27,11 @@ export function useGridSource(gridName: GridName): PagedSource<Video> {
   const { api } = useDependencies();
   const isFocused = useIsFocused();
   const postedSource = useUserVideosSource(useMe().id);
-  if (gridName === 'posted') return postedSource;
-  return {
-    queryKey: ['reacted-videos', gridName],
-    fetchPage: gridName === 'saved' ? api.listSavedVideos : api.listLikedVideos,
-    // Likes and saves happen on other screens, so the grid refetches each time it returns to view.
-    enabled: isFocused,
-    staleTime: 0,
+  const sources = {
+    posted: postedSource,
+    saved: { queryKey: ['saved-videos'], fetchPage: api.listSavedVideos },
+    liked: { queryKey: ['liked-videos'], fetchPage: api.listLikedVideos },
   };
+  // Views, likes and saves happen on other screens, so a grid refetches each time it returns to view.
+  return { ...sources[gridName], enabled: isFocused, staleTime: 0 };
 }

@@ -3,6 +3,8 @@ import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-q
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { updateCachedUser } from '../../queries/cache-updates';
 import { ME_QUERY_KEY } from '../../session/MeProvider';
+import { liveQueryKeys } from '../live/live-queries';
+import { storyQueryKeys } from '../stories/story-queries';
 import { videoQueryKeys } from '../videos/video-queries';
 import { getProfileQueryKey } from './use-profile-query';
 
@@ -13,6 +15,7 @@ function setFollowState(queryClient: QueryClient, userId: string, followState: F
       ...user,
       followState,
       ...(user.counts && { counts: { ...user.counts, followers: user.counts.followers + delta } }),
+      ...('followerCount' in user && { followerCount: Number(user.followerCount) + delta }),
     };
   });
 }
@@ -37,6 +40,8 @@ export function useToggleFollow(user: UserSummary): () => void {
         getProfileQueryKey(user.id),
         videoQueryKeys.feed('following'),
         videoQueryKeys.byUser(user.id),
+        storyQueryKeys.all,
+        liveQueryKeys.list,
       ]) {
         void queryClient.invalidateQueries({ queryKey });
       }

@@ -1,14 +1,13 @@
 import type { Device } from '@short-video/contract/auth';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { usePagedQuery } from '../../queries/use-paged-query';
 import { Icon } from '../../ui/Icon';
+import { ItemRow, SymbolCircle } from '../../ui/ItemRow';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
 import { RemoveRowButton } from '../profile/RemoveRowButton';
 
 const QUERY_KEY = ['devices'];
@@ -17,28 +16,30 @@ function DeviceRow({ device }: { device: Device }): ReactNode {
   const { api } = useDependencies();
   const name = device.deviceName || 'Unknown device';
   return (
-    <View style={styles.row}>
-      <Icon name="phone-portrait-outline" color="textMuted" />
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
-          {name}
-        </Text>
-        <Text variant="caption" color="textMuted">{`Signed in ${dayjs(device.createdAt).format('MMM D, YYYY')}`}</Text>
-      </View>
-      {device.isCurrent ? (
-        <Text variant="caption" color="accent">
-          This device
-        </Text>
-      ) : (
-        <RemoveRowButton
-          label="Sign out"
-          confirmationMessage="It will need a new code to sign in again."
-          item={{ id: device.id, name }}
-          queryKey={QUERY_KEY}
-          sendRequest={api.deleteSession}
-        />
-      )}
-    </View>
+    <ItemRow
+      picture={
+        <SymbolCircle>
+          <Icon name="phone-portrait-outline" size={22} />
+        </SymbolCircle>
+      }
+      title={name}
+      subtitle={`Signed in ${dayjs(device.createdAt).format('MMM D, YYYY')}`}
+      accessory={
+        device.isCurrent ? (
+          <Text variant="caption" color="accent">
+            This device
+          </Text>
+        ) : (
+          <RemoveRowButton
+            label="Sign out"
+            confirmationMessage="It will need a new code to sign in again."
+            item={{ id: device.id, name }}
+            queryKey={QUERY_KEY}
+            sendRequest={api.deleteSession}
+          />
+        )
+      }
+    />
   );
 }
 
@@ -57,8 +58,3 @@ export function DevicesScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
-  texts: { flex: 1 },
-});

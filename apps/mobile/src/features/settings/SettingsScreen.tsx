@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactNode {
         <LinkRow icon="eye-outline" label="Story insights" href="/story-insights" />
         <LinkRow icon="musical-notes-outline" label="Your tracks" href="/sounds/mine" />
         {me.ageBand === 'adult' && (
-          <LinkRow icon="pricetags-outline" label="My listings" href={`/shop?sellerId=${me.id}`} />
+          <LinkRow icon="pricetags-outline" label="Your listings" href={`/shop?sellerId=${me.id}`} />
         )}
         {isStaffRole(me.role) && <LinkRow icon="shield-checkmark-outline" label="Review Queue" href="/review-queue" />}
 

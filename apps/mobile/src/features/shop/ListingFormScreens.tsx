@@ -6,8 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
-import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
+import { QueryStatusScreen } from '../../ui/QueryStatusScreen';
 import { Text } from '../../ui/Text';
 import { FormField } from '../../ui/TextField';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
@@ -78,9 +77,5 @@ export function NewListingScreen(): ReactNode {
 export function EditListingScreen(): ReactNode {
   const query = useListingQuery(useLocalSearchParams<{ id: string }>().id);
   if (query.data) return <ListingForm title="Edit listing" listing={query.data} />;
-  return (
-    <Screen title="Edit listing">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryStatusScreen title="Edit listing" query={query} />;
 }

@@ -11,10 +11,12 @@ import { goBack } from '../../ui/go-back';
 import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 import { Text } from '../../ui/Text';
 import { colors, spacing } from '../../ui/theme';
 import { showErrorToast } from '../../ui/Toast';
 import { UserRow } from '../../ui/UserRow';
+import { openReportSheet } from '../moderation/open-report-sheet';
 import { useDeleteListing } from './listing-mutations';
 import { useListingQuery } from './listing-queries';
 
@@ -30,8 +32,8 @@ function ListingActions({ listing: { id, sellerId } }: { listing: Listing }): Re
   }
 
   if (useMe().id !== sellerId) {
-    const reportPath = `/sheets/report?targetType=listing&targetId=${id}&userId=${sellerId}`;
-    return <IconButton icon="flag-outline" label="Report listing" onPress={() => router.push(reportPath)} />;
+    const reportListing = (): void => openReportSheet({ targetType: 'listing', targetId: id }, sellerId);
+    return <IconButton icon="flag-outline" label="Report listing" onPress={reportListing} />;
   }
   return (
     <>
@@ -57,7 +59,7 @@ function ListingDetails({ listing }: { listing: Listing }): ReactNode {
         </View>
         <UserRow user={listing.seller} />
       </ScrollView>
-      <View style={styles.footer}>
+      <ScreenFooter>
         <Button
           label={`View on ${listing.domain}`}
           icon="open-outline"
@@ -66,7 +68,7 @@ function ListingDetails({ listing }: { listing: Listing }): ReactNode {
         <Text variant="caption" color="textMuted" isCentered>
           You order and pay on the seller’s site.
         </Text>
-      </View>
+      </ScreenFooter>
     </>
   );
 }
@@ -84,5 +86,4 @@ export function ListingScreen(): ReactNode {
 const styles = StyleSheet.create({
   image: { aspectRatio: 1, backgroundColor: colors.surface },
   texts: { gap: spacing.xs, padding: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
+import { Carousel } from '../../ui/Carousel';
 import { spacing } from '../../ui/theme';
 import { useListingsQuery } from './listing-queries';
 import { ListingTile } from './ListingTile';
@@ -14,13 +15,7 @@ export function SellerListings({ sellerId }: { sellerId: string }): ReactNode {
   if (listings.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      aria-label="Listings"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
+    <Carousel aria-label="Listings" contentContainerStyle={styles.content}>
       {listings.slice(0, MAX_TILE_COUNT).map((listing) => (
         <ListingTile key={listing.id} listing={listing} isCompact />
       ))}
@@ -32,17 +27,8 @@ export function SellerListings({ sellerId }: { sellerId: string }): ReactNode {
           onPress={() => router.push(`/shop?sellerId=${sellerId}`)}
         />
       )}
-    </ScrollView>
+    </Carousel>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexGrow: 0, alignSelf: 'stretch' },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-  },
-});
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.md } });

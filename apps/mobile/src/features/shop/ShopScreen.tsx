@@ -39,7 +39,10 @@ export function ShopScreen(): ReactNode {
 
   if (sellerId === me.id && canSell) {
     return (
-      <Screen title="My listings" headerRight={<IconButton icon="add" label="New listing" onPress={openNewListing} />}>
+      <Screen
+        title="Your listings"
+        headerRight={<IconButton icon="add" label="New listing" onPress={openNewListing} />}
+      >
         <ListingGrid
           sellerId={sellerId}
           title="Show what you sell"
@@ -63,7 +66,7 @@ export function ShopScreen(): ReactNode {
         canSell && (
           <IconButton
             icon="storefront-outline"
-            label="My listings"
+            label="Your listings"
             onPress={() => router.push(`/shop?sellerId=${me.id}`)}
           />
         )

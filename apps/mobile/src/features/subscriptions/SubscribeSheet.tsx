@@ -2,18 +2,16 @@ import { SUBSCRIPTION_PERIOD_DAYS, type SubscriptionOffer } from '@short-video/c
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { FactRow } from '../../ui/FactRow';
+import { FormSheet } from '../../ui/FormSheet';
 import { playHaptic } from '../../ui/haptics';
 import { QueryView } from '../../ui/QueryView';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
 import { videoQueryKeys } from '../videos/video-queries';
 import { formatCoins } from '../wallet/format-coins';
-import { TermRow } from '../wallet/TermRow';
 import { handlePaymentError } from '../wallet/wallet-mutations';
 import { walletQueryKeys } from '../wallet/wallet-queries';
 import { describeRenewal, subscriptionQueryKeys, useSubscriptionOfferQuery } from './subscription-queries';
@@ -39,13 +37,13 @@ function OfferDetails({ creatorId, offer }: { creatorId: string; offer: Subscrip
 
   if (priceCoins === null) return <EmptyState icon="star-outline" title="This account isn’t taking subscribers" />;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <>
       <Text variant="title" isCentered>
         {subscription ? 'You’re subscribed' : `${formatCoins(priceCoins)} every ${SUBSCRIPTION_PERIOD_DAYS} days`}
       </Text>
-      <TermRow icon="lock-open-outline" text="Watch subscriber-only posts" />
-      <TermRow icon="star-outline" text="Get a badge in their comments and live streams" />
-      <TermRow icon="heart-outline" text="Half of your coins go to the creator" />
+      <FactRow icon="lock-open-outline" title="Watch subscriber-only posts" />
+      <FactRow icon="star-outline" title="Get a badge in their comments and live streams" />
+      <FactRow icon="heart-outline" title="Half of your coins go to the creator" />
       <Text variant="caption" color="textMuted" isCentered>
         {subscription ? describeRenewal(subscription) : 'Renews from your coin balance. Cancel any time.'}
       </Text>
@@ -63,7 +61,7 @@ function OfferDetails({ creatorId, offer }: { creatorId: string; offer: Subscrip
           onPress={() => payment.mutate(priceCoins, { onError: handlePaymentError })}
         />
       )}
-    </ScrollView>
+    </>
   );
 }
 
@@ -71,12 +69,8 @@ export function SubscribeSheet(): ReactNode {
   const { creatorId } = useLocalSearchParams<{ creatorId: string }>();
   const offerQuery = useSubscriptionOfferQuery(creatorId);
   return (
-    <Sheet title={offerQuery.data?.subscription?.creator.name ?? 'Subscription'}>
+    <FormSheet title={offerQuery.data?.subscription?.creator.name ?? 'Subscription'}>
       <QueryView query={offerQuery}>{(offer) => <OfferDetails creatorId={creatorId} offer={offer} />}</QueryView>
-    </Sheet>
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
-});

@@ -2,16 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { SUBSCRIPTION_PERIOD_DAYS, subscriptionPriceSchema } from '@short-video/contract/subscriptions';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../ui/Button';
 import { confirmAction } from '../../ui/confirm-action';
+import { FormSheet } from '../../ui/FormSheet';
 import { goBack } from '../../ui/go-back';
 import { QueryView } from '../../ui/QueryView';
-import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 import { FormField } from '../../ui/TextField';
-import { spacing } from '../../ui/theme';
 import { parseCoinCount } from '../wallet/format-coins';
 import { useUpdateCreatorSettings } from '../wallet/wallet-mutations';
 import { useWalletQuery } from '../wallet/wallet-queries';
@@ -39,17 +36,15 @@ function PriceForm({ currentPriceCoins }: { currentPriceCoins: number | null }):
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <>
       <FormField
         control={control}
         name="priceCoins"
         label={`Coins every ${SUBSCRIPTION_PERIOD_DAYS} days`}
         placeholder="100"
         keyboardType="number-pad"
+        hint="You earn half. Current subscribers keep the price they joined at."
       />
-      <Text variant="caption" color="textMuted">
-        You earn half. Current subscribers keep the price they joined at.
-      </Text>
       <Button
         label="Save price"
         isLoading={update.isPending}
@@ -58,21 +53,17 @@ function PriceForm({ currentPriceCoins }: { currentPriceCoins: number | null }):
       {currentPriceCoins !== null && (
         <Button label="Turn off subscriptions" variant="danger" onPress={confirmTurningOff} />
       )}
-    </ScrollView>
+    </>
   );
 }
 
 export function SubscriptionPriceSheet(): ReactNode {
   const walletQuery = useWalletQuery();
   return (
-    <Sheet title="Subscription price">
+    <FormSheet title="Subscription price">
       <QueryView query={walletQuery}>
         {(wallet) => <PriceForm currentPriceCoins={wallet.subscriptionPriceCoins} />}
       </QueryView>
-    </Sheet>
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { SectionHeader } from '../../ui/ListRow';
+import { OptionTile } from '../../ui/OptionTile';
 import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { spacing } from '../../ui/theme';
 import { CoinAmount } from './CoinAmount';
 import { formatCoins } from './format-coins';
 import { useBuyCoins } from './wallet-mutations';
@@ -30,23 +30,20 @@ export function CoinPacks({ wallet, missingCoins }: { wallet: Wallet; missingCoi
       <SectionHeader title="Get coins" />
       <View role="radiogroup" style={styles.grid}>
         {coinPacks.map((pack) => (
-          <Touchable
+          <OptionTile
             key={pack.packCoins}
+            isSelected={pack === selectedPack}
             role="radio"
             aria-label={`${formatCoins(pack.packCoins)}, ${formatAmount(pack.amount, currency)}`}
             aria-checked={pack === selectedPack}
             onPress={() => setChosenPackCoins(pack.packCoins)}
-            style={[
-              styles.pack,
-              { flexBasis: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%' },
-              pack === selectedPack && styles.selectedPack,
-            ]}
+            style={[styles.pack, { flexBasis: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%' }]}
           >
             <CoinAmount coins={pack.packCoins} variant="heading" />
             <Text variant="caption" color="textMuted">
               {formatAmount(pack.amount, currency)}
             </Text>
-          </Touchable>
+          </OptionTile>
         ))}
       </View>
       <Button
@@ -67,15 +64,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
-  pack: {
-    flexGrow: 1,
-    alignItems: 'center',
-    paddingVertical: spacing.md,
-    borderWidth: 2,
-    borderColor: colors.transparent,
-    borderRadius: radii.md,
-    backgroundColor: colors.surface,
-  },
-  selectedPack: { borderColor: colors.accent },
+  pack: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.md },
   button: { marginHorizontal: spacing.lg, marginTop: spacing.md },
 });

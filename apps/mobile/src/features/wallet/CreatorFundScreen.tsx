@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { Button } from '../../ui/Button';
 import { confirmAction } from '../../ui/confirm-action';
+import { FactRow } from '../../ui/FactRow';
 import { formatQuantity } from '../../ui/format';
 import { FormScreen } from '../../ui/FormScreen';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { BalanceCard } from './BalanceCard';
-import { TermRow } from './TermRow';
 import { useRefreshWallet, walletQueryKeys } from './wallet-queries';
 
 function EnrollmentButton({ isEnrolled }: { isEnrolled: boolean }): ReactNode {
@@ -51,9 +51,9 @@ export function CreatorFundScreen(): ReactNode {
               </Text>
             </BalanceCard>
             <View style={styles.terms}>
-              <TermRow icon="pie-chart-outline" text="Members split each month’s pool by their share of the views." />
-              <TermRow icon="eye-outline" text="A view counts after 2 seconds, once per viewer per video each day." />
-              <TermRow icon="calendar-outline" text="Your share is added to your earnings when the month ends." />
+              <FactRow icon="pie-chart-outline" title="Members split each month’s pool by their share of the views." />
+              <FactRow icon="eye-outline" title="A view counts after 2 seconds, once per viewer per video each day." />
+              <FactRow icon="calendar-outline" title="Your share is added to your earnings when the month ends." />
             </View>
           </>
         )}
@@ -62,4 +62,6 @@ export function CreatorFundScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ terms: { gap: spacing.lg, padding: spacing.xl } });
+const styles = StyleSheet.create({
+  terms: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+});

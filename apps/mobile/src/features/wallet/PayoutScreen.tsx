@@ -9,9 +9,7 @@ import { z } from 'zod';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
-import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { QueryStatusScreen } from '../../ui/QueryStatusScreen';
 import { FormField } from '../../ui/TextField';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { formatCoins, formatPayoutValue, parseCoinCount } from './format-coins';
@@ -52,10 +50,8 @@ function PayoutForm({ wallet }: { wallet: Wallet }): ReactNode {
         maxGraphemeCount={MAX_PAYEE_DETAILS_LENGTH}
         autoCorrect={false}
         multiline
+        hint="Only this community’s admins see these details. If they reject the request, the coins return to your earnings."
       />
-      <Text variant="caption" color="textMuted">
-        Only this community’s admins see these details. If they reject the request, the coins return to your earnings.
-      </Text>
     </FormScreen>
   );
 }
@@ -63,9 +59,5 @@ function PayoutForm({ wallet }: { wallet: Wallet }): ReactNode {
 export function PayoutScreen(): ReactNode {
   const walletQuery = useWalletQuery();
   if (walletQuery.data) return <PayoutForm wallet={walletQuery.data} />;
-  return (
-    <Screen title={TITLE}>
-      <QueryView query={walletQuery}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryStatusScreen title={TITLE} query={walletQuery} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ItemRow, SymbolCircle } from '../../ui/ItemRow';
 import { Text } from '../../ui/Text';
-import { type ColorName, colors, radii, spacing } from '../../ui/theme';
+import type { ColorName } from '../../ui/theme';
 
 interface StatementRowProps {
   picture: ReactNode;
@@ -14,36 +14,15 @@ interface StatementRowProps {
 /** A purchase, a payout or an entry of the history. */
 export function StatementRow({ picture, title, subtitle, value, valueColor }: StatementRowProps): ReactNode {
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.picture}>{picture}</View>
-      <View style={styles.texts}>
-        <Text numberOfLines={2}>{title}</Text>
-        <Text variant="caption" color="textMuted">
-          {subtitle}
+    <ItemRow
+      picture={<SymbolCircle>{picture}</SymbolCircle>}
+      title={title}
+      subtitle={subtitle}
+      accessory={
+        <Text variant="label" color={valueColor}>
+          {value}
         </Text>
-      </View>
-      <Text variant="label" color={valueColor}>
-        {value}
-      </Text>
-    </View>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  picture: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.surface,
-  },
-  texts: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 import type { Wallet } from '@short-video/contract/wallet';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, type EmptyStateProps } from '../../ui/EmptyState';
 import { ListRow, SectionHeader, SwitchRow } from '../../ui/ListRow';
 import { QueryView } from '../../ui/QueryView';
@@ -97,9 +97,11 @@ export function WalletScreen(): ReactNode {
   const refreshControl = useRefreshControl(useRefreshWallet());
   return (
     <Screen title="Wallet">
-      <ScrollView refreshControl={refreshControl}>
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <QueryView query={walletQuery}>{(wallet) => <WalletContent wallet={wallet} />}</QueryView>
       </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Sheet } from '../../ui/Sheet';
-import { spacing } from '../../ui/theme';
+import { Sheet } from './Sheet';
+import { spacing } from './theme';
 
 interface FormSheetProps extends PropsWithChildren {
   title: string;
@@ -9,6 +9,7 @@ interface FormSheetProps extends PropsWithChildren {
   isEdgeToEdge?: boolean;
 }
 
+/** A scrolling Sheet. */
 export function FormSheet({ title, isEdgeToEdge, children }: FormSheetProps): ReactNode {
   return (
     <Sheet title={title}>
@@ -20,5 +21,5 @@ export function FormSheet({ title, isEdgeToEdge, children }: FormSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
