@@ -1,6 +1,7 @@
 import path from 'node:path';
+import { ApiError } from '@short-video/contract/errors';
 import type { Context } from '../../context';
-import { runFfmpeg, UNTRUSTED_INPUT_OPTIONS } from '../../infra/ffmpeg/ffmpeg';
+import { isInputError, runFfmpeg, UNTRUSTED_INPUT_OPTIONS } from '../../infra/ffmpeg/ffmpeg';
 import { runInTemporaryDirectory } from '../../infra/temporary-directory';
 import { createMediaKey, type MediaLocation } from '../media/media-keys';
 import type { AudioFile } from './uploaded-media.service';
@@ -17,7 +18,12 @@ export async function storeAudio(
 
   return runInTemporaryDirectory(async (directory) => {
     const outputPath = path.join(directory, 'audio.m4a');
-    await runFfmpeg([...UNTRUSTED_INPUT_OPTIONS, '-i', localPath, ...outputOptions.split(' '), outputPath]);
+    await runFfmpeg([...UNTRUSTED_INPUT_OPTIONS, '-i', localPath, ...outputOptions.split(' '), outputPath]).catch(
+      (error: unknown) => {
+        if (!isInputError(error)) throw error;
+        throw new ApiError('file_truncated', `the audio stream with codec=${audio.codec} is truncated or corrupt`);
+      },
+    );
     const key = createMediaKey(location, 'm4a');
     await context.storage.putFile(key, outputPath);
     return key;
