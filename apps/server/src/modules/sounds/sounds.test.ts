@@ -133,6 +133,7 @@ describe('an uploaded track', () => {
 
   it.each([
     ['format_unsupported', async () => Buffer.from('This is not an audio file.')],
+    ['file_truncated', async () => (await generateMedia('-f lavfi -i sine -t 3', 'track.flac')).subarray(0, 8400)],
     ['audio_stream_missing', () => createClip({ hasAudio: false })],
   ])('is refused with %s', async (code, createBytes) => {
     const owner = await createUser();
