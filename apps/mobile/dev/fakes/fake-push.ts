@@ -8,6 +8,7 @@ export interface FakePush extends Push {
   /** The user's answer to the system prompt. */
   promptAnswer: PushPermission;
   token: string;
+  isRegistered: boolean;
   rotateToken: () => void;
   /** Before the app listens, this is the tap that launches it. */
   tapPush: (data: PushData) => void;
@@ -22,12 +23,20 @@ export function createFakePush(): FakePush {
     permission: 'undetermined',
     promptAnswer: 'granted',
     token: randomUUID(),
+    isRegistered: false,
     getPermission: () => Promise.resolve(push.permission),
     requestPermission: () => {
       if (push.permission === 'undetermined') push.permission = push.promptAnswer;
       return Promise.resolve(push.permission);
     },
-    getToken: () => Promise.resolve({ platform: 'ios', token: push.token }),
+    getToken: () => {
+      push.isRegistered = true;
+      return Promise.resolve({ platform: 'ios', token: push.token });
+    },
+    unregisterToken: () => {
+      push.isRegistered = false;
+      return Promise.resolve();
+    },
     rotateToken: () => {
       push.token = randomUUID();
       tokenListeners.forEach((listener) => listener({ platform: 'ios', token: push.token }));

@@ -8,6 +8,8 @@ export interface Push {
   requestPermission: () => Promise<PushPermission>;
   /** The raw APNs or FCM token. Rejects when the phone cannot register with the provider. */
   getToken: () => Promise<PushToken>;
+  /** Stops pushes to this phone until the next `getToken`. */
+  unregisterToken: () => Promise<void>;
   /** Reports each token that the provider issues. Returns the function that removes the listener, as does the next. */
   addTokenListener: (listener: (pushToken: PushToken) => void) => () => void;
   /** Reports the data of each push that the user taps, starting with the one that launched the app. */
@@ -35,6 +37,7 @@ export const devicePush: Push = {
     });
     return toPushToken(await Notifications.getDevicePushTokenAsync());
   },
+  unregisterToken: Notifications.unregisterForNotificationsAsync,
   addTokenListener: (listener) => {
     const subscription = Notifications.addPushTokenListener((deviceToken) => listener(toPushToken(deviceToken)));
     return () => subscription.remove();

@@ -5,6 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, pressAlertButton, pressControl, setAppState } from '../../../test/app-driver';
 import { buildConversation, buildNotification, me, peer } from '../../../test/messaging-builders';
 import { createMockedPhone, mockError, mockList, mockRoute, openScreen } from '../../../test/mock-server';
+import { endSession } from '../../session/session-store';
 
 const PROFILE_TEXT = 'The bio of the target profile';
 
@@ -67,7 +68,10 @@ describe('the Inbox', () => {
 it('opens the target of a banner', async () => {
   const phone = await openScreen('/', me);
   await screen.findByRole('tab', { name: 'For You' });
-  await phone.realtime.emitServerEvent(notificationEvents.notificationReceived, { notification: buildNotification(), isSilent: false });
+  await phone.realtime.emitServerEvent(notificationEvents.notificationReceived, {
+    notification: buildNotification(),
+    isSilent: false,
+  });
 
   await pressControl('Maya started following you');
 
@@ -87,6 +91,15 @@ describe('push', () => {
     await act(push.rotateToken);
 
     await expectRegistration(setPushToken, push.token);
+  });
+
+  it('unregisters the phone at sign-out', async () => {
+    const { push } = await openScreen('/inbox', me);
+    await waitFor(() => expect(push.isRegistered).toBe(true));
+
+    await act(endSession);
+
+    await waitFor(() => expect(push.isRegistered).toBe(false));
   });
 
   it('opens its target from a cold start', async () => {

@@ -3,6 +3,7 @@ import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useDependencies } from '../../dependencies/app-dependencies';
+import { sessionStore } from '../../session/session-store';
 import { usePushPermission } from './use-push-permission';
 
 const TOKEN_QUERY_KEY = ['push-token'];
@@ -25,6 +26,13 @@ function usePushRegistration(): void {
   useEffect(
     () => push.addTokenListener((newToken) => queryClient.setQueryData(TOKEN_QUERY_KEY, newToken)),
     [push, queryClient],
+  );
+  // The server deletes the token with the session. This covers a sign-out that does not reach the server.
+  useEffect(
+    () => () => {
+      if (sessionStore.session === null) push.unregisterToken().catch(() => undefined);
+    },
+    [push],
   );
 }
 
