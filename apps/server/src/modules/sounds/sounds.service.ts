@@ -1,10 +1,8 @@
-import { ApiError } from '@short-video/contract/errors';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import type { NewTrack, Sound } from '@short-video/contract/sounds';
 import type { Video } from '@short-video/contract/videos';
 import type { Context } from '../../context';
 import { acquireLock, runTransaction } from '../../infra/database/database';
-import { isInputError } from '../../infra/ffmpeg/ffmpeg';
 import { hashRequest, isRepeatedRequest } from '../../infra/idempotency';
 import { enqueueJob } from '../../infra/jobs/job-queue';
 import { runInTemporaryDirectory } from '../../infra/temporary-directory';
@@ -47,13 +45,7 @@ export async function createTrack(
   await assertAllowedText(context, { title });
   const track = await runInTemporaryDirectory(async (directory) => {
     const file = await openAudioUpload(context, { ownerId: viewerId, uploadId }, directory);
-    const mediaKey = await storeAudio(context, file, getTrackLocation({ viewerId, soundId })).catch(
-      (error: unknown) => {
-        throw isInputError(error)
-          ? new ApiError('file_truncated', `uploadId=${uploadId} is truncated or corrupt`)
-          : error;
-      },
-    );
+    const mediaKey = await storeAudio(context, file, getTrackLocation({ viewerId, soundId }));
     return { ...request, ownerId: viewerId, title, mediaKey, durationSec: file.durationSec };
   });
 
