@@ -51,7 +51,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-video',
     'expo-notifications',
@@ -74,7 +74,9 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Your approximate location finds videos near you, and tags a post if you choose.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
+        isIosReducedAccuracyByDefault: true,
       },
     ],
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],

@@ -10,6 +10,7 @@ import { sessionStore } from '../session/session-store';
 import { clearCacheEntries } from '../storage/cache-entries';
 import { type LocalDatabase, LocalDatabaseContext } from '../storage/local-database';
 import { migrateLocalDatabase } from '../storage/local-migrations';
+import { clearPendingLink } from './pending-link';
 
 async function loadLocalState({
   openDatabase,
@@ -19,6 +20,8 @@ async function loadLocalState({
   const database = await openDatabase();
   await migrateLocalDatabase(database);
   await restoreSession({ secureStore, database }, defaultServerUrl);
+  // With a restored session, the router opens the launch link itself.
+  if (sessionStore.session) clearPendingLink();
   return database;
 }
 

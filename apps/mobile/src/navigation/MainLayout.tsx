@@ -1,4 +1,3 @@
-import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 import { useDependencies } from '../dependencies/app-dependencies';
@@ -8,23 +7,15 @@ import { MessagingProvider } from '../features/messaging/MessagingProvider';
 import { DraftsProvider } from '../features/post/DraftsProvider';
 import { MeProvider } from '../session/MeProvider';
 import { sessionStore } from '../session/session-store';
-import { colors } from '../ui/theme';
-
-function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
-  if (!route.name.startsWith('sheets/')) return { headerShown: false };
-  return {
-    headerShown: false,
-    presentation: 'containedTransparentModal',
-    animation: 'fade',
-    contentStyle: { backgroundColor: colors.transparent },
-  };
-}
+import { MainStack } from './MainStack';
+import { openPendingLink } from './pending-link';
 
 /** The layout of every signed-in screen. */
 export function MainLayout(): ReactNode {
   const { realtime } = useDependencies();
   const { session } = useSnapshot(sessionStore);
   useBlockEvents();
+  useEffect(() => openPendingLink(), []);
   useEffect(() => {
     if (session) realtime.connect();
     return realtime.disconnect;
@@ -36,7 +27,7 @@ export function MainLayout(): ReactNode {
       <DraftsProvider>
         <MessagingProvider>
           <CallsProvider>
-            <Stack screenOptions={getScreenOptions} />
+            <MainStack />
           </CallsProvider>
         </MessagingProvider>
       </DraftsProvider>

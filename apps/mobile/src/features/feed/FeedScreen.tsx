@@ -8,10 +8,12 @@ import { Feed } from './Feed';
 import { feedRestartCounts, restartFeeds } from './feed-store';
 import { FeedHeader } from './FeedHeader';
 import { useCachedFeed } from './use-cached-feed';
+import { useVideoRevalidation } from './use-video-revalidation';
 
 export function FeedScreen(): ReactNode {
   const queryClient = useQueryClient();
   const cachedFeed = useCachedFeed();
+  useVideoRevalidation(cachedFeed?.playedVideos);
   const restartCounts = useSnapshot(feedRestartCounts);
   const [selectedName, setSelectedName] = useState<FeedName>('for-you');
   // A feed is mounted when it is first selected, and then keeps its position.

@@ -64,6 +64,26 @@ describe('playback', () => {
     expect(listPlayingUris()).toEqual([]);
   });
 
+  it('resumes on one tap after the system has paused the player', async () => {
+    const { player } = await openFeed();
+    player.pause();
+
+    await performGesture('single-tap');
+
+    expect(player.playing).toBe(true);
+  });
+
+  it('continues from its position after another screen', async () => {
+    const { player, videos } = await openFeed();
+    player.currentTime = 4;
+    await pressControl('Inbox', 'tab');
+    await waitFor(() => expect(listPlayers()).toEqual([]));
+
+    await pressControl('Home', 'tab');
+
+    expect((await waitForPlayback(videos[0])).currentTime).toBe(4);
+  });
+
   it('seeks when the progress bar is dragged', async () => {
     const { player } = await openFeed();
 
@@ -185,6 +205,20 @@ describe('the cached feed', () => {
 
     expect(await screen.findByText('Video 1')).toBeOnTheScreen();
     sendRequests();
+  });
+
+  it('drops a watched video that became unavailable while the phone was offline', async () => {
+    const { phone, player, videos } = await openFeed();
+    const readStoredFeed = async () =>
+      (await phone.database.getAllAsync("select json from cache_entries where key = 'cached-feed'", []))[0].json;
+    await act(() => player.emit('playToEnd'));
+    await waitFor(async () => expect(await readStoredFeed()).toContain(videos[0].id));
+    await setConnected(phone, false);
+    mockError(videoRoutes.getVideo, 'not_found');
+
+    await setConnected(phone, true);
+
+    await waitFor(async () => expect(await readStoredFeed()).not.toContain(videos[0].id));
   });
 
   it('plays a fully watched video offline, under a banner', async () => {

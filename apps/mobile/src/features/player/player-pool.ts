@@ -41,6 +41,8 @@ export class PlayerPool {
   private slots: Slot[] = [];
   private activeItem: PagerItem | undefined;
   private watchedMs = 0;
+  /** The position of the active row when its player was released. */
+  private resumeTimeSec = 0;
   private listener: PlaybackListener | undefined;
 
   setListener(listener: PlaybackListener): void {
@@ -51,10 +53,11 @@ export class PlayerPool {
   setWindow(activeItem: PagerItem, neighbors: PagerItem[]): void {
     if (activeItem.key !== this.state.activeKey) {
       this.reportLeave();
-      const previousPlayer = this.findSlot(this.state.activeKey)?.player;
+      const previousPlayer = this.getActivePlayer();
       if (previousPlayer) previousPlayer.currentTime = 0;
       this.state.activeKey = activeItem.key;
       this.state.isPaused = false;
+      this.resumeTimeSec = 0;
     }
     this.activeItem = activeItem;
 
@@ -67,7 +70,10 @@ export class PlayerPool {
   }
 
   togglePause(): void {
-    this.state.isPaused = !this.state.isPaused;
+    const player = this.getActivePlayer();
+    // The system pauses a player for a phone call or unplugged headphones, and a tap must then resume it.
+    const isInterrupted = player?.status === 'readyToPlay' && !player.playing;
+    this.state.isPaused = !this.state.isPaused && !isInterrupted;
     this.syncPlayback();
   }
 
@@ -76,15 +82,21 @@ export class PlayerPool {
     if (slot) void this.loadItem(slot, item);
   }
 
-  /** The next `setWindow` creates new players. */
+  /** The next `setWindow` creates new players, and the active row continues from its position. */
   releasePlayers(): void {
     this.reportLeave();
+    this.resumeTimeSec = this.getActivePlayer()?.currentTime ?? this.resumeTimeSec;
     this.state.players = {};
     for (const { player } of this.slots.splice(0)) {
       // A mounted view keeps the native player alive after release.
       player.pause();
       player.release();
     }
+  }
+
+  private getActivePlayer(): VideoPlayer | undefined {
+    const { activeKey, players } = this.state;
+    return activeKey === null ? undefined : players[activeKey];
   }
 
   private findSlot(key: string | null): Slot | undefined {
@@ -102,7 +114,7 @@ export class PlayerPool {
     player.addListener('playToEnd', () => this.listener?.onPlayToEnd(slot.item.video));
     // Android also emits timeUpdate while paused.
     player.addListener('timeUpdate', () => {
-      if (slot === this.findSlot(this.state.activeKey) && player.playing) this.watchedMs += TIME_UPDATE_INTERVAL_MS;
+      if (player === this.getActivePlayer() && player.playing) this.watchedMs += TIME_UPDATE_INTERVAL_MS;
     });
     this.slots.push(slot);
     return slot;
@@ -115,6 +127,7 @@ export class PlayerPool {
     await slot.player.replaceAsync({ uri: item.video.mediaUrl ?? undefined, useCaching: true }).catch(() => undefined);
     // The slot may have been released or given to another row while it loaded.
     if (this.findSlot(item.key) !== slot) return;
+    if (item.key === this.state.activeKey && this.resumeTimeSec > 0) slot.player.currentTime = this.resumeTimeSec;
     this.state.players[item.key] = ref(slot.player);
     this.syncPlayback();
   }

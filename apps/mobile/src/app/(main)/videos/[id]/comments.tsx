@@ -1,0 +1,1 @@
+export { VideoCommentsScreen as default } from '../../../../features/notifications/VideoCommentsScreen';

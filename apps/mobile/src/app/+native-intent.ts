@@ -1,0 +1,1 @@
+export { recordIncomingLink as redirectSystemPath } from '../navigation/pending-link';
