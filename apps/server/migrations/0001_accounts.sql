@@ -27,6 +27,8 @@ create table users (
   deletion_requested_at timestamptz,
   created_at timestamptz not null
 );
+-- A mention treats final dots as punctuation, so two handles must differ in more than those.
+create unique index users_handle_stem_key on users (rtrim(handle, '.'));
 -- For the prefix search of mention suggestions.
 create index on users (handle collate "C");
 
@@ -35,16 +37,25 @@ create table sessions (
   user_id uuid not null references users on delete cascade,
   token_hash text not null unique,
   device_name text not null default '',
+  -- The last time that the user entered a mailed code on this device.
+  authenticated_at timestamptz not null,
+  -- Updated at most once a day.
+  last_used_at timestamptz not null,
+  expires_at timestamptz not null,
   created_at timestamptz not null
 );
 create index on sessions (user_id, created_at, id);
+create index on sessions (last_used_at);
+create index on sessions (expires_at);
 
 create table login_codes (
-  email text primary key,
+  email text not null,
+  purpose text not null,
   code_hash text not null,
   link_token_hash text not null unique,
   attempt_count integer not null,
-  expires_at timestamptz not null
+  expires_at timestamptz not null,
+  primary key (email, purpose)
 );
 
 -- Keyed by a hash, so that a refused sign-up leaves no address behind.

@@ -5,8 +5,12 @@ create table notices (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
   type notice_type not null,
-  -- Null for a suspension without a report.
+  -- Null for an action without a report.
   case_id uuid references report_cases on delete cascade,
+  -- What staff removed without a report.
+  target_type text check (target_type in ('sound', 'stream')),
+  target_id uuid,
+  content_text text not null default '',
   reason report_reason not null,
   note text not null default '',
   suspended_until timestamptz,

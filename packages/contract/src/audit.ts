@@ -10,6 +10,7 @@ export const staffActionSchema = z.enum([
   'user_restored',
   'birth_date_corrected',
   'role_changed',
+  'sessions_revoked',
   'appeal_approved',
   'appeal_rejected',
   'term_blocked',

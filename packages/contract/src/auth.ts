@@ -14,8 +14,14 @@ export const LOGIN_CODE_RESEND_DELAY_SEC = 30;
 export const MAX_ATTEMPTS_PER_LOGIN_CODE = 5;
 export const MAX_LOGIN_CODES_PER_HOUR = 10;
 export const MAX_FAILED_LOGINS_PER_HOUR = 15;
+const MAX_LOGIN_CODES_PER_MINUTE_PER_ADDRESS = 1000;
 const MAX_EMAIL_CHANGE_CODES_PER_MINUTE = 5;
 const MAX_DEVICE_NAME_LENGTH = 100;
+
+export const SESSION_LIFETIME_DAYS = 365;
+export const SHORT_SESSION_LIFETIME_HOURS = 12;
+export const SESSION_IDLE_TIMEOUT_DAYS = 120;
+export const RECENT_AUTHENTICATION_MINUTES = 15;
 
 export const authErrorStatuses = {
   code_incorrect: 401,
@@ -23,9 +29,11 @@ export const authErrorStatuses = {
   signup_token_invalid: 401,
   under_minimum_age: 403,
   account_suspended: 403,
+  reauthentication_required: 403,
   age_check_required: 409,
   email_taken: 409,
   birth_date_in_future: 422,
+  login_limited: 429,
 } as const;
 
 const EMAIL_ERROR = 'Enter an email address like name@example.com';
@@ -44,9 +52,16 @@ const deviceNameSchema = createTextSchema(MAX_DEVICE_NAME_LENGTH).optional();
 const emailCodeSchema = z.object({ email: emailSchema, code: loginCodeSchema });
 export type EmailCode = z.infer<typeof emailCodeSchema>;
 
+const sessionOptionsSchema = z.object({
+  deviceName: deviceNameSchema,
+  /** Ends the session after SHORT_SESSION_LIFETIME_HOURS. For a browser, which has no keychain. */
+  isShortLived: z.boolean().optional(),
+});
+export type SessionOptions = z.infer<typeof sessionOptionsSchema>;
+
 const credentialsSchema = z.union([
-  emailCodeSchema.extend({ deviceName: deviceNameSchema }),
-  z.object({ linkToken: tokenSchema, deviceName: deviceNameSchema }),
+  emailCodeSchema.extend(sessionOptionsSchema.shape),
+  z.object({ linkToken: tokenSchema, ...sessionOptionsSchema.shape }),
 ]);
 export type Credentials = z.infer<typeof credentialsSchema>;
 
@@ -87,6 +102,7 @@ export const authRoutes = {
     path: '/v1/auth/codes',
     access: 'anonymous',
     body: z.object({ email: emailSchema }),
+    maxRequestsPerMinute: MAX_LOGIN_CODES_PER_MINUTE_PER_ADDRESS,
   }),
   createSession: defineRoute({
     method: 'POST',
@@ -103,6 +119,13 @@ export const authRoutes = {
     response: createPageSchema(deviceSchema),
   }),
   deleteSession: defineRoute({ method: 'DELETE', path: '/v1/auth/sessions/:id', params: idParamsSchema }),
+  requestReauthenticationCode: defineRoute({ method: 'POST', path: '/v1/me/reauthentication-codes' }),
+  reauthenticateSession: defineRoute({
+    method: 'POST',
+    path: '/v1/me/reauthentication',
+    body: z.object({ code: loginCodeSchema }),
+  }),
+  /** Responds with `reauthentication_required` after RECENT_AUTHENTICATION_MINUTES. */
   requestEmailChange: defineRoute({
     method: 'POST',
     path: '/v1/me/email-codes',

@@ -8,6 +8,7 @@ it.each([
   ['ada@example.com', []],
   ['https://example.com/@maya', []],
   ['@ab', []],
+  ['@jr. @...', ['jr.']],
   [`@${'a'.repeat(25)}`, []],
 ])('finds in %j the handles %j', (text, expectedHandles) => {
   expect(findMentions(text).map(({ handle }) => handle)).toEqual(expectedHandles);

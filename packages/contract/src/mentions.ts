@@ -1,8 +1,9 @@
 /** Later mentions in the same text notify no one. */
 export const MAX_NOTIFIED_MENTIONS = 10;
 
-// The lookbehind skips email addresses and URL paths. A final dot is punctuation, not part of the handle.
-const MENTION_PATTERN = /(?<![\w/@])[@＠]([\w.]{2,23}\w)(?!\.*\w)/g;
+// The lookbehind skips email addresses and URL paths. A final dot is punctuation, unless the handle needs it
+// to have 3 characters.
+const MENTION_PATTERN = /(?<![\w/@])[@＠]([\w.]{2,23}\w|(?!\.{3})[\w.]{3})(?!\.*\w)/g;
 const MENTION_PREFIX_PATTERN = /(?<![\w/@])[@＠]([\w.]{0,24})$/;
 
 export interface MentionMatch {

@@ -1,5 +1,5 @@
 /** The words that the phone app, the console and notifications share. */
-import type { Notice, ReportReason, ReportTargetType } from './moderation';
+import type { Notice, NoticeTargetType, ReportReason, ReportTargetType } from './moderation';
 
 export const reasonLabels: Record<ReportReason, string> = {
   spam: 'Spam or scam',
@@ -25,6 +25,8 @@ export const targetTypeLabels: Record<ReportTargetType, string> = {
   story: 'Story',
 };
 
+export const noticeTargetLabels: Record<NoticeTargetType, string> = { ...targetTypeLabels, sound: 'Sound' };
+
 export const suspensionPeriods = [
   { label: '1 day', durationDays: 1 },
   { label: '7 days', durationDays: 7 },
@@ -33,7 +35,7 @@ export const suspensionPeriods = [
 ];
 
 export function formatNoticeTitle({ type, targetType }: Pick<Notice, 'type' | 'targetType'>): string {
-  const noun = targetTypeLabels[targetType ?? 'user'].toLowerCase();
+  const noun = noticeTargetLabels[targetType ?? 'user'].toLowerCase();
   return {
     content_removed: `Your ${noun} was removed`,
     account_suspended: 'Your account was suspended',

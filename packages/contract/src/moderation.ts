@@ -62,11 +62,15 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
+/** Staff can remove a Sound, which users cannot report. */
+const noticeTargetTypeSchema = z.enum([...reportTargetTypeSchema.options, 'sound']);
+export type NoticeTargetType = z.infer<typeof noticeTargetTypeSchema>;
+
 export const noticeSchema = z.object({
   id: z.string(),
   type: z.enum(['content_removed', 'account_suspended', 'report_actioned', 'report_dismissed']),
   /** null for a suspension without a report. */
-  targetType: reportTargetTypeSchema.nullable(),
+  targetType: noticeTargetTypeSchema.nullable(),
   /** The text of the removed content. Empty in a reporter's notice. */
   contentText: z.string(),
   reason: reportReasonSchema,

@@ -8,6 +8,7 @@ const errorMessages: Partial<Record<ErrorCode, string>> = {
   code_expired: 'That code has expired. Start again to get a new one.',
   code_incorrect: 'That code isn’t right.',
   internal_error: 'Something went wrong. Try again.',
+  login_limited: 'Too many attempts. Paste the link from the latest email here instead.',
   not_found: 'This no longer exists.',
   rate_limited: 'Too many attempts. Try again in a little while.',
   role_required: 'Your account doesn’t have access to this.',

@@ -6,21 +6,44 @@ function getHeading() {
   return page.getByRole('heading', { level: 1 }).textContent();
 }
 
+async function requestCode({ email }) {
+  await openConsole('', null);
+  await page.getByLabel('Email').fill(email);
+  await clickButton('Send code');
+  await waitForText('Check your email');
+  return readLoginMail(email);
+}
+
+async function submitCode(text: string) {
+  await page.getByLabel('6-digit code').fill(text);
+  await clickButton('Sign in');
+}
+
 describe('the session', () => {
   it('signs in with the mailed code after a wrong one', async () => {
-    await openConsole('', null);
-    await page.getByLabel('Email').fill(moderator.email);
-    await clickButton('Send code');
-    await waitForText('Check your email');
-    const { code } = readLoginMail(moderator.email);
-    await page.getByLabel('6-digit code').fill(code === '000000' ? '111111' : '000000');
-    await clickButton('Sign in');
+    const { code } = await requestCode(moderator);
+    await submitCode(code === '000000' ? '111111' : '000000');
     await waitForText('That code isn’t right');
 
-    await page.getByLabel('6-digit code').fill(code);
-    await clickButton('Sign in');
+    await submitCode(code);
 
     await expect.poll(getHeading).toBe('Overview');
+  });
+
+  it('signs in with the pasted link of the mail', async () => {
+    const { linkUrl } = await requestCode(moderator);
+
+    await submitCode(linkUrl);
+
+    await expect.poll(getHeading).toBe('Overview');
+  });
+
+  it('asks for a short-lived token', async () => {
+    const { code } = await requestCode(moderator);
+
+    const [request] = await Promise.all([page.waitForRequest('**/v1/auth/sessions'), submitCode(code)]);
+
+    expect(request.postDataJSON()).toMatchObject({ isShortLived: true });
   });
 
   it('revokes the token on sign-out', async () => {

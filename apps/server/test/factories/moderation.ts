@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { SessionOptions } from '@short-video/contract/auth';
 import type { NewReport, ReportTarget, ReportTargetType } from '@short-video/contract/moderation';
 import type { SignedInUser } from '../../dev/signed-in-user';
 import { findOpenCase } from '../../src/modules/moderation/cases.repository';
@@ -54,8 +55,8 @@ export async function createRemovalAppeal(moderator: SignedInUser, text = 'It wa
 }
 
 /** Requests a login code and redeems it. */
-export async function attemptSignIn({ email }: { email: string }) {
+export async function attemptSignIn({ email }: { email: string }, options: SessionOptions = {}) {
   const api = createAnonymousApi();
   await api.requestLoginCode(email);
-  return api.createSession({ email, code: readLoginMail(email).code });
+  return api.createSession({ email, code: readLoginMail(email).code, ...options });
 }

@@ -9,6 +9,8 @@ export function createAuthApi(sendRequest: SendRequest) {
     deleteCurrentSession: () => sendRequest(authRoutes.deleteCurrentSession, {}),
     listDevices: (query: PageQueryInput = {}) => sendRequest(authRoutes.listDevices, { query }),
     deleteSession: (id: string) => sendRequest(authRoutes.deleteSession, { params: { id } }),
+    requestReauthenticationCode: () => sendRequest(authRoutes.requestReauthenticationCode, {}),
+    reauthenticateSession: (code: string) => sendRequest(authRoutes.reauthenticateSession, { body: { code } }),
     requestEmailChange: (email: string) => sendRequest(authRoutes.requestEmailChange, { body: { email } }),
     changeEmail: (body: EmailCode) => sendRequest(authRoutes.changeEmail, { body }),
     checkAge: (body: AgeCheck) => sendRequest(authRoutes.checkAge, { body }),

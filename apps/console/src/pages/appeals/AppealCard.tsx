@@ -1,6 +1,6 @@
 import { Badge, Card, Divider, Group, SimpleGrid } from '@mantine/core';
 import { noteSchema } from '@short-video/contract/moderation';
-import { reasonLabels, targetTypeLabels } from '@short-video/contract/moderation-labels';
+import { reasonLabels, noticeTargetLabels } from '@short-video/contract/moderation-labels';
 import type { Appeal, AppealDecision } from '@short-video/contract/staff';
 import type { ReactNode } from 'react';
 import { api } from '../../api';
@@ -51,7 +51,7 @@ export function AppealCard({ appeal }: { appeal: Appeal }): ReactNode {
       <SimpleGrid cols={{ base: 1, md: 3 }} spacing="lg">
         <Section
           title={
-            isRemoval && notice.targetType ? `${targetTypeLabels[notice.targetType]} removed` : 'Account suspended'
+            isRemoval && notice.targetType ? `${noticeTargetLabels[notice.targetType]} removed` : 'Account suspended'
           }
         >
           <Badge color="danger">{reasonLabels[notice.reason]}</Badge>
@@ -62,7 +62,7 @@ export function AppealCard({ appeal }: { appeal: Appeal }): ReactNode {
           <UserText text={appeal.response && `Staff replied: ${appeal.response}`} />
         </Section>
         {evidence && (
-          <Section title="What was reported">
+          <Section title="The content">
             <EvidenceView evidence={evidence} mediaHeight={220} />
           </Section>
         )}

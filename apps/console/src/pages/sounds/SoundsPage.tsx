@@ -35,7 +35,7 @@ export function SoundsPage(): ReactNode {
             isDestructive
             confirmation={{
               title: `Remove “${title}”?`,
-              message: 'No one will be able to use it in a new video. This can’t be undone.',
+              message: 'No one will be able to use it in a new video. Its owner can appeal.',
             }}
             successMessage="Sound removed"
             sendRequest={() => api.removeSound(id)}

@@ -61,3 +61,17 @@ it('changes the email address with a code', async () => {
 
   expect(await screen.findByRole('button', { name: 'Email' })).toHaveAccessibilityValue({ text: 'new@example.com' });
 });
+
+it('confirms the current address first when the server requires it', async () => {
+  mockError(authRoutes.requestEmailChange, 'reauthentication_required');
+  mockRoute(authRoutes.requestReauthenticationCode);
+  mockRoute(authRoutes.reauthenticateSession, () => mockRoute(authRoutes.requestEmailChange));
+  await openSetting('Email');
+  await enterText('New email', 'new@example.com');
+  await pressControl('Send code');
+  await screen.findByText(/confirm it’s you/);
+
+  await enterText('6-digit code', '123456');
+
+  expect(await screen.findByText('Enter the code we sent to new@example.com.')).toBeOnTheScreen();
+});

@@ -40,6 +40,6 @@ export function listAuditRows(
       selectUserSummary(null, 'auditEntries.userId').$castTo<UserSummaryRow | null>().as('user'),
     ])
     .$narrowType<{ action: StaffAction }>()
-    .where((builder) => builder.and({ action, actorId, userId }));
+    .where((eb) => eb.and({ action, actorId, userId }));
   return fetchPage(entries, pageQuery, { sortColumn: 'sequence', sortType: 'integer', idColumn: 'id' });
 }

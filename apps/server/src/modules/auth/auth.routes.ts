@@ -5,6 +5,7 @@ import { html, sendHtmlPage } from '../../infra/http/html-page';
 import { handleRoute } from '../../infra/http/route-handler';
 import { changeEmail, requestEmailChange } from './email-change.service';
 import { sendLoginCode } from './login-codes.service';
+import { reauthenticateSession, sendReauthenticationCode } from './reauthentication.service';
 import { listDevices, revokeSession } from './sessions.service';
 import { signIn } from './sign-in.service';
 import { checkAge, completeSignup } from './signups.service';
@@ -21,10 +22,18 @@ export const authHandlers = [
   handleRoute(authRoutes.deleteSession, (context, { viewerId, params }) =>
     revokeSession(context, { userId: viewerId, sessionId: params.id }),
   ),
-  handleRoute(authRoutes.requestEmailChange, (context, { viewerId, body }) =>
-    requestEmailChange(context, { viewerId, ...body }),
+  handleRoute(authRoutes.requestReauthenticationCode, (context, { viewerId, sessionId }) =>
+    sendReauthenticationCode(context, { userId: viewerId, sessionId }),
   ),
-  handleRoute(authRoutes.changeEmail, (context, { viewerId, body }) => changeEmail(context, { viewerId, ...body })),
+  handleRoute(authRoutes.reauthenticateSession, (context, { viewerId, sessionId, body }) =>
+    reauthenticateSession(context, { userId: viewerId, sessionId, ...body }),
+  ),
+  handleRoute(authRoutes.requestEmailChange, (context, { viewerId, sessionId, body }) =>
+    requestEmailChange(context, { userId: viewerId, sessionId, ...body }),
+  ),
+  handleRoute(authRoutes.changeEmail, (context, { viewerId, sessionId, body }) =>
+    changeEmail(context, { userId: viewerId, sessionId, ...body }),
+  ),
   handleRoute(authRoutes.checkAge, (context, { body }) => checkAge(context, body)),
   handleRoute(authRoutes.createUser, (context, { body }) => completeSignup(context, body)),
 ];

@@ -4,6 +4,12 @@ import type { LoginCodes, LoginLimits } from '../../infra/database/schema.genera
 
 export type LoginLimitRow = Selectable<LoginLimits>;
 
+export interface CodeScope {
+  email: string;
+  /** A code is valid only for the purpose that it was sent for. */
+  purpose: 'login' | `email-change:${string}` | `reauthentication:${string}`;
+}
+
 /** Returns the counters of the current window, and starts a window that ends at `expiresAt` if there is none. */
 export async function lockLoginLimit(
   { db, clock }: QueryContext,
@@ -34,19 +40,29 @@ export async function upsertLoginCode({ db }: QueryContext, loginCode: Selectabl
   await db
     .insertInto('loginCodes')
     .values(loginCode)
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(loginCode))
+    .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(loginCode))
     .execute();
 }
 
-/** Returns undefined when the address has no unexpired code. */
+export async function hasUnexpiredCode({ db, clock }: QueryContext, { email, purpose }: CodeScope): Promise<boolean> {
+  const row = await db
+    .selectFrom('loginCodes')
+    .select('expiresAt')
+    .where((eb) => eb.and({ email, purpose }))
+    .where('expiresAt', '>', clock.now())
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Returns undefined when the scope has no unexpired code. */
 export function incrementAttemptCount(
   { db, clock }: QueryContext,
-  email: string,
+  { email, purpose }: CodeScope,
 ): Promise<Selectable<LoginCodes> | undefined> {
   return db
     .updateTable('loginCodes')
     .set('attemptCount', (eb) => eb('attemptCount', '+', 1))
-    .where('email', '=', email)
+    .where((eb) => eb.and({ email, purpose }))
     .where('expiresAt', '>', clock.now())
     .returningAll()
     .executeTakeFirst();

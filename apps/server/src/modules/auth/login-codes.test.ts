@@ -85,6 +85,14 @@ describe('login code', () => {
     await expect(api.createSession({ linkToken })).rejects.toMatchObject({ code: 'code_expired' });
   });
 
+  it('is not replaced by another account’s request to use the address', async () => {
+    const { api, email, code } = await requestCode();
+
+    await (await createUser()).api.requestEmailChange(email);
+
+    await expect(api.createSession({ email, code })).resolves.toHaveProperty('signupToken');
+  });
+
   it('is stored only as a hash', async () => {
     const { email, code } = await requestCode();
 
@@ -130,12 +138,31 @@ describe('hourly limits per address', () => {
     await expect(api.requestLoginCode(email)).resolves.toBeUndefined();
   });
 
-  it('refuse a correct code after 15 failed attempts', async () => {
+  it('accept one more code request once the latest link has expired', async () => {
+    const { api, email } = await requestTenCodes();
+    advanceClock(10 * MINUTE_MS);
+
+    const results = await Promise.allSettled([api.requestLoginCode(email), api.requestLoginCode(email)]);
+
+    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+
+  async function requestCodeAfter15Failures() {
     const email = `${createHandle()}@example.com`;
     for (let index = 0; index < 3; index += 1) await (await requestCode(email)).sendIncorrectCodes(5);
-    const { api, code } = await requestCode(email);
+    return requestCode(email);
+  }
 
-    await expect(api.createSession({ email, code })).rejects.toMatchObject({ code: 'rate_limited' });
+  it('refuse a correct code after 15 failed attempts', async () => {
+    const { api, email, code } = await requestCodeAfter15Failures();
+
+    await expect(api.createSession({ email, code })).rejects.toMatchObject({ code: 'login_limited' });
+  });
+
+  it('accept the link after 15 failed attempts', async () => {
+    const { api, linkToken } = await requestCodeAfter15Failures();
+
+    await expect(api.createSession({ linkToken })).resolves.toHaveProperty('signupToken');
   });
 });
 

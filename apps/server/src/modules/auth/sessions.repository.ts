@@ -1,6 +1,6 @@
+import { SESSION_IDLE_TIMEOUT_DAYS } from '@short-video/contract/auth';
 import type { PageQuery } from '@short-video/contract/pagination';
-import type { Insertable } from 'kysely';
-import type { Caller } from '../../infra/caller';
+import { type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
@@ -12,22 +12,44 @@ export interface SessionParams {
   sessionId: string;
 }
 
-export async function insertSession({ db }: QueryContext, session: Insertable<Sessions>): Promise<void> {
-  await db.insertInto('sessions').values(session).execute();
+export function insertSession({ db }: QueryContext, session: Insertable<Sessions>): Promise<{ id: string }> {
+  return db.insertInto('sessions').values(session).returning('id').executeTakeFirstOrThrow();
 }
 
-const selectCaller = defineQuery((context, { tokenHash }: { tokenHash: string }) =>
+function isExpiredSession({ clock }: QueryContext): RawBuilder<boolean> {
+  const idleTimeout = sql`make_interval(days => ${sql.lit(SESSION_IDLE_TIMEOUT_DAYS)})`;
+  return sql`(
+    sessions.expires_at <= ${clock.now()} or sessions.last_used_at <= ${clock.now()}::timestamptz - ${idleTimeout}
+  )`;
+}
+
+const selectValidSession = defineQuery((context, { tokenHash }: { tokenHash: string }) =>
   context.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id as viewerId', 'sessions.id as sessionId', 'users.role'])
+    .select(['users.id as viewerId', 'sessions.id as sessionId', 'users.role', 'sessions.lastUsedAt'])
     .where('sessions.tokenHash', '=', tokenHash)
+    .where((eb) => eb.not(isExpiredSession(context)))
     .where(isActiveUser(context, 'sessions.userId')),
 );
 
-export async function findCaller(context: QueryContext, tokenHash: string): Promise<Caller | undefined> {
-  const [caller] = await selectCaller(context, { tokenHash });
-  return caller;
+export async function findValidSession(context: QueryContext, tokenHash: string) {
+  const [session] = await selectValidSession(context, { tokenHash });
+  return session;
+}
+
+export async function isAuthenticatedSince({ db }: QueryContext, sessionId: string, since: Date): Promise<boolean> {
+  const row = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .where('authenticatedAt', '>', since)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function updateSession({ db }: QueryContext, id: string, changes: Updateable<Sessions>): Promise<void> {
+  await db.updateTable('sessions').set(changes).where('id', '=', id).execute();
 }
 
 export function fetchSessions({ db }: QueryContext, userId: string, query: PageQuery) {
@@ -35,16 +57,22 @@ export function fetchSessions({ db }: QueryContext, userId: string, query: PageQ
   return fetchPage(sessions, query, { sortColumn: 'createdAt', sortType: 'time', idColumn: 'id' });
 }
 
-/** Returns false when the user has no such session. */
-export async function deleteSession({ db }: QueryContext, { userId, sessionId }: SessionParams): Promise<boolean> {
-  const result = await db
-    .deleteFrom('sessions')
-    .where('id', '=', sessionId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return result.numDeletedRows === 1n;
+export function deleteSession({ db }: QueryContext, { userId, sessionId }: SessionParams): Promise<{ id: string }[]> {
+  return db.deleteFrom('sessions').where('userId', '=', userId).where('id', '=', sessionId).returning('id').execute();
+}
+
+export function deleteOtherSessions({ db }: QueryContext, { userId, sessionId }: SessionParams): Promise<{ id: string }[]> {
+  return db.deleteFrom('sessions').where('userId', '=', userId).where('id', '<>', sessionId).returning('id').execute();
+}
+
+export function deleteExpiredSessions(context: QueryContext): Promise<{ id: string }[]> {
+  return context.db.deleteFrom('sessions').where(isExpiredSession(context)).returning('id').execute();
 }
 
 export async function deleteUserSessions({ db }: QueryContext, userId: string): Promise<void> {
   await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+export async function deleteAllSessions({ db }: QueryContext): Promise<void> {
+  await db.deleteFrom('sessions').execute();
 }

@@ -25,5 +25,6 @@ export async function signIn(context: Context, credentials: Credentials): Promis
       await getSuspensionNotice(context, user.id),
     );
   }
-  return createSession(context, { userId: user.id, deviceName: credentials.deviceName });
+  const { deviceName, isShortLived } = credentials;
+  return createSession(context, { userId: user.id, deviceName, isShortLived });
 }

@@ -43,6 +43,7 @@ it.each([
   ['a name at sign-up', () => createUser({ name: 'Scam Artist' })],
   ['a changed handle', () => user.api.updateMe({ handle: 'scam_2' })],
   ['a changed name', () => user.api.updateMe({ name: 'Scam Artist' })],
+  ['a bio', () => user.api.updateMe({ bio: 'A scam' })],
   ['a comment', () => user.api.createComment(video.id, { id: randomUUID(), text: 'scam' })],
   ['a live comment', () => sendLiveComment('scam')],
 ])('refuses a term in %s', async (_description, sendText) => {

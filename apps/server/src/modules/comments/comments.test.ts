@@ -235,7 +235,7 @@ describe('notifications', () => {
   it.each([
     ['everyone', ['mention']],
     ['followers', []],
-  ])('gives a stranger who is mentioned under a video for %s the notifications %j', async (audience, expectedTypes) => {
+  ])('gives a non-follower who is mentioned under a video for %s the notifications %j', async (audience, expectedTypes) => {
     const { creator, viewer, video } = await createFixture({ audience });
 
     await postComment(creator, video, { text: `Look, @${viewer.handle.toUpperCase()}.` });

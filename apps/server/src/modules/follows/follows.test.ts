@@ -71,8 +71,8 @@ describe('a follow request', () => {
 });
 
 it.each([
-  ['everyone', 'stranger', 200],
-  ['followers', 'stranger', 404],
+  ['everyone', 'nonFollower', 200],
+  ['followers', 'nonFollower', 404],
   ['followers', 'follower', 200],
   ['only_me', 'follower', 404],
   ['only_me', 'owner', 200],
@@ -80,7 +80,7 @@ it.each([
   'a following list for %s responds to the %s with %i',
   async (followingVisibility, viewerName, expectedStatus) => {
     const { follower, followee: owner } = await createFollow();
-    const viewer = { follower, owner, stranger: await createUser() }[viewerName];
+    const viewer = { follower, owner, nonFollower: await createUser() }[viewerName];
     await owner.api.updateMe({ privacy: { followingVisibility } });
 
     const status = await viewer.api.listFollowing(owner.id).then(

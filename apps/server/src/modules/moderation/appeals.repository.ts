@@ -7,6 +7,7 @@ import { fetchPage } from '../../infra/database/pagination';
 import type { Appeals } from '../../infra/database/schema.generated';
 import { selectUserSummary } from '../access/access.selections';
 import type { StoredEvidence } from './evidence';
+import { noticeTargetType } from './notices.repository';
 
 export type AppealRow = InferResult<ReturnType<typeof selectAppeals>>[number];
 
@@ -16,9 +17,12 @@ function selectAppeals({ db }: QueryContext) {
     .innerJoin('notices', 'notices.id', 'appeals.noticeId')
     .leftJoin('reportCases', 'reportCases.id', 'notices.caseId')
     .selectAll('appeals')
-    .select(['notices.userId', 'notices.type', 'notices.reason', 'notices.note', 'targetType', 'targetId'])
+    .select(['notices.userId', 'notices.type', 'notices.reason', 'notices.note', noticeTargetType])
     .select([
-      sql<StoredEvidence | null>`evidence`.as('evidence'),
+      sql<string | null>`coalesce(report_cases.target_id, notices.target_id)`.as('targetId'),
+      sql<StoredEvidence | null>`case
+        when notices.target_id is null then report_cases.evidence else jsonb_build_object('text', notices.content_text)
+      end`.as('evidence'),
       selectUserSummary(null, 'notices.userId').as('user'),
     ]);
 }

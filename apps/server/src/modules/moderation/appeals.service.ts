@@ -25,6 +25,7 @@ import { notifyUser } from './notices.service';
 import { setContentRemoved } from './resolutions.service';
 import { assertMayReview, type StaffCaller } from './staff-policy';
 import { restoreUser } from './suspensions.service';
+import { restoreSound } from './targets.repository';
 
 /** Idempotent. Each notice takes one appeal. */
 export async function createAppeal(context: Context, { id, appealToken, text }: NewAppeal): Promise<void> {
@@ -57,7 +58,8 @@ async function reversePenalty(transaction: Context, caller: StaffCaller, appeal:
     const latestNotice = await getSuspensionNotice(transaction, userId);
     if (latestNotice?.id === appeal.noticeId) await restoreUser(transaction, { caller, userId });
   } else if (targetType && targetId) {
-    await setContentRemoved(transaction, { targetType, targetId }, false);
+    if (targetType === 'sound') await restoreSound(transaction, targetId);
+    else await setContentRemoved(transaction, { targetType, targetId }, false);
   }
 }
 

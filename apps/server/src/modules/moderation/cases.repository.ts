@@ -39,7 +39,7 @@ export function findOpenCase(
   { targetType, targetId }: ReportTarget,
 ): Promise<CaseRow | undefined> {
   return selectCases(context)
-    .where((builder) => builder.and({ targetType, targetId, status: sql.lit('open' as const) }))
+    .where((eb) => eb.and({ targetType, targetId, status: sql.lit('open' as const) }))
     .executeTakeFirst();
 }
 
@@ -48,7 +48,7 @@ export function listCaseRows(
   { status, targetType, authorId, reason, ...pageQuery }: PageQuery & CaseFilter & { authorId?: string },
 ): Promise<Page<CaseRow>> {
   const cases = selectCases(context)
-    .where((builder) => builder.and({ status, targetType, authorId }))
+    .where((eb) => eb.and({ status, targetType, authorId }))
     .$if(reason !== undefined, (query) => query.where(sql<boolean>`${reason} = any(report_cases.reasons)`));
   const direction = status === 'open' ? 'asc' : 'desc';
   return fetchPage(cases, pageQuery, { sortColumn: 'createdAt', sortType: 'time', idColumn: 'id', direction });

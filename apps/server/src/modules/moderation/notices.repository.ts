@@ -1,9 +1,13 @@
-import type { Notice } from '@short-video/contract/moderation';
+import type { Notice, NoticeTargetType } from '@short-video/contract/moderation';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import { type InferResult, type Insertable, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { fetchPage, mapPage } from '../../infra/database/pagination';
 import type { DB } from '../../infra/database/schema.generated';
+
+/** For a query that joins `notices` and `reportCases`. */
+export const noticeTargetType = sql<NoticeTargetType | null>`
+  coalesce(report_cases.target_type::text, notices.target_type)`.as('targetType');
 
 function selectNotices({ db }: QueryContext, userId: string) {
   return db
@@ -17,9 +21,9 @@ function selectNotices({ db }: QueryContext, userId: string) {
       'notices.suspendedUntil',
       'notices.appealToken',
       'notices.createdAt',
-      'reportCases.targetType',
+      noticeTargetType,
       sql<string>`case
-        when report_cases.author_id = notices.user_id then report_cases.evidence ->> 'text' else ''
+        when report_cases.author_id = notices.user_id then report_cases.evidence ->> 'text' else notices.content_text
       end`.as('contentText'),
       sql<Notice['appeal']>`(
         select json_build_object('status', status, 'response', response) from appeals where notice_id = notices.id

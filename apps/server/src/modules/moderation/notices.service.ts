@@ -15,6 +15,14 @@ interface AuthorNotice {
   suspendedUntil?: Date | null;
 }
 
+interface UnreportedRemoval {
+  userId: string;
+  targetType: 'sound' | 'stream';
+  targetId: string;
+  contentText: string;
+  note?: string;
+}
+
 interface ReporterNotice {
   type: 'report_actioned' | 'report_dismissed';
   caseId: string;
@@ -29,6 +37,13 @@ export function notifyUser(transaction: QueryContext, recipientId: string, sente
 export async function notifyAuthor(transaction: QueryContext, { targetType, ...notice }: AuthorNotice): Promise<void> {
   await insertNotice(transaction, { ...notice, appealToken: createRandomToken() });
   await notifyUser(transaction, notice.userId, formatNoticeTitle({ type: notice.type, targetType }));
+}
+
+/** Stores a notice that its user can appeal, for content that staff have removed without a report. */
+export async function notifyOfRemoval(transaction: QueryContext, removal: UnreportedRemoval): Promise<void> {
+  const notice = { ...removal, type: 'content_removed', reason: 'other' } as const;
+  await insertNotice(transaction, { ...notice, appealToken: createRandomToken() });
+  await notifyUser(transaction, notice.userId, formatNoticeTitle(notice));
 }
 
 export async function notifyReporters(transaction: QueryContext, notice: ReporterNotice): Promise<void> {

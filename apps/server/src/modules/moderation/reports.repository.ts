@@ -17,8 +17,8 @@ export function findLatestReport(
   return db
     .selectFrom('reports')
     .select(['id', 'reporterId', 'requestHash', 'targetType', 'targetId', 'reason', 'note', 'createdAt'])
-    .select((builder) =>
-      builder
+    .select((eb) =>
+      eb
         .selectFrom('reportCases')
         .select('status')
         .whereRef('id', '=', 'reports.caseId')
@@ -26,7 +26,7 @@ export function findLatestReport(
         .$notNull()
         .as('status'),
     )
-    .where((builder) => builder.and(filter))
+    .where((eb) => eb.and(filter))
     .orderBy('createdAt', 'desc')
     .executeTakeFirst();
 }
@@ -55,7 +55,7 @@ export function listCaseReportRows({ db }: QueryContext, caseId: string, query: 
   const reports = db
     .selectFrom('reports')
     .select(['id', 'reason', 'note', 'createdAt', selectUserSummary(null, 'reports.reporterId').as('reporter')])
-    .select((builder) => builder.ref('evidence').$castTo<StoredEvidence | null>().as('evidence'))
+    .select((eb) => eb.ref('evidence').$castTo<StoredEvidence | null>().as('evidence'))
     .where('caseId', '=', caseId);
   return fetchPage(reports, query, { sortColumn: 'createdAt', sortType: 'time', idColumn: 'id', direction: 'asc' });
 }

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { reportTargetTypeSchema } from '@short-video/contract/moderation';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { uploadBytes } from '../../../dev/signed-in-user';
+import { createImage, generateMedia } from '../../../test/factories/clips';
+import { createChatPair, sendContent } from '../../../test/factories/messaging';
 import { createReportCase, createReportTarget, sendReport, sendReports } from '../../../test/factories/moderation';
 import { advanceClock, countRows, waitForJobs } from '../../../test/factories/server-state';
 import { createUser } from '../../../test/factories/users';
@@ -150,6 +153,21 @@ describe('evidence', () => {
 
     const { evidence } = await moderator.api.getReportCase(caseId);
     expect(await (await fetch(evidence.videoUrl)).arrayBuffer()).toEqual(expectedBytes);
+  });
+
+  it.each([
+    ['image', 'image', createImage, 'imageUrl'],
+    ['voice', 'audio', () => generateMedia('-f lavfi -i sine -t 1', 'voice.wav'), 'audioUrl'],
+  ] as const)('keeps the file of a message with type=%s', async (type, mediaType, createBytes, urlField) => {
+    const { sender, recipient } = await createChatPair();
+    const uploadId = await uploadBytes(sender.api, mediaType, await createBytes());
+    const message = await sendContent(sender, recipient, { type, uploadId, waveform: [0.5] });
+    const expectedBytes = await (await fetch(message.mediaUrl)).arrayBuffer();
+
+    await sendReport(recipient, { targetType: 'message', targetId: message.id });
+
+    const [{ evidence }] = (await moderator.api.listUserReportCases(sender.id)).items;
+    expect(await (await fetch(evidence[urlField])).arrayBuffer()).toEqual(expectedBytes);
   });
 
   it('keeps the version that each reporter saw', async () => {

@@ -93,7 +93,7 @@ const TARGET_QUERIES: Record<ReportTargetType, SelectTarget> = {
         sql<string | null>`case type when 'video' then media_key end`.as('videoKey'),
         sql<string | null>`case type when 'voice' then media_key end`.as('audioKey'),
       ])
-      .where((builder) => builder.and({ id: targetId, recipientId: viewerId, unsentAt: null, removedAt: null })),
+      .where((eb) => eb.and({ id: targetId, recipientId: viewerId, unsentAt: null, removedAt: null })),
 
   listing: (context, viewerId, targetId) =>
     context.db
@@ -138,6 +138,10 @@ export async function updateContentVisibility(
 ): Promise<void> {
   if (targetType === 'user') return;
   await db.updateTable(CONTENT_TABLES[targetType]).set(changes).where('id', '=', targetId).execute();
+}
+
+export async function restoreSound({ db }: QueryContext, soundId: string): Promise<void> {
+  await db.updateTable('sounds').set({ removedAt: null }).where('id', '=', soundId).execute();
 }
 
 export async function clearVideoLocations({ db }: QueryContext, authorId: string): Promise<void> {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { isFollowing, isVisibleUser } from '../access/access.predicates';
 import { selectUserSummary, type UserSummaryRow } from '../access/access.selections';
+import { hasHandleIn } from './users.repository';
 
 const SUGGESTION_COUNT = 8;
 /** Bounds the work for a viewer who follows thousands of accounts. */
@@ -14,7 +15,7 @@ export async function listUserIdsByHandles(
   const rows = await context.db
     .selectFrom('users')
     .select('id')
-    .where('handle', '=', sql<string>`any(${handles})`)
+    .where(hasHandleIn(handles))
     .where(isVisibleUser(context, viewerId, 'users.id'))
     .execute();
   return rows.map((row) => row.id);

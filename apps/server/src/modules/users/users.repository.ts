@@ -1,5 +1,5 @@
 import { ApiError } from '@short-video/contract/errors';
-import { type InferResult, type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import { type InferResult, type Insertable, type RawBuilder, type Selectable, sql, type Updateable } from 'kysely';
 import { isConstraintViolation, type QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
 import type { Users } from '../../infra/database/schema.generated';
@@ -15,7 +15,7 @@ export interface ProfileParams {
 }
 
 function rethrowHandleConflict(error: unknown, handle: string | undefined): never {
-  throw isConstraintViolation(error, 'users_handle_key')
+  throw isConstraintViolation(error, 'users_handle_key') || isConstraintViolation(error, 'users_handle_stem_key')
     ? new ApiError('handle_taken', `handle=${handle} is taken`)
     : error;
 }
@@ -53,6 +53,11 @@ export function findUserByEmail({ db }: QueryContext, email: string): Promise<Us
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
+/** Ignores final dots, which a mention treats as punctuation. */
+export function hasHandleIn(handles: string[]): RawBuilder<boolean> {
+  return sql`rtrim(users.handle, '.') = any(${handles.map((handle) => handle.replace(/\.+$/, ''))})`;
+}
+
 function selectProfiles(context: QueryContext, viewerId: ViewerId) {
   return context.db
     .selectFrom('users')
@@ -85,6 +90,6 @@ export function requireProfileByHandle(
   { viewerId, handle }: { viewerId: string; handle: string },
 ): Promise<ProfileRow> {
   return selectProfiles(context, viewerId)
-    .where('users.handle', '=', handle)
+    .where(hasHandleIn([handle]))
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `handle=${handle} not found`));
 }
