@@ -1,6 +1,6 @@
 create type notification_type as enum (
-  'message', 'like', 'comment', 'reply', 'mention', 'follow', 'follow_request',
-  'call', 'live_start', 'gift', 'subscription', 'moderation'
+  'message', 'like', 'comment', 'reply', 'mention', 'follow', 'follow_request', 'follow_accepted',
+  'call', 'live_start', 'gift', 'subscription', 'badge', 'moderation'
 );
 create type push_platform as enum ('ios', 'android');
 

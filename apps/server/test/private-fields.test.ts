@@ -13,8 +13,17 @@ async function listRoutesThatReturn(fieldName: string) {
 }
 
 // The serializer removes every field that the response schema of a route does not declare.
-it.each(['email', 'birthDate', 'ageBand'])('returns %s only from the routes of the caller’s own account', async (fieldName) => {
-  const expectedRoutes = ['GET /v1/me', 'PATCH /v1/me', 'POST /v1/auth/sessions', 'POST /v1/users', 'PUT /v1/me/email'];
+it.each(['email', 'birthDate', 'ageBand'])(
+  'returns %s only from the routes of the caller’s own account',
+  async (fieldName) => {
+    const expectedRoutes = [
+      'GET /v1/me',
+      'PATCH /v1/me',
+      'POST /v1/auth/sessions',
+      'POST /v1/users',
+      'PUT /v1/me/email',
+    ];
 
-  expect((await listRoutesThatReturn(fieldName)).sort()).toEqual(expectedRoutes);
-});
+    expect((await listRoutesThatReturn(fieldName)).sort()).toEqual(expectedRoutes);
+  },
+);

@@ -16,6 +16,7 @@ export const MAX_LOGIN_CODES_PER_HOUR = 10;
 export const MAX_FAILED_LOGINS_PER_HOUR = 15;
 const MAX_LOGIN_CODES_PER_MINUTE_PER_ADDRESS = 1000;
 const MAX_EMAIL_CHANGE_CODES_PER_MINUTE = 5;
+const MAX_EMAIL_LENGTH = 254;
 const MAX_DEVICE_NAME_LENGTH = 100;
 
 export const SESSION_LIFETIME_DAYS = 365;
@@ -37,7 +38,12 @@ export const authErrorStatuses = {
 } as const;
 
 const EMAIL_ERROR = 'Enter an email address like name@example.com';
-export const emailSchema = z.string().trim().toLowerCase().max(254, EMAIL_ERROR).check(z.email(EMAIL_ERROR));
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, EMAIL_ERROR)
+  .check(z.email(EMAIL_ERROR));
 
 export const loginCodeSchema = z
   .string()

@@ -15,10 +15,12 @@ export const notificationTypeSchema = z.enum([
   'mention',
   'follow',
   'follow_request',
+  'follow_accepted',
   'call',
   'live_start',
   'gift',
   'subscription',
+  'badge',
   'moderation',
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;

@@ -32,6 +32,7 @@ const SECTIONS: { title: string; rows: { type: NotificationType; label: string }
     rows: [
       { type: 'follow', label: 'New followers' },
       { type: 'follow_request', label: 'Follow requests' },
+      { type: 'follow_accepted', label: 'Accepted requests' },
       { type: 'live_start', label: 'Live streams' },
     ],
   },
@@ -40,6 +41,7 @@ const SECTIONS: { title: string; rows: { type: NotificationType; label: string }
     rows: [
       { type: 'gift', label: 'Gifts' },
       { type: 'subscription', label: 'New subscribers' },
+      { type: 'badge', label: 'Verified badge' },
       { type: 'moderation', label: 'Account notices' },
     ],
   },
@@ -62,7 +64,8 @@ function useChangeSetting(): (setting: Setting) => void {
 
   return useMutation({
     scope: { id: 'notification-settings' },
-    mutationFn: ({ type, isOn }: Setting) => (isOn ? api.enableNotificationType(type) : api.disableNotificationType(type)),
+    mutationFn: ({ type, isOn }: Setting) =>
+      isOn ? api.enableNotificationType(type) : api.disableNotificationType(type),
     onMutate: updateCache,
     onError: (_error, { type, isOn }) => updateCache({ type, isOn: !isOn }),
   }).mutate;
@@ -99,7 +102,12 @@ export function NotificationSettingsScreen(): ReactNode {
               <Fragment key={title}>
                 <SectionHeader title={title} />
                 {rows.map(({ type, label }) => (
-                  <SwitchRow key={type} label={label} isOn={!disabledTypes.includes(type)} onChange={(isOn) => changeSetting({ type, isOn })} />
+                  <SwitchRow
+                    key={type}
+                    label={label}
+                    isOn={!disabledTypes.includes(type)}
+                    onChange={(isOn) => changeSetting({ type, isOn })}
+                  />
                 ))}
               </Fragment>
             ))}

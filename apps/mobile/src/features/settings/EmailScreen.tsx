@@ -31,11 +31,19 @@ async function sendNextCode(api: ApiClient, email: string): Promise<'current_add
 function Reauthentication({ onSuccess }: { onSuccess: () => void }): ReactNode {
   const { api } = useDependencies();
   const { email } = useMe();
-  const verification = useMutation({ mutationFn: api.reauthenticateSession, onSuccess, meta: { hasInlineError: true } });
+  const verification = useMutation({
+    mutationFn: api.reauthenticateSession,
+    onSuccess,
+    meta: { hasInlineError: true },
+  });
   return (
     <FormScreen title="Change email">
       <Text color="textMuted">{`First, confirm it’s you. Enter the code we sent to ${email}.`}</Text>
-      <CodeEntry verification={verification} onSubmit={verification.mutate} sendCode={api.requestReauthenticationCode} />
+      <CodeEntry
+        verification={verification}
+        onSubmit={verification.mutate}
+        sendCode={api.requestReauthenticationCode}
+      />
     </FormScreen>
   );
 }

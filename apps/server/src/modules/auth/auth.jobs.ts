@@ -9,4 +9,7 @@ declare module '../../infra/jobs/job-queue' {
   }
 }
 
-export const authJobs = [handleJob('deleteExpiredLoginRows', deleteExpiredLoginRows, { cron: '*/10 * * * *' }), handleJob('revokeExpiredSessions', revokeExpiredSessions, { cron: '*/10 * * * *' })];
+export const authJobs = [
+  handleJob('deleteExpiredLoginRows', deleteExpiredLoginRows, { cron: '*/10 * * * *' }),
+  handleJob('revokeExpiredSessions', revokeExpiredSessions, { cron: '*/10 * * * *' }),
+];

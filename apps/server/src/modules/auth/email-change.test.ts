@@ -68,7 +68,9 @@ describe('15 minutes after the sign-in', () => {
     const { api } = await createUser();
     advanceClock(15 * MINUTE_MS);
 
-    await expect(api.requestEmailChange('new@example.com')).rejects.toMatchObject({ code: 'reauthentication_required' });
+    await expect(api.requestEmailChange('new@example.com')).rejects.toMatchObject({
+      code: 'reauthentication_required',
+    });
   });
 
   it('an email change is accepted after a code from the current address', async () => {

@@ -75,10 +75,12 @@ export async function sendCode(
 
   // Sent here and not by a job, whose payload would store the code unhashed.
   const { subject, text } = createMail({ code, linkToken });
-  await context.mailer.sendMail({ to: scope.email, subject, text: `${text}\n\n${MAIL_FOOTER}` }).catch((error: Error) => {
-    context.logger.error({ reason: error.message }, 'code mail was not sent');
-    throw new ApiError('service_unavailable', 'the SMTP server did not accept the mail');
-  });
+  await context.mailer
+    .sendMail({ to: scope.email, subject, text: `${text}\n\n${MAIL_FOOTER}` })
+    .catch((error: Error) => {
+      context.logger.error({ reason: error.message }, 'code mail was not sent');
+      throw new ApiError('service_unavailable', 'the SMTP server did not accept the mail');
+    });
 }
 
 export async function sendLoginCode(context: Context, email: string): Promise<void> {

@@ -61,7 +61,10 @@ export function deleteSession({ db }: QueryContext, { userId, sessionId }: Sessi
   return db.deleteFrom('sessions').where('userId', '=', userId).where('id', '=', sessionId).returning('id').execute();
 }
 
-export function deleteOtherSessions({ db }: QueryContext, { userId, sessionId }: SessionParams): Promise<{ id: string }[]> {
+export function deleteOtherSessions(
+  { db }: QueryContext,
+  { userId, sessionId }: SessionParams,
+): Promise<{ id: string }[]> {
   return db.deleteFrom('sessions').where('userId', '=', userId).where('id', '<>', sessionId).returning('id').execute();
 }
 

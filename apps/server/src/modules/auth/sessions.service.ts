@@ -1,4 +1,10 @@
-import { type Device, type Session, SESSION_LIFETIME_DAYS, type SessionOptions, SHORT_SESSION_LIFETIME_HOURS } from '@short-video/contract/auth';
+import {
+  type Device,
+  type Session,
+  SESSION_LIFETIME_DAYS,
+  type SessionOptions,
+  SHORT_SESSION_LIFETIME_HOURS,
+} from '@short-video/contract/auth';
 import { ApiError } from '@short-video/contract/errors';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import type { Context } from '../../context';
@@ -9,7 +15,16 @@ import { mapPage } from '../../infra/database/pagination';
 import { getSessionChannel } from '../../infra/realtime/realtime-server';
 import { createRoomCredentials } from '../rooms/room-credentials';
 import { getMe } from '../users/users.service';
-import { deleteExpiredSessions, deleteOtherSessions, deleteSession, fetchSessions, findValidSession, insertSession, type SessionParams, updateSession } from './sessions.repository';
+import {
+  deleteExpiredSessions,
+  deleteOtherSessions,
+  deleteSession,
+  fetchSessions,
+  findValidSession,
+  insertSession,
+  type SessionParams,
+  updateSession,
+} from './sessions.repository';
 
 export async function createSession(
   context: Context,

@@ -235,11 +235,14 @@ describe('notifications', () => {
   it.each([
     ['everyone', ['mention']],
     ['followers', []],
-  ])('gives a non-follower who is mentioned under a video for %s the notifications %j', async (audience, expectedTypes) => {
-    const { creator, viewer, video } = await createFixture({ audience });
+  ])(
+    'gives a non-follower who is mentioned under a video for %s the notifications %j',
+    async (audience, expectedTypes) => {
+      const { creator, viewer, video } = await createFixture({ audience });
 
-    await postComment(creator, video, { text: `Look, @${viewer.handle.toUpperCase()}.` });
+      await postComment(creator, video, { text: `Look, @${viewer.handle.toUpperCase()}.` });
 
-    expect(await listNotificationTypes(viewer)).toEqual(expectedTypes);
-  });
+      expect(await listNotificationTypes(viewer)).toEqual(expectedTypes);
+    },
+  );
 });

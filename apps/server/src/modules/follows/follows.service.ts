@@ -59,6 +59,7 @@ export async function approveFollowRequest(context: Context, follow: FollowParam
     const isRequested = await deleteFollow(transaction, 'followRequests', follow);
     if (!isRequested) throw new ApiError('not_found', `userId=${followerId} has no follow request`);
     await insertFollow(transaction, 'follows', follow);
+    await createNotification(transaction, { type: 'follow_accepted', actorId: followeeId, recipientId: followerId });
   });
 }
 

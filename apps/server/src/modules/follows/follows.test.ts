@@ -61,6 +61,16 @@ describe('a follow request', () => {
     expect((await followee.api.listFollowRequests()).items).toEqual([]);
   });
 
+  it('notifies its sender when it is approved', async () => {
+    const { follower, followee } = await createFollow(createTeen);
+
+    await followee.api.approveFollowRequest(follower.id);
+
+    expect((await follower.api.listNotifications()).items).toMatchObject([
+      { text: 'accepted your follow request', targetPath: `/users/${followee.id}` },
+    ]);
+  });
+
   it('cannot be approved after it was withdrawn', async () => {
     const { follower, followee } = await createFollow(createTeen);
 

@@ -73,11 +73,11 @@ async function getTotals() {
 }
 
 it('creates and loses no coin under concurrent purchases, gifts, refunds, renewals and payouts', async () => {
-  const admin = await createUser({ role: 'admin' });
   const property = fc.asyncProperty(batchesArbitrary, async (batches) => {
     const users = await Promise.all(Array.from({ length: USER_COUNT }, createParticipant));
     for (const batch of batches) {
       advanceClock(30 * DAY_MS);
+      const admin = await createUser({ role: 'admin' });
 
       await Promise.all(
         batch.map(({ name, userIndex, otherUserIndex, choice }) =>

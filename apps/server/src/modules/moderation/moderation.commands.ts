@@ -8,6 +8,7 @@ import { revokeUserAccess } from '../account-lifecycle/revocation.service';
 import { recordStaffAction } from '../audit/audit.repository';
 import { deleteAllSessions } from '../auth/sessions.repository';
 import { findUserByEmail, type UserRow } from '../users/users.repository';
+import { applyRole } from './managed-users.service';
 
 async function requireUserByEmail(context: Context, emailArgument: string | undefined): Promise<UserRow> {
   const email = emailSchema.safeParse(emailArgument).data;

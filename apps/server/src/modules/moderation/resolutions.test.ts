@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createRemovalAppeal, createReportCase, sendReport } from '../../../test/factories/moderation';
 import { advanceClock, countRows } from '../../../test/factories/server-state';
+import { createStoredTrack } from '../../../test/factories/sounds';
 import { createUser } from '../../../test/factories/users';
 import { setUpTestServer } from '../../../test/test-server';
 import { DAY_MS, HOUR_MS } from '../../infra/clock';
@@ -184,6 +185,40 @@ describe('an appeal against a removal', () => {
     await expect(moderator.api.decideAppeal(appeal.id, { status: 'approved' })).rejects.toMatchObject({
       code: 'already_resolved',
     });
+  });
+});
+
+describe('a Sound that is removed without a report', () => {
+  async function removeTrack() {
+    const owner = await createUser();
+    const track = await createStoredTrack({ owner, title: 'My song' });
+    await moderator.api.removeSound(track.id);
+    const [notice] = (await owner.api.listNotices()).items;
+    const appeal = { id: randomUUID(), appealToken: notice.appealToken, text: 'I wrote it' };
+    await owner.api.createAppeal(appeal);
+    return { track, notice, appeal };
+  }
+
+  it('gives its owner a notice', async () => {
+    const { notice } = await removeTrack();
+
+    expect(notice).toMatchObject({ type: 'content_removed', targetType: 'sound', contentText: 'My song' });
+  });
+
+  it('is named to the staff who review the appeal', async () => {
+    const { appeal } = await removeTrack();
+
+    const { items } = await moderator.api.listAppeals();
+
+    expect(items.find(({ id }) => id === appeal.id).evidence.text).toBe('My song');
+  });
+
+  it('is restored by an approved appeal', async () => {
+    const { track, appeal } = await removeTrack();
+
+    await moderator.api.decideAppeal(appeal.id, { status: 'approved' });
+
+    await expect(viewer.api.getSound(track.id)).resolves.toMatchObject({ id: track.id });
   });
 });
 

@@ -40,6 +40,8 @@ function getContent(row: NotificationRow): Content {
       return { text: 'started following you', targetPath: profilePath };
     case 'follow_request':
       return { text: 'asked to follow you', targetPath: '/follow-requests' };
+    case 'follow_accepted':
+      return { text: 'accepted your follow request', targetPath: profilePath };
     case 'call':
       return { text: 'is calling you', targetPath: `/chats/${row.actorId}` };
     case 'live_start':
@@ -48,6 +50,8 @@ function getContent(row: NotificationRow): Content {
       return { text: appendExcerpt('sent you a gift', row.detail), targetPath: '/wallet' };
     case 'subscription':
       return { text: 'subscribed to you', targetPath: profilePath };
+    case 'badge':
+      return { text: `Your request for the verified badge was ${row.detail}`, targetPath: '/badge-request' };
     case 'moderation':
       return { text: row.detail ?? 'There’s a new notice about your account', targetPath: '/notices' };
   }

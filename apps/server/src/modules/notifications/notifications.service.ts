@@ -27,7 +27,7 @@ const RETENTION_MS = 90 * DAY_MS;
 interface NewNotification {
   type: NotificationType;
   recipientId: string;
-  /** null for `moderation`, which names no staff member. */
+  /** null for `badge` and `moderation`, which name no staff member. */
   actorId: string | null;
   /** For `like`, `comment`, `reply` and `mention`. */
   videoId?: string;
@@ -37,7 +37,7 @@ interface NewNotification {
   messageId?: string;
   /** For `live_start`. */
   streamId?: string;
-  /** The title of a stream, the name of a gift, or the whole text of a `moderation` notification. */
+  /** The title of a stream, the name of a gift, a badge decision, or the whole text of a `moderation` notification. */
   detail?: string;
 }
 

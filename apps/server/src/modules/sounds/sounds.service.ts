@@ -9,7 +9,7 @@ import { runInTemporaryDirectory } from '../../infra/temporary-directory';
 import { recordStaffAction } from '../audit/audit.repository';
 import { assertAllowedText } from '../blocked-terms/blocked-terms.service';
 import { getMediaKeyPrefix, type MediaLocation } from '../media/media-keys';
-import { createNotification } from '../notifications/notifications.service';
+import { notifyOfRemoval } from '../moderation/notices.service';
 import { getSoundTopic } from '../ranking/topics';
 import { storeAudio } from '../uploads/uploaded-audio.service';
 import { openAudioUpload } from '../uploads/uploaded-media.service';
@@ -77,12 +77,7 @@ export async function removeSound(context: Context, { viewerId, soundId }: Sound
       targetId: soundId,
       detail: title,
     });
-    await createNotification(transaction, {
-      type: 'moderation',
-      actorId: null,
-      recipientId: ownerId,
-      detail: 'A moderator removed one of your sounds because it broke the community rules',
-    });
+    await notifyOfRemoval(transaction, { userId: ownerId, targetType: 'sound', targetId: soundId, contentText: title });
   });
 }
 

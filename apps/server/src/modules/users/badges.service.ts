@@ -6,6 +6,7 @@ import { runTransaction } from '../../infra/database/database';
 import { mapPage } from '../../infra/database/pagination';
 import { assertSameRequest, hashRequest } from '../../infra/idempotency';
 import { recordStaffAction } from '../audit/audit.repository';
+import { createNotification } from '../notifications/notifications.service';
 import {
   type BadgeRequestRow,
   closeBadgeRequest,
@@ -70,6 +71,7 @@ export async function decideBadgeRequest(
 
     if (status === 'approved') await updateUser(transaction, userId, { verified: true });
     await recordStaffAction(transaction, { actorId: viewerId, action: `badge_${status}`, userId, targetId: requestId });
+    await createNotification(transaction, { type: 'badge', actorId: null, recipientId: userId, detail: status });
   });
 }
 

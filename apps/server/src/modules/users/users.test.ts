@@ -114,7 +114,9 @@ describe('a handle with a final dot', () => {
   it('is taken when it exists without the dot', async () => {
     const { handle } = await createUser();
 
-    await expect((await createUser()).api.updateMe({ handle: `${handle}.` })).rejects.toMatchObject({ code: 'handle_taken' });
+    await expect((await createUser()).api.updateMe({ handle: `${handle}.` })).rejects.toMatchObject({
+      code: 'handle_taken',
+    });
   });
 });
 
@@ -141,6 +143,16 @@ describe('a badge request', () => {
     await moderator.api.decideBadgeRequest(request.id, status);
 
     expect(await user.api.getLatestBadgeRequest()).toMatchObject({ request: { status, user: { verified } } });
+  });
+
+  it.each(['approved', 'rejected'] as const)('that is %s notifies its sender', async (status) => {
+    const { user, moderator, request } = await createPendingRequest();
+
+    await moderator.api.decideBadgeRequest(request.id, status);
+
+    expect((await user.api.listNotifications()).items).toMatchObject([
+      { text: `Your request for the verified badge was ${status}`, actor: null },
+    ]);
   });
 
   it('is refused while another is pending', async () => {

@@ -37,7 +37,12 @@ export const rows: AccessRow[] = [
   { route: authRoutes.listDevices, unrelated: 200, blocked: 200 },
   { route: authRoutes.deleteSession, createRequest: requestOwnerSession, unrelated: 204, blocked: 204 },
   { route: authRoutes.requestReauthenticationCode, unrelated: 204, blocked: 204 },
-  { route: authRoutes.reauthenticateSession, createRequest: () => ({ body: { code: '123456' } }), unrelated: 401, blocked: 401 },
+  {
+    route: authRoutes.reauthenticateSession,
+    createRequest: () => ({ body: { code: '123456' } }),
+    unrelated: 401,
+    blocked: 401,
+  },
   { route: authRoutes.requestEmailChange, createRequest: requestOwnerEmail, unrelated: 204, blocked: 204 },
   { route: authRoutes.changeEmail, createRequest: requestOwnerEmail, unrelated: 401, blocked: 401 },
 ];
