@@ -12,7 +12,7 @@ const MAX_REFUSED_COUNT = 4;
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const NUMBERS = [0, -1, 0.5, 1e-9, 2 ** 15, 2 ** 31 - 1, 2 ** 31, Number.MAX_SAFE_INTEGER, -(2 ** 53), 1e308];
 const STRINGS = [
-  ...['', ' ', '\0', 'a\0b', '\uD800', 'a\uDFFFb', '\u200B', '\u202E', '\r\n', 'e\u0301', 'ﷺ'.repeat(24), '👨‍👩‍👧‍👦'],
+  ...['', ' ', '\0', '\uD800', '\u200B', '\u202E', '\r\n', 'e\u0301', 'ﷺ'.repeat(24), '👨‍👩‍👧‍👦'],
   ...['%', '_', '\\', "'", '"', '#', '@', '&|!:*()', '<b>', '../..', '__proto__', 'constructor', 'null', 'NaN'],
   ...['0000-01-01', '2023-02-29', '9999-12-31', '0000-01', '9999-12', '0000-01-01T00:00:00Z', '9999-12-31T23:59:59Z'],
   ...['http://', 'https://\0.example.com', 'https://example.com/\0', 'a\0@example.com', 'a'.repeat(3000)],
@@ -20,6 +20,7 @@ const STRINGS = [
 const DEEP_ARRAY = JSON.parse('['.repeat(1000) + ']'.repeat(1000));
 
 export const badString = fc.oneof(
+  { weight: 2, arbitrary: fc.constantFrom('a\0b', 'a\uDFFFb') },
   { weight: 4, arbitrary: fc.constantFrom(...STRINGS) },
   fc.string({ unit: 'binary' }),
   fc.string({ unit: fc.constantFrom(...STRINGS) }),
@@ -88,6 +89,11 @@ export function createBadInputArbitrary(schema: z.ZodType, { example = undefined
   return createChangedValue(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }), example, ids);
 }
 
+/** JSON.stringify escapes NUL and lone surrogates. */
+function hasUnstorableText(input: unknown) {
+  return /\\u(0000|d[89a-f])/.test(JSON.stringify(input));
+}
+
 /** Prefers inputs that `schema` accepts, because only those reach the services and the database. */
 export function sampleBadInputs(schema: z.ZodType, options) {
   const samples = fc.sample(createBadInputArbitrary(schema, options), {
@@ -98,5 +104,7 @@ export function sampleBadInputs(schema: z.ZodType, options) {
   const inputs = [...new Map(samples.map((input) => [JSON.stringify(input), input])).values()];
   const acceptedInputs = inputs.filter((input) => schema.safeParse(input).success);
   const refusedInputs = inputs.filter((input) => !acceptedInputs.includes(input));
+  // These go first, because some routes store only the first request.
+  acceptedInputs.sort((first, second) => Number(hasUnstorableText(second)) - Number(hasUnstorableText(first)));
   return [...refusedInputs.slice(0, MAX_REFUSED_COUNT), ...acceptedInputs.slice(0, MAX_ACCEPTED_COUNT)];
 }
