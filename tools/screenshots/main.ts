@@ -6,7 +6,9 @@ import fastifyStatic from '@fastify/static';
 import { execa } from 'execa';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
+import sharp from 'sharp';
 import { launchChromium } from '../../apps/server/dev/chromium';
+import { createDemoImage } from '../../apps/server/dev/seed/clips/demo-media';
 import { seedDemoData } from '../../apps/server/dev/seed/seed-demo-data';
 import { startTemporaryServer } from '../../apps/server/dev/temporary-server';
 import { runMain } from '../../apps/server/src/infra/startup-error';
@@ -29,6 +31,14 @@ async function servePreview(): Promise<string> {
   return app.listen({ host: '127.0.0.1', port: 0 });
 }
 
+/** Returns the path of a one-frame MJPEG file, which Chromium shows as its camera. */
+async function createCameraFile(): Promise<string> {
+  const filePath = path.join(DEV_ENTRY_DIRECTORY, 'dist', 'camera.mjpeg');
+  const image = await createDemoImage({ foreground: 'balloons', palette: 'dawn', seed: 0 });
+  await sharp(image).jpeg().toFile(filePath);
+  return filePath;
+}
+
 await runMain(async () => {
   const requestedNames = process.argv.slice(2);
   const tourNames =
@@ -38,6 +48,7 @@ await runMain(async () => {
   const browser = await launchChromium([
     '--autoplay-policy=no-user-gesture-required',
     '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${await createCameraFile()}`,
   ]);
   const server = await startTemporaryServer();
   try {

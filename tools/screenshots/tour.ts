@@ -11,9 +11,10 @@ export interface TourContext extends DemoData {
   captureScreen: (name: string) => Promise<void>;
 }
 
-/** A walk through some screens. Each file in `tours/` exports one as `tour`. */
+/** A walk through some screens. Each file in `tours/` exports one as `tour`. Tours share a server and run in any order. */
 export interface Tour {
   /** null starts signed out. */
   handle: DemoHandle | null;
+  deviceScaleFactor?: number;
   run: (context: TourContext) => Promise<void>;
 }

@@ -1,15 +1,14 @@
-import { fileURLToPath } from 'node:url';
 import type { Page } from 'playwright-core';
+import sharp from 'sharp';
 import { buildConsole } from '../../../apps/server/dev/build-console';
+import { saveImage, takeScreenshot } from '../images';
 import type { Tour } from '../tour';
 
-const SETTLE_DELAY_MS = 900;
+/** Chromium finishes the animation of its spinner after a video has loaded. */
+const VIDEO_SPINNER_DURATION_MS = 1500;
 
 async function capturePage(page: Page, name: string): Promise<void> {
-  const relativePath = `screenshots/console-${name}.png`;
-  await page.waitForTimeout(SETTLE_DELAY_MS);
-  await page.screenshot({ path: fileURLToPath(new URL(`../../../${relativePath}`, import.meta.url)) });
-  console.log(relativePath);
+  await saveImage(sharp(await takeScreenshot(page)).png({ palette: true }), `console-${name}`);
 }
 
 /** Every page of the web console, at desktop size. */
@@ -28,6 +27,7 @@ export const tour: Tour = {
     // The last link opens the admin's own account.
     for (const link of (await page.getByRole('navigation').getByRole('link').all()).slice(0, -1)) {
       await link.click();
+      await page.waitForTimeout(VIDEO_SPINNER_DURATION_MS);
       await capturePage(page, (await link.innerText()).toLowerCase().replace(' ', '-'));
     }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { colors, radii, spacing } from './theme';
+import { type ColorName, colors, radii, spacing } from './theme';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -11,6 +11,11 @@ const VARIANTS = {
   danger: { background: 'surfaceRaised', foreground: 'danger' },
   plain: { background: 'transparent', foreground: 'accent' },
 } as const;
+
+/** A disabled button is dimmed, and only a white label on a dark fill stays legible. */
+function getDisabledColors(variant: keyof typeof VARIANTS): { background: ColorName; foreground: ColorName } {
+  return { background: variant === 'plain' ? 'transparent' : 'surfaceRaised', foreground: 'text' };
+}
 
 interface ButtonProps {
   label: string;
@@ -37,8 +42,7 @@ export function Button({
   isDisabled,
   style,
 }: ButtonProps): ReactNode {
-  // The label of a dimmed accent fill would be illegible.
-  const { background, foreground } = VARIANTS[isDisabled && variant === 'primary' ? 'secondary' : variant];
+  const { background, foreground } = isDisabled ? getDisabledColors(variant) : VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}

@@ -6,6 +6,10 @@ import { mockRoute, openScreen } from '../../../test/mock-server';
 import { formatChange, getAxisStep } from './metrics';
 
 describe('the Analytics screen', () => {
+  // BarChart never clears its setTimeout, so a real one would fire during the next test file.
+  beforeAll(() => jest.useFakeTimers({ advanceTimers: true }));
+  afterAll(() => jest.useRealTimers());
+
   function openAnalytics() {
     mockRoute(analyticsRoutes.getAnalytics, ({ query }) => ({
       dailyStats: [

@@ -4,12 +4,15 @@ import { type ReactNode, useCallback } from 'react';
 import { ScrollView } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { usePagedQuery } from '../../queries/use-paged-query';
+import { Carousel } from '../../ui/Carousel';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { GridPlaceholders } from '../../ui/Placeholders';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { SearchButton } from '../../ui/SearchField';
+import { Section } from '../../ui/Section';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { liveQueryKeys } from '../live/live-queries';
 import { LiveStreamRow } from '../live/LiveStreamRow';
@@ -18,8 +21,6 @@ import { combineQueries, hasItems } from './combine-queries';
 import { DISCOVER_QUERY_KEY, useSearchSources } from './discover-queries';
 import { ConceptCard, CreatorCard, HashtagCard } from './DiscoverCards';
 import { NearbySection } from './Nearby';
-import { SearchButton } from './SearchField';
-import { Carousel, Section, SectionTitle } from './Section';
 
 const CARD_COUNT = 12;
 const SOUND_ROW_COUNT = 4;
@@ -69,7 +70,7 @@ function DiscoverSections(): ReactNode {
               </Carousel>
             </Section>
           )}
-          <LiveStreamRow heading={<SectionTitle title="Live now" onSeeAll={() => router.push('/live')} />} />
+          <LiveStreamRow heading={<Section title="Live now" onSeeAll={() => router.push('/live')} />} />
           {hasItems(concepts) && (
             <Section title="Concepts to try">
               <Carousel>

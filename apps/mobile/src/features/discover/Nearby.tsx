@@ -4,15 +4,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePagedQuery } from '../../queries/use-paged-query';
+import { Carousel } from '../../ui/Carousel';
 import { EmptyState, type EmptyStateProps } from '../../ui/EmptyState';
 import { Spinner } from '../../ui/Placeholders';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
 import { radii } from '../../ui/theme';
 import { openVideoList } from '../videos/open-video-list';
 import { VideoGrid } from '../videos/VideoGrid';
 import { VideoTile } from '../videos/VideoTile';
-import { Carousel, Section } from './Section';
 import { useNearbyLocation, useNearbySource } from './use-nearby';
 
 const CAROUSEL_VIDEO_COUNT = 10;
@@ -51,7 +52,13 @@ function NearbyCarousel({ geo }: { geo: Geo }): ReactNode {
       {(videos) => (
         <Carousel>
           {videos.slice(0, CAROUSEL_VIDEO_COUNT).map((video, index) => (
-            <VideoTile key={video.id} video={video} caption={formatDistance(video)} onPress={() => openVideoList(source, index)} style={styles.tile} />
+            <VideoTile
+              key={video.id}
+              video={video}
+              caption={formatDistance(video)}
+              onPress={() => openVideoList(source, index)}
+              style={styles.tile}
+            />
           ))}
         </Carousel>
       )}

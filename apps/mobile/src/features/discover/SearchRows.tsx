@@ -2,10 +2,10 @@ import type { Creator, HashtagDetails } from '@short-video/contract/discovery';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatQuantity } from '../../ui/format';
+import { ItemRow } from '../../ui/ItemRow';
 import { UserRow } from '../../ui/UserRow';
 import { FollowButton } from '../profile/FollowButton';
 import { CoverThumbnail } from './CoverThumbnail';
-import { ResultRow } from './ResultRow';
 
 export function CreatorRow({ creator }: { creator: Creator }): ReactNode {
   const subtitle = `@${creator.handle} · ${formatQuantity(creator.followerCount, 'follower')}`;
@@ -18,11 +18,11 @@ export function openHashtag(name: string): void {
 
 export function HashtagRow({ hashtag }: { hashtag: HashtagDetails }): ReactNode {
   return (
-    <ResultRow
-      label={`#${hashtag.name}`}
+    <ItemRow
+      accessibilityLabel={`#${hashtag.name}`}
       title={`#${hashtag.name}`}
       subtitle={formatQuantity(hashtag.videoCount, 'video')}
-      thumbnail={<CoverThumbnail url={hashtag.coverUrl} symbol="#" />}
+      picture={<CoverThumbnail url={hashtag.coverUrl} symbol="#" />}
       onPress={() => openHashtag(hashtag.name)}
     />
   );

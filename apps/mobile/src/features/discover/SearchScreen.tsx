@@ -8,13 +8,13 @@ import { goBack } from '../../ui/go-back';
 import { IconButton } from '../../ui/IconButton';
 import { OfflineBanner } from '../../ui/OfflineBanner';
 import { PagedList, type PagedListProps } from '../../ui/PagedList';
+import { SearchField } from '../../ui/SearchField';
 import { TabStrip } from '../../ui/TabStrip';
 import { colors, spacing } from '../../ui/theme';
 import { SoundRow } from '../sounds/SoundRow';
 import { VideoGrid } from '../videos/VideoGrid';
 import { useSearchSources } from './discover-queries';
 import { getNoResultsState } from './no-results-state';
-import { SearchField } from './SearchField';
 import { CreatorRow, HashtagRow } from './SearchRows';
 import { TopResults } from './TopResults';
 
@@ -54,13 +54,28 @@ export function SearchScreen(): ReactNode {
       {tab === 'top' && <TopResults text={text} onSeeAll={setTab} />}
       {tab === 'videos' && <VideoGrid source={sources.videos} emptyState={emptyState} />}
       {tab === 'users' && (
-        <ResultList source={sources.users} getKey={(creator) => creator.id} renderItem={(creator) => <CreatorRow creator={creator} />} emptyState={emptyState} />
+        <ResultList
+          source={sources.users}
+          getKey={(creator) => creator.id}
+          renderItem={(creator) => <CreatorRow creator={creator} />}
+          emptyState={emptyState}
+        />
       )}
       {tab === 'sounds' && (
-        <ResultList source={sources.sounds} getKey={(sound) => sound.id} renderItem={(sound) => <SoundRow sound={sound} />} emptyState={emptyState} />
+        <ResultList
+          source={sources.sounds}
+          getKey={(sound) => sound.id}
+          renderItem={(sound) => <SoundRow sound={sound} />}
+          emptyState={emptyState}
+        />
       )}
       {tab === 'hashtags' && (
-        <ResultList source={sources.hashtags} getKey={(hashtag) => hashtag.name} renderItem={(hashtag) => <HashtagRow hashtag={hashtag} />} emptyState={emptyState} />
+        <ResultList
+          source={sources.hashtags}
+          getKey={(hashtag) => hashtag.name}
+          renderItem={(hashtag) => <HashtagRow hashtag={hashtag} />}
+          emptyState={emptyState}
+        />
       )}
     </SafeAreaView>
   );

@@ -4,6 +4,7 @@ import { usePagedQuery } from '../../queries/use-paged-query';
 import { EmptyState } from '../../ui/EmptyState';
 import { RowPlaceholders } from '../../ui/Placeholders';
 import { QueryView } from '../../ui/QueryView';
+import { Section } from '../../ui/Section';
 import { SoundRow } from '../sounds/SoundRow';
 import { openVideoList } from '../videos/open-video-list';
 import { VideoTile } from '../videos/VideoTile';
@@ -11,13 +12,18 @@ import { combineQueries, hasItems } from './combine-queries';
 import { type SearchSources, useSearchSources } from './discover-queries';
 import { getNoResultsState } from './no-results-state';
 import { CreatorRow, HashtagRow } from './SearchRows';
-import { Section } from './Section';
 
 const ROW_COUNT = 3;
 const TILE_COUNT = 9;
 
 /** The best results of each type. */
-export function TopResults({ text, onSeeAll }: { text: string; onSeeAll: (type: keyof SearchSources) => void }): ReactNode {
+export function TopResults({
+  text,
+  onSeeAll,
+}: {
+  text: string;
+  onSeeAll: (type: keyof SearchSources) => void;
+}): ReactNode {
   const sources = useSearchSources(text);
   const users = usePagedQuery(sources.users);
   const hashtags = usePagedQuery(sources.hashtags);
@@ -31,17 +37,23 @@ export function TopResults({ text, onSeeAll }: { text: string; onSeeAll: (type: 
           {items.length === 0 && <EmptyState {...getNoResultsState(text)} />}
           {hasItems(users) && (
             <Section title={text ? 'Users' : 'Popular creators'} onSeeAll={() => onSeeAll('users')}>
-              {users.data?.slice(0, ROW_COUNT).map((creator) => <CreatorRow key={creator.id} creator={creator} />)}
+              {users.data?.slice(0, ROW_COUNT).map((creator) => (
+                <CreatorRow key={creator.id} creator={creator} />
+              ))}
             </Section>
           )}
           {hasItems(hashtags) && (
             <Section title={text ? 'Hashtags' : 'Trending hashtags'} onSeeAll={() => onSeeAll('hashtags')}>
-              {hashtags.data?.slice(0, ROW_COUNT).map((hashtag) => <HashtagRow key={hashtag.name} hashtag={hashtag} />)}
+              {hashtags.data?.slice(0, ROW_COUNT).map((hashtag) => (
+                <HashtagRow key={hashtag.name} hashtag={hashtag} />
+              ))}
             </Section>
           )}
           {hasItems(sounds) && (
             <Section title={text ? 'Sounds' : 'Trending sounds'} onSeeAll={() => onSeeAll('sounds')}>
-              {sounds.data?.slice(0, ROW_COUNT).map((sound) => <SoundRow key={sound.id} sound={sound} />)}
+              {sounds.data?.slice(0, ROW_COUNT).map((sound) => (
+                <SoundRow key={sound.id} sound={sound} />
+              ))}
             </Section>
           )}
           {hasItems(videos) && (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 
@@ -30,13 +31,22 @@ export function TopicHeader({ cover, title, subtitle, children }: TopicHeaderPro
 }
 
 /** The button under the grid of a Hashtag or Sound page, which opens the Studio. */
-export function TopicAction({ label, studioParams }: { label: string; studioParams: { soundId?: string; hashtag?: string } }): ReactNode {
+export function TopicAction({
+  label,
+  studioParams,
+}: {
+  label: string;
+  studioParams: { soundId?: string; hashtag?: string };
+}): ReactNode {
   const openStudio = (): void => router.push({ pathname: '/create', params: studioParams });
-  return <Button label={label} icon="videocam" onPress={openStudio} style={styles.action} />;
+  return (
+    <ScreenFooter>
+      <Button label={label} icon="videocam" onPress={openStudio} />
+    </ScreenFooter>
+  );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   details: { flex: 1 },
-  action: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
 });

@@ -1,4 +1,5 @@
 import { discoveryRoutes } from '@short-video/contract/discovery';
+import { followRoutes } from '@short-video/contract/follows';
 import { videoRoutes } from '@short-video/contract/videos';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
@@ -118,6 +119,15 @@ describe('search', () => {
     await searchText('tom', { users: [{ ...creator, name: 'Tomás' }] });
 
     expect(await screen.findByText('Tomás')).toBeOnTheScreen();
+  });
+
+  it('adds a follow to the follower count of a result', async () => {
+    mockRoute(followRoutes.followUser, () => ({ followState: 'following' }));
+    await openScreen('/search?tab=users');
+
+    await pressControl('Follow');
+
+    expect(await screen.findByText('@sunny · 4 followers')).toBeOnTheScreen();
   });
 
   it('lists matching captions under Videos', async () => {

@@ -21,6 +21,6 @@ export function RemovableRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.md },
   details: { flex: 1, gap: spacing.xs },
 });

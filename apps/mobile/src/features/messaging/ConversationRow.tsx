@@ -33,7 +33,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
       onLongPress={showMenu}
       style={styles.row}
     >
-      <Avatar user={peer} size={52} />
+      <Avatar user={peer} size={48} />
       <View style={styles.texts}>
         <View style={styles.line}>
           <UserName user={peer} />

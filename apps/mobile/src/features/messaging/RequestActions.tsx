@@ -25,6 +25,7 @@ export function RequestActions({ conversation, acceptVariant, onRemoved }: Reque
           key={button.label}
           {...button}
           accessibilityLabel={`${button.label} ${conversation.peer.name}`}
+          isCompact
           isDisabled={isPending}
           style={styles.button}
         />
@@ -34,6 +35,12 @@ export function RequestActions({ conversation, acceptVariant, onRemoved }: Reque
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   button: { flexGrow: 1 },
 });

@@ -1,8 +1,10 @@
+import { discoveryRoutes } from '@short-video/contract/discovery';
 import { messagingRoutes } from '@short-video/contract/messaging';
 import { notificationEvents, notificationRoutes, notificationTypeSchema } from '@short-video/contract/notifications';
 import { userRoutes } from '@short-video/contract/users';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launchApp, pressAlertButton, pressControl, setAppState } from '../../../test/app-driver';
+import { router } from 'expo-router';
+import { enterText, launchApp, pressAlertButton, pressControl, setAppState } from '../../../test/app-driver';
 import { buildConversation, buildNotification, me, peer } from '../../../test/messaging-builders';
 import { createMockedPhone, mockError, mockList, mockRoute, openScreen } from '../../../test/mock-server';
 import { endSession } from '../../session/session-store';
@@ -38,6 +40,17 @@ describe('the Inbox', () => {
     await pressAlertButton('Delete');
 
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  it('starts a chat with a user who is found by search', async () => {
+    mockList(discoveryRoutes.searchUsers, [{ ...peer, followerCount: 0 }]);
+    await openScreen('/new-chat', me);
+    const replaceRoute = jest.spyOn(router, 'replace').mockImplementationOnce(() => undefined);
+
+    await enterText('Search people', 'may');
+    await pressControl(/^Maya, @/);
+
+    expect(replaceRoute).toHaveBeenLastCalledWith(`/chats/${peer.id}`);
   });
 
   it('declines a request', async () => {

@@ -1,11 +1,11 @@
 import type { Conversation } from '@short-video/contract/messaging';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { useLocalDatabase } from '../../storage/local-database';
 import { showActionMenu } from '../../ui/ActionMenu';
 import { confirmAction } from '../../ui/confirm-action';
 import { useBlockUser } from '../blocks/use-block-user';
+import { useSafetyActions } from '../blocks/use-safety-actions';
 import { refreshConversation } from './message-cache';
 import { messagingQueryKeys } from './messaging-queries';
 import { clearPersistedQuery } from './use-persisted-query';
@@ -45,7 +45,7 @@ export function useConversationActions(conversation: Conversation, onRemoved?: (
   }
 
   const blockPeer = (): void => blockUser(peer, onRemoved);
-  const reportPeer = (): void => router.push(`/sheets/report?targetType=user&targetId=${peer.id}&userId=${peer.id}`);
+  const safetyActions = useSafetyActions(peer, { targetType: 'user', targetId: peer.id }, onRemoved);
 
   return {
     isPending,
@@ -57,8 +57,7 @@ export function useConversationActions(conversation: Conversation, onRemoved?: (
         isMuted
           ? { label: 'Unmute', icon: 'notifications-outline', onPress: () => mutate(api.unmuteConversation) }
           : { label: 'Mute', icon: 'notifications-off-outline', onPress: () => mutate(api.muteConversation) },
-        { label: 'Report', icon: 'flag-outline', onPress: reportPeer },
-        { label: 'Block', icon: 'ban-outline', isDestructive: true, onPress: blockPeer },
+        ...safetyActions,
         { label: 'Delete chat', icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
       ]),
   };

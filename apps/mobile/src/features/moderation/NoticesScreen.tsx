@@ -15,7 +15,7 @@ import { spacing } from '../../ui/theme';
 import { moderationQueryKeys } from './moderation-queries';
 import { NoticeDetails } from './NoticeDetails';
 
-function renderNotice(notice: Notice): ReactNode {
+function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const { appealToken, appeal, createdAt } = notice;
   const isPenalty = appealToken !== null;
   return (
@@ -38,6 +38,7 @@ function renderNotice(notice: Notice): ReactNode {
           <Button
             label="Appeal"
             variant="secondary"
+            isCompact
             onPress={() => router.push({ pathname: '/sheets/appeal', params: { appealToken } })}
           />
         )}
@@ -59,7 +60,7 @@ export function NoticesScreen(): ReactNode {
         label="Notices"
         query={noticesQuery}
         getKey={(notice) => notice.id}
-        renderItem={renderNotice}
+        renderItem={(notice) => <NoticeRow notice={notice} />}
         estimatedItemSize={140}
         emptyState={{
           icon: 'shield-checkmark-outline',

@@ -34,7 +34,7 @@ export function ReportConfirmation({
         <Button
           label={`Block @${author.handle}`}
           variant="danger"
-          icon="ban-outline"
+
           onPress={() => blockUser(author, goBack)}
         />
       )}

@@ -19,7 +19,7 @@ import { EvidencePreview } from './EvidencePreview';
 import { returnToQueue, useReportCaseQuery, useResolveCase } from './moderation-queries';
 import type { PenaltyAction } from './PenaltySheet';
 
-function renderReport({ reporter, reason, note, evidence, createdAt }: CaseReport): ReactNode {
+function ReportRow({ report: { reporter, reason, note, evidence, createdAt } }: { report: CaseReport }): ReactNode {
   return (
     <>
       <View style={styles.report}>
@@ -50,7 +50,7 @@ function CaseReview({ reportCase }: { reportCase: ReportCase }): ReactNode {
         label="Reports"
         query={reportsQuery}
         getKey={(report) => report.id}
-        renderItem={renderReport}
+        renderItem={(report) => <ReportRow report={report} />}
         emptyState={{ icon: 'person-remove-outline', title: 'The reporters have deleted their accounts' }}
         header={
           <View>

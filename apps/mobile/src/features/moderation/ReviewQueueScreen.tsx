@@ -15,16 +15,8 @@ import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/theme';
 import { moderationQueryKeys } from './moderation-queries';
 
-function renderCase({
-  id,
-  targetType,
-  author,
-  evidence,
-  reasons,
-  reportCount,
-  isHidden,
-  createdAt,
-}: ReportCase): ReactNode {
+function CaseRow({ reportCase }: { reportCase: ReportCase }): ReactNode {
+  const { id, targetType, author, evidence, reasons, reportCount, isHidden, createdAt } = reportCase;
   const title = `${targetTypeLabels[targetType]} · @${author.handle}`;
   const summary = `${formatQuantity(reportCount, 'report')} · ${reasons.map((reason) => reasonLabels[reason]).join(', ')}`;
   return (
@@ -72,7 +64,7 @@ export function ReviewQueueScreen(): ReactNode {
         label="Open reports"
         query={casesQuery}
         getKey={(reportCase) => reportCase.id}
-        renderItem={renderCase}
+        renderItem={(reportCase) => <CaseRow reportCase={reportCase} />}
         estimatedItemSize={88}
         emptyState={{ icon: 'checkmark-done-outline', title: 'All clear', message: 'New reports will appear here.' }}
       />

@@ -1,11 +1,15 @@
 import { badgeRoutes } from '@short-video/contract/badges';
+import { blockRoutes } from '@short-video/contract/blocks';
 import { followRoutes } from '@short-video/contract/follows';
+import { messagingRoutes } from '@short-video/contract/messaging';
 import { userRoutes } from '@short-video/contract/users';
 import { videoRoutes } from '@short-video/contract/videos';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 import { enterText, pressAlertButton, pressControl } from '../../../test/app-driver';
 import { buildUser, buildVideo } from '../../../test/builders';
+import { buildConversation } from '../../../test/messaging-builders';
 import { mockError, mockList, mockRoute, openScreen } from '../../../test/mock-server';
 import { listPlayingUris } from '../../../test/player-driver';
 
@@ -49,6 +53,45 @@ describe('a profile', () => {
     await pressControl('Video: Two');
 
     await waitFor(() => expect(listPlayingUris()).toEqual([videos[1].mediaUrl]));
+  });
+
+  it('refetches the owner’s videos when its tab is selected again', async () => {
+    const videos = [];
+    mockList(videoRoutes.listUserVideos, videos);
+    await openScreen('/profile', me);
+    await screen.findByText('Share your first video');
+    await pressControl('Home', 'tab');
+    videos.push(buildVideo({ caption: 'From my tablet' }));
+
+    await pressControl('Profile', 'tab');
+
+    expect(await screen.findByRole('button', { name: 'Video: From my tablet' })).toBeOnTheScreen();
+  });
+});
+
+describe('a blocked account', () => {
+  beforeEach(() => void mockList(blockRoutes.listBlockedUsers, [leo]));
+
+  it('has no link to its unavailable profile', async () => {
+    await openScreen('/settings/blocked', me);
+
+    await screen.findByText('@leo');
+
+    expect(screen.queryByRole('button', { name: 'Leo, @leo' })).toBeNull();
+  });
+
+  it('returns to the Inbox when it is unblocked', async () => {
+    const conversations = [];
+    mockList(messagingRoutes.listConversations, conversations);
+    mockRoute(blockRoutes.unblockUser, () => conversations.push(buildConversation({ peer: leo })));
+    await openScreen('/inbox', me);
+    await screen.findByText('No messages yet');
+    await act(() => router.push('/settings/blocked'));
+
+    await pressControl('Unblock Leo');
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: 'Leo, Hello' })).toBeOnTheScreen();
   });
 });
 

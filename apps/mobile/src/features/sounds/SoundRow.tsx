@@ -2,7 +2,7 @@ import type { Sound } from '@short-video/contract/sounds';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatDuration, formatQuantity } from '../../ui/format';
-import { ResultRow } from '../discover/ResultRow';
+import { ItemRow } from '../../ui/ItemRow';
 import { SoundCover } from './SoundCover';
 
 interface SoundRowProps {
@@ -13,14 +13,18 @@ interface SoundRowProps {
 }
 
 export function SoundRow({ sound, preview, accessory }: SoundRowProps): ReactNode {
-  const details = [formatDuration(sound.durationSec), formatQuantity(sound.useCount, 'video'), `@${sound.owner.handle}`];
+  const details = [
+    formatDuration(sound.durationSec),
+    formatQuantity(sound.useCount, 'video'),
+    `@${sound.owner.handle}`,
+  ];
   const previewLabel = preview?.isPlaying ? 'Stop' : 'Play';
   return (
-    <ResultRow
-      label={`${preview ? previewLabel : 'Sound'}: ${sound.title}`}
+    <ItemRow
+      accessibilityLabel={`${preview ? previewLabel : 'Sound'}: ${sound.title}`}
       title={sound.title}
       subtitle={details.join(' · ')}
-      thumbnail={<SoundCover sound={sound} isPlaying={preview?.isPlaying} />}
+      picture={<SoundCover sound={sound} isPlaying={preview?.isPlaying} />}
       accessory={accessory}
       onPress={preview?.onToggle ?? (() => router.push(`/sounds/${sound.id}`))}
     />
