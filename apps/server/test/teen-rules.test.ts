@@ -6,6 +6,7 @@ import { uploadBytes } from '../dev/signed-in-user';
 import { HOUR_MS } from '../src/infra/clock';
 import { createClip } from './factories/clips';
 import { createLiveStream } from './factories/live';
+import { createConversation, sendText } from './factories/messaging';
 import { prepareListing } from './factories/shop';
 import { createUser } from './factories/users';
 import { createPublishedVideo } from './factories/videos';
@@ -34,6 +35,22 @@ async function receiveFirstMessage(user, { followsSender }) {
     type: 'text',
     body: 'Hi',
   });
+}
+
+async function receiveReply(user) {
+  const addressee = await createUser();
+  await sendText(user, addressee);
+  await sendText(addressee, user);
+}
+
+/** The follower keeps an accepted conversation with `user`. */
+async function createRemovedFollower(user) {
+  const follower = await createUser();
+  await follower.api.followUser(user.id);
+  await user.api.approveFollowRequest(follower.id);
+  await createConversation(follower, user);
+  await user.api.removeFollower(follower.id);
+  return follower;
 }
 
 async function becomeGuest(user, state: 'requested' | 'invited') {
@@ -72,6 +89,17 @@ const rules = [
   {
     action: 'a message from a followed non-follower',
     attempt: (user) => receiveFirstMessage(user, { followsSender: true }),
+    teen: 'messaging_refused',
+  },
+  { action: 'a reply from a non-follower', attempt: receiveReply, teen: 'messaging_refused' },
+  {
+    action: 'a message from a removed follower',
+    attempt: async (user) => sendText(await createRemovedFollower(user), user),
+    teen: 'messaging_refused',
+  },
+  {
+    action: 'a call from a removed follower',
+    attempt: async (user) => (await createRemovedFollower(user)).api.startCall({ id: randomUUID(), calleeId: user.id, kind: 'voice' }),
     teen: 'messaging_refused',
   },
   { action: 'buying coins', attempt: (user) => buyCoins(user) },

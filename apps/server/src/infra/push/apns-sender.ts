@@ -37,7 +37,8 @@ export function createApnsSender({ url, privateKey, keyId, teamId, bundleId }: A
       if (status === 410) return { status: 'unregistered' };
 
       const reason = `APNs responded with status=${status} ${text}`;
-      if (isTemporaryStatus(status)) throw new Error(reason);
+      // IdleTimeout has status 400, but concerns the connection and not the request.
+      if (isTemporaryStatus(status) || text.includes('IdleTimeout')) throw new Error(reason);
       return { status: 'rejected', reason };
     },
     close: () => Promise.resolve(client.close()),

@@ -72,6 +72,7 @@ describe('APNs', () => {
     [410, 'ExpiredToken', 'unregistered'],
     [400, 'BadDeviceToken', 'rejected'],
     [400, 'DeviceTokenNotForTopic', 'rejected'],
+    [403, 'ExpiredProviderToken', 'rejected'],
     [403, 'InvalidProviderToken', 'rejected'],
     [413, 'PayloadTooLarge', 'rejected'],
   ])('maps %i %s to %s', async (httpStatus, reason, status) => {
@@ -81,7 +82,11 @@ describe('APNs', () => {
   });
 
   it.each([
+    [400, 'IdleTimeout'],
+    [429, 'TooManyProviderTokenUpdates'],
     [429, 'TooManyRequests'],
+    [500, 'InternalServerError'],
+    [503, 'Shutdown'],
     [503, 'ServiceUnavailable'],
   ])('throws for %i %s', async (httpStatus, reason) => {
     const { sender } = await startApns(() => [httpStatus, { reason }]);
@@ -151,11 +156,19 @@ describe('FCM', () => {
 
   it.each([
     [429, 'RESOURCE_EXHAUSTED', 'QUOTA_EXCEEDED'],
+    [500, 'INTERNAL', 'INTERNAL'],
     [503, 'UNAVAILABLE', 'UNAVAILABLE'],
   ])('throws for %i %s', async (httpStatus, errorStatus, errorCode) => {
     const { sender } = await startFcm({ sendResponse: buildErrorResponse(httpStatus, errorStatus, errorCode) });
 
     await expect(sender.sendPush(push)).rejects.toThrow(errorCode);
+  });
+
+  it('maps an error whose details name a field instead of an errorCode to rejected', async () => {
+    const details = [{ '@type': 'type.googleapis.com/google.rpc.BadRequest', fieldViolations: [{ field: 'message' }] }];
+    const { sender } = await startFcm({ sendResponse: [400, { error: { code: 400, details } }] });
+
+    expect(await sender.sendPush(push)).toMatchObject({ status: 'rejected' });
   });
 
   it('requests an access token again after a refusal', async () => {

@@ -2,6 +2,7 @@ import { ApiError } from '@short-video/contract/errors';
 import type { Page } from '@short-video/contract/pagination';
 import type { InferResult, Insertable, Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import { fetchPage } from '../../infra/database/pagination';
 import type { Concepts } from '../../infra/database/schema.generated';
 import { selectSoundSummary } from '../sounds/sounds.selections';
@@ -36,13 +37,8 @@ export function fetchConcepts(context: QueryContext, { viewerId, query }: ListPa
 }
 
 /** Returns false when the id exists. */
-export async function insertConcept({ db }: QueryContext, concept: Insertable<Concepts>): Promise<boolean> {
-  const result = await db
-    .insertInto('concepts')
-    .values(concept)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows === 1n;
+export function insertConcept({ db }: QueryContext, concept: Insertable<Concepts>): Promise<boolean> {
+  return insertIfAbsent(db.insertInto('concepts').values(concept));
 }
 
 export async function updateStoredConcept(

@@ -1,15 +1,11 @@
 import { sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import { isVisibleSound, selectSoundTitle } from '../sounds/sounds.selections';
 
 /** Returns false when the row exists. */
-export async function insertDismissal({ db }: QueryContext, userId: string, videoId: string): Promise<boolean> {
-  const result = await db
-    .insertInto('dismissedVideos')
-    .values({ userId, videoId })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows === 1n;
+export function insertDismissal({ db }: QueryContext, userId: string, videoId: string): Promise<boolean> {
+  return insertIfAbsent(db.insertInto('dismissedVideos').values({ userId, videoId }));
 }
 
 /** Halves each weight and subtracts 1, so that a strong interest weakens and a weak one turns negative. */

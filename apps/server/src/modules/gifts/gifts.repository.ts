@@ -1,5 +1,6 @@
 import { type Insertable, type Selectable, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import type { GiftSends } from '../../infra/database/schema.generated';
 import { isVisibleUser } from '../access/access.predicates';
 import { selectUserSummary, type UserSummaryRow } from '../access/access.selections';
@@ -7,12 +8,8 @@ import { selectUserSummary, type UserSummaryRow } from '../access/access.selecti
 const TOP_SENDER_COUNT = 5;
 
 /** Returns false when the id exists, after waiting for a concurrent transaction that inserts it. */
-export async function insertGiftSend({ db }: QueryContext, giftSend: Insertable<GiftSends>): Promise<boolean> {
-  const insertion = db
-    .insertInto('giftSends')
-    .values(giftSend)
-    .onConflict((conflict) => conflict.doNothing());
-  return (await insertion.executeTakeFirst()).numInsertedOrUpdatedRows === 1n;
+export function insertGiftSend({ db }: QueryContext, giftSend: Insertable<GiftSends>): Promise<boolean> {
+  return insertIfAbsent(db.insertInto('giftSends').values(giftSend));
 }
 
 export function findGiftSend({ db }: QueryContext, id: string): Promise<Selectable<GiftSends> | undefined> {

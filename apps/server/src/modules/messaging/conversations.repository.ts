@@ -64,12 +64,18 @@ function selectMemberships(context: QueryContext, viewerId: string) {
 export type Membership = InferResult<ReturnType<typeof selectMemberships>>[number];
 
 const selectMembership = defineQuery((context, { viewerId, peerId }: PeerParams) =>
-  selectMemberships(context, viewerId).where('member.peerId', '=', peerId),
+  selectMemberships(context, viewerId)
+    .innerJoin('users as peer', 'peer.id', 'member.peerId')
+    .select(['peer.birthDate', isFollowing(viewerId, 'peer.id').as('isFollowedBySender')])
+    .where('member.peerId', '=', peerId),
 );
 
-export async function findMembership(context: QueryContext, params: PeerParams): Promise<Membership | undefined> {
-  const [membership] = await selectMembership(context, params);
-  return membership;
+/** `recipient` is included so that a message in an accepted conversation needs no other query for its permission. */
+export async function findMembership(context: QueryContext, params: PeerParams) {
+  const [row] = await selectMembership(context, params);
+  if (!row) return undefined;
+  const { birthDate, isFollowedBySender, ...membership } = row;
+  return { ...membership, recipient: { ageBand: getAgeBand(context, { birthDate }), isFollowedBySender } };
 }
 
 export function requireMembership(context: QueryContext, { viewerId, conversationId }: ConversationParams) {
@@ -100,7 +106,7 @@ export function findConversation(context: QueryContext, { viewerId, peerId }: Pe
   return selectConversations(context, viewerId).where('member.peerId', '=', peerId).executeTakeFirst();
 }
 
-export function listConversationRows(context: QueryContext, viewerId: string, query: ConversationQuery) {
+export function fetchConversations(context: QueryContext, viewerId: string, query: ConversationQuery) {
   const conversations = selectConversations(context, viewerId)
     .where('member.mailbox', '=', ADDRESSEE_MAILBOXES[query.state ?? 'accepted'])
     .where('member.lastMessageAt', 'is not', null)

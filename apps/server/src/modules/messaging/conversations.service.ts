@@ -19,21 +19,21 @@ import {
   findConversation,
   findMembership,
   insertConversation,
-  listConversationRows,
+  fetchConversations,
   listUnreadMemberships,
   type Membership,
   type PeerParams,
   requireRecipient,
   updateConversationState,
 } from './conversations.repository';
-import { assertSendPermission, getFirstMessageOutcome, getSendPermission } from './message-policy';
+import { assertSendPermission, createRefusalError, getFirstMessageOutcome, getSendPermission, isUnfollowedTeen } from './message-policy';
 import { toConversation } from './messaging.mappers';
 
 /** Checks that the viewer may send `message`, creates or accepts its conversation, and returns the conversationId. */
 export async function openConversation(transaction: Context, viewerId: string, message: NewMessage): Promise<string> {
   const peerId = message.recipientId;
   const membership = await findMembership(transaction, { viewerId, peerId });
-  if (membership?.state === 'accepted') return membership.conversationId;
+  if (membership?.state === 'accepted' && !isUnfollowedTeen(membership.recipient)) return membership.conversationId;
 
   const recipient = await requireRecipient(transaction, { viewerId, peerId });
   const permission = getSendPermission(recipient, membership);
@@ -56,9 +56,10 @@ export async function openConversation(transaction: Context, viewerId: string, m
   });
 }
 
-/** Throws `not_found` when the viewer may not see `peerId`, and `invalid_state` without an accepted conversation. */
+/** Throws `invalid_state` without an accepted conversation, and otherwise as a message to `peerId` would. */
 export async function requireAcceptedConversation(context: QueryContext, params: PeerParams): Promise<Membership> {
   const membership = await findMembership(context, params);
+  if (membership && isUnfollowedTeen(membership.recipient)) throw createRefusalError(params.peerId);
   if (membership?.state === 'accepted') return membership;
 
   await requireRecipient(context, params);
@@ -87,7 +88,7 @@ export async function listConversations(
   context: Context,
   { viewerId, query }: { viewerId: string; query: ConversationQuery },
 ): Promise<Page<Conversation>> {
-  return mapPage(await listConversationRows(context, viewerId, query), (row) => toConversation(context, row));
+  return mapPage(await fetchConversations(context, viewerId, query), (row) => toConversation(context, row));
 }
 
 export async function getUnreadCounts(context: Context, viewerId: string): Promise<UnreadCounts> {

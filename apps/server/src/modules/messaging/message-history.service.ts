@@ -12,7 +12,7 @@ import {
   type PeerParams,
   requireMembership,
 } from './conversations.repository';
-import { listMessageRows, type MessageRow } from './messages.repository';
+import { fetchMessages, type MessageRow } from './messages.repository';
 import { type MessageWithState, toMessage } from './messaging.mappers';
 
 async function listSharedVideos(context: Context, viewerId: string, rows: MessageRow[]): Promise<Video[]> {
@@ -29,7 +29,7 @@ export async function loadMessage(context: Context, viewerId: string, row: Messa
 
 async function loadMessagePage(context: Context, membership: Membership, query: PageQuery): Promise<Page<Message>> {
   const { userId, state } = membership;
-  const page = await listMessageRows(context, membership, query);
+  const page = await fetchMessages(context, membership, query);
   const sharedVideos = await listSharedVideos(context, userId, page.items);
   return mapPage(page, (row) => toMessage(context, userId, { ...row, state }, sharedVideos));
 }

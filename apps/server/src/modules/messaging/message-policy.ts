@@ -17,9 +17,14 @@ export interface Recipient {
 
 export type FirstMessageOutcome = 'accepted' | 'request' | 'silent_request' | 'refused';
 
+/** A teen gets messages and calls from current followers only, whatever the state of the conversation. */
+export function isUnfollowedTeen({ ageBand, isFollowedBySender }: Pick<Recipient, 'ageBand' | 'isFollowedBySender'>): boolean {
+  return ageBand === 'teen' && !isFollowedBySender;
+}
+
 export function getFirstMessageOutcome(recipient: Recipient): FirstMessageOutcome {
-  const { ageBand, messagePermission, followsSender, isFollowedBySender } = recipient;
-  if (messagePermission === 'nobody' || (ageBand === 'teen' && !isFollowedBySender)) return 'refused';
+  const { messagePermission, followsSender, isFollowedBySender } = recipient;
+  if (messagePermission === 'nobody' || isUnfollowedTeen(recipient)) return 'refused';
   if (followsSender) return 'accepted';
   return messagePermission === 'followers' && !isFollowedBySender ? 'silent_request' : 'request';
 }
@@ -29,6 +34,7 @@ export function getSendPermission(
   recipient: Recipient,
   conversation?: { state: ConversationState; requesterId: string; lastSequence: number },
 ): Chat['permission'] {
+  if (isUnfollowedTeen(recipient)) return 'refused';
   const isReplyToRequest = conversation?.requesterId === recipient.id;
   if (conversation?.state === 'accepted' || isReplyToRequest) return 'any';
 
@@ -39,10 +45,12 @@ export function getSendPermission(
 }
 
 /** The error is the same for every cause of a refusal, so that it does not reveal the recipient's age band. */
+export function createRefusalError(recipientId: string): ApiError {
+  return new ApiError('messaging_refused', `recipientId=${recipientId} does not accept messages from the caller`);
+}
+
 export function assertSendPermission(permission: Chat['permission'], { type, recipientId }: NewMessage): void {
-  if (permission === 'refused') {
-    throw new ApiError('messaging_refused', `recipientId=${recipientId} does not accept messages from the caller`);
-  }
+  if (permission === 'refused') throw createRefusalError(recipientId);
   if (permission === 'limit_reached') {
     throw new ApiError(
       'request_limit_reached',

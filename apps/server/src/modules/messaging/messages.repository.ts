@@ -136,7 +136,7 @@ function filterHistory(context: QueryContext, member: Member) {
 }
 
 /** The cursor is the sequence alone. With the id as a tie-breaker, PostgreSQL would sort the whole conversation. */
-export async function listMessageRows(
+export async function fetchMessages(
   context: QueryContext,
   member: Member,
   { cursor, limit }: PageQuery,

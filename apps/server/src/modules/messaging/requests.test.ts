@@ -171,3 +171,10 @@ it('keeps an accepted conversation open after messagePermission changes to nobod
 
   await expect(sendText(sender, recipient)).resolves.toMatchObject({ sequence: 1 });
 });
+
+it('admits a follower’s later message to a teen', async () => {
+  const { sender, recipient } = await createUsers({ ageBand: 'teen', messagePermission: 'followers', follower: 'both' });
+  await sendText(sender, recipient);
+
+  await expect(sendText(sender, recipient)).resolves.toMatchObject({ sequence: 2 });
+});

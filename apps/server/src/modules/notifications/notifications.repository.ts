@@ -146,7 +146,7 @@ export async function getMessageDeliveryInfo(context: QueryContext, parties: Mes
   return deliveryInfo;
 }
 
-export function listActivity(context: QueryContext, recipientId: string, query: PageQuery) {
+export function fetchActivity(context: QueryContext, recipientId: string, query: PageQuery) {
   return fetchPage(selectNotifications(context, recipientId).where(IS_ACTIVITY), query, {
     sortColumn: 'notifications.createdAt',
     sortType: 'time',

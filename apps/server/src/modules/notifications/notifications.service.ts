@@ -16,7 +16,7 @@ import {
   deleteNotificationsBefore,
   type DeliveryParams,
   findNotification,
-  listActivity,
+  fetchActivity,
   markDelivered,
   upsertNotification,
 } from './notifications.repository';
@@ -85,7 +85,7 @@ export async function listNotifications(
   context: Context,
   { viewerId, query }: { viewerId: string; query: PageQuery },
 ): Promise<Page<Notification>> {
-  return mapPage(await listActivity(context, viewerId, query), (row) => toNotification(context, row));
+  return mapPage(await fetchActivity(context, viewerId, query), (row) => toNotification(context, row));
 }
 
 export function deleteOldNotifications(context: Context): Promise<void> {

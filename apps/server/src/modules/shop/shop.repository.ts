@@ -2,6 +2,7 @@ import { ApiError } from '@short-video/contract/errors';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import { fetchPage } from '../../infra/database/pagination';
 import type { Listings } from '../../infra/database/schema.generated';
 import { isVisibleContent, type ViewerId } from '../access/access.predicates';
@@ -66,12 +67,8 @@ export async function requireOwnListing(
 }
 
 /** Returns false when the id exists. */
-export async function insertListing({ db }: QueryContext, listing: Insertable<Listings>): Promise<boolean> {
-  const insertion = db
-    .insertInto('listings')
-    .values(listing)
-    .onConflict((conflict) => conflict.doNothing());
-  return (await insertion.executeTakeFirst()).numInsertedOrUpdatedRows === 1n;
+export function insertListing({ db }: QueryContext, listing: Insertable<Listings>): Promise<boolean> {
+  return insertIfAbsent(db.insertInto('listings').values(listing));
 }
 
 /** Skips the properties of `changes` that are undefined. */

@@ -35,7 +35,7 @@ describe('the audio of a video', () => {
     });
   });
 
-  it('is no Sound when the clip is silent', async () => {
+  it('is no Sound when the clip has no audio stream', async () => {
     const { api } = await createUser();
 
     const video = await postClip(api, await createClip({ hasAudio: false }));

@@ -2,6 +2,7 @@ import { ApiError } from '@short-video/contract/errors';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import { fetchPage } from '../../infra/database/pagination';
 import type { Payouts, PayoutStatus } from '../../infra/database/schema.generated';
 import { selectUserSummary, type UserSummaryRow } from '../access/access.selections';
@@ -11,13 +12,8 @@ export type PayoutRow = Selectable<Payouts>;
 const BY_CREATION_TIME = { sortColumn: 'createdAt', sortType: 'time', idColumn: 'id' } as const;
 
 /** Returns false when the id exists. */
-export async function insertPayout({ db }: QueryContext, payout: Insertable<Payouts>): Promise<boolean> {
-  const result = await db
-    .insertInto('payouts')
-    .values(payout)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows === 1n;
+export function insertPayout({ db }: QueryContext, payout: Insertable<Payouts>): Promise<boolean> {
+  return insertIfAbsent(db.insertInto('payouts').values(payout));
 }
 
 /** Applies no access check. Inside a transaction, it locks the row. */

@@ -2,22 +2,18 @@ import { ApiError } from '@short-video/contract/errors';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import { fetchPage } from '../../infra/database/pagination';
 import type { CoinPurchases } from '../../infra/database/schema.generated';
 
 export type PurchaseRow = Selectable<CoinPurchases>;
 
-/** Returns undefined when the id exists. */
+/** Returns false when the id exists. */
 export function insertPurchase(
   { db }: QueryContext,
   purchase: Insertable<CoinPurchases>,
-): Promise<PurchaseRow | undefined> {
-  return db
-    .insertInto('coinPurchases')
-    .values(purchase)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+): Promise<boolean> {
+  return insertIfAbsent(db.insertInto('coinPurchases').values(purchase));
 }
 
 /** Applies no access check. Inside a transaction, it locks the row. */
