@@ -1,7 +1,16 @@
 /** The routes that outside clients rely on. A renamed path or field, or a new required field, fails here. */
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { buyCoins, createPurchase, fetchJson, publishVideo, sendMessage, sendRequest, signIn, signUp } from './outside-client';
+import {
+  buyCoins,
+  createPurchase,
+  fetchJson,
+  publishVideo,
+  sendMessage,
+  sendRequest,
+  signIn,
+  signUp,
+} from './outside-client';
 import { setUpTestServer } from './test-server';
 
 const anyString = expect.any(String);

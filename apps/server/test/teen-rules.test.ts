@@ -99,7 +99,8 @@ const rules = [
   },
   {
     action: 'a call from a removed follower',
-    attempt: async (user) => (await createRemovedFollower(user)).api.startCall({ id: randomUUID(), calleeId: user.id, kind: 'voice' }),
+    attempt: async (user) =>
+      (await createRemovedFollower(user)).api.startCall({ id: randomUUID(), calleeId: user.id, kind: 'voice' }),
     teen: 'messaging_refused',
   },
   { action: 'buying coins', attempt: (user) => buyCoins(user) },

@@ -108,12 +108,19 @@ describe('FCM', () => {
   const clientEmail = 'push@example.com';
   const tokenResponse = [200, { access_token: 'access1', expires_in: 3599, token_type: 'Bearer' }];
 
-  async function startFcm({ sendResponse = [200, { name: 'projects/demo/messages/1' }], tokenResponses = [tokenResponse] } = {}) {
+  async function startFcm({
+    sendResponse = [200, { name: 'projects/demo/messages/1' }],
+    tokenResponses = [tokenResponse],
+  } = {}) {
     const { url, requests } = await startProvider(http.createServer(), (request) =>
       request.url === '/token' ? tokenResponses.shift() : sendResponse,
     );
     const tokenUrl = `${url}/token`;
-    return { requests, tokenUrl, sender: createFcmSender(url, { projectId: 'demo', clientEmail, privateKey, tokenUrl }) };
+    return {
+      requests,
+      tokenUrl,
+      sender: createFcmSender(url, { projectId: 'demo', clientEmail, privateKey, tokenUrl }),
+    };
   }
 
   function buildErrorResponse(code, status, errorCode) {
@@ -127,7 +134,11 @@ describe('FCM', () => {
     await sender.sendPush(push);
 
     const { payload } = await jwtVerify(new URLSearchParams(requests[0].body).get('assertion'), publicKey);
-    expect(payload).toMatchObject({ iss: clientEmail, aud: tokenUrl, scope: expect.stringMatching(/firebase\.messaging$/) });
+    expect(payload).toMatchObject({
+      iss: clientEmail,
+      aud: tokenUrl,
+      scope: expect.stringMatching(/firebase\.messaging$/),
+    });
   });
 
   it('posts the message with the access token', async () => {
@@ -138,7 +149,14 @@ describe('FCM', () => {
     expect({ ...requests[1], body: JSON.parse(requests[1].body) }).toMatchObject({
       path: '/v1/projects/demo/messages:send',
       headers: { authorization: 'Bearer access1' },
-      body: { message: { token: 'abc123', notification: { title: 'Maya', body: 'Hello' }, data: { targetPath: '/chats/1' }, android: { ttl: '60s' } } },
+      body: {
+        message: {
+          token: 'abc123',
+          notification: { title: 'Maya', body: 'Hello' },
+          data: { targetPath: '/chats/1' },
+          android: { ttl: '60s' },
+        },
+      },
     });
   });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { advanceClock } from '../../../test/factories/server-state';
 import { createTeen, createUser } from '../../../test/factories/users';
@@ -33,6 +34,12 @@ describe('interests', () => {
     await api.recordView(video.id, 10_000);
 
     expect((await listInterestLabels()).sort()).toEqual(['#cats', 'Original sound - Maya']);
+  });
+
+  it.each(['likeVideo', 'recordShare'])('include the hashtags of a video after %s', async (method) => {
+    await api[method]((await createPublishedVideo({ caption: '#cats' })).id);
+
+    expect(await listInterestLabels()).toEqual(['#cats']);
   });
 
   it('can be removed one at a time', async () => {
@@ -83,6 +90,21 @@ it('explains a video by the terms of its score', async () => {
     hashtag: 'cats',
     isUnderexposed: true,
   });
+});
+
+it.each([
+  ['a view of half the video', (id) => api.recordView(id, 5000), 1.5],
+  ['a view of three loops', (id) => api.recordView(id, 30_000), 3],
+  ['a like', (id) => api.likeVideo(id), 1],
+  ['a comment', (id) => api.createComment(id, { id: randomUUID(), text: 'Nice' }), 2],
+  ['a share', (id) => api.recordShare(id), 3],
+])('scores %s once when one user repeats it', async (_title, engageWithVideo, expectedScore) => {
+  const { id } = await createPublishedVideo({ durationSec: 10 });
+
+  await engageWithVideo(id);
+  await engageWithVideo(id);
+
+  expect(await api.explainRanking(id)).toMatchObject({ engagementFactor: 1 + expectedScore });
 });
 
 describe('a muted term', () => {

@@ -26,7 +26,13 @@ import {
   requireRecipient,
   updateConversationState,
 } from './conversations.repository';
-import { assertSendPermission, createRefusalError, getFirstMessageOutcome, getSendPermission, isUnfollowedTeen } from './message-policy';
+import {
+  assertSendPermission,
+  createRefusalError,
+  getFirstMessageOutcome,
+  getSendPermission,
+  isUnfollowedTeen,
+} from './message-policy';
 import { toConversation } from './messaging.mappers';
 
 /** Checks that the viewer may send `message`, creates or accepts its conversation, and returns the conversationId. */

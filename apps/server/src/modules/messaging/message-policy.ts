@@ -18,7 +18,10 @@ export interface Recipient {
 export type FirstMessageOutcome = 'accepted' | 'request' | 'silent_request' | 'refused';
 
 /** A teen gets messages and calls from current followers only, whatever the state of the conversation. */
-export function isUnfollowedTeen({ ageBand, isFollowedBySender }: Pick<Recipient, 'ageBand' | 'isFollowedBySender'>): boolean {
+export function isUnfollowedTeen({
+  ageBand,
+  isFollowedBySender,
+}: Pick<Recipient, 'ageBand' | 'isFollowedBySender'>): boolean {
   return ageBand === 'teen' && !isFollowedBySender;
 }
 

@@ -1,6 +1,13 @@
 import { MAX_NEW_REQUESTS_PER_HOUR } from '@short-video/contract/messaging';
 import { describe, expect, it } from 'vitest';
-import { createChatPair, listHistory, listPushes, registerPushToken, sendContent, sendText } from '../../../test/factories/messaging';
+import {
+  createChatPair,
+  listHistory,
+  listPushes,
+  registerPushToken,
+  sendContent,
+  sendText,
+} from '../../../test/factories/messaging';
 import { createTeen, createUser } from '../../../test/factories/users';
 import { server, setUpTestServer } from '../../../test/test-server';
 
@@ -39,13 +46,16 @@ describe('a first message', () => {
     ['adult', 'followers', 'neither', 'request'],
     ['teen', 'followers', 'both', 'accepted'],
     ['teen', 'followers', 'sender', 'request'],
-  ])('to an account (%s, %s) with follower=%s is listed under state=%s', async (ageBand, messagePermission, follower, state) => {
-    const { sender, recipient } = await createUsers({ ageBand, messagePermission, follower });
+  ])(
+    'to an account (%s, %s) with follower=%s is listed under state=%s',
+    async (ageBand, messagePermission, follower, state) => {
+      const { sender, recipient } = await createUsers({ ageBand, messagePermission, follower });
 
-    const { conversationId } = await sendText(sender, recipient);
+      const { conversationId } = await sendText(sender, recipient);
 
-    expect((await recipient.api.listConversations({ state })).items).toMatchObject([{ id: conversationId, state }]);
-  });
+      expect((await recipient.api.listConversations({ state })).items).toMatchObject([{ id: conversationId, state }]);
+    },
+  );
 
   it.each([
     ['teen', 'followers', 'recipient'],
@@ -107,7 +117,9 @@ describe('a pending request', () => {
   it('admits text only', async () => {
     const { sender, recipient } = await createRequest();
 
-    await expect(sendContent(sender, recipient, { type: 'gif', body: 'hello' })).rejects.toMatchObject({ code: 'request_text_only' });
+    await expect(sendContent(sender, recipient, { type: 'gif', body: 'hello' })).rejects.toMatchObject({
+      code: 'request_text_only',
+    });
   });
 
   it('shows its sender no read receipt', async () => {
@@ -173,7 +185,11 @@ it('keeps an accepted conversation open after messagePermission changes to nobod
 });
 
 it('admits a follower’s later message to a teen', async () => {
-  const { sender, recipient } = await createUsers({ ageBand: 'teen', messagePermission: 'followers', follower: 'both' });
+  const { sender, recipient } = await createUsers({
+    ageBand: 'teen',
+    messagePermission: 'followers',
+    follower: 'both',
+  });
   await sendText(sender, recipient);
 
   await expect(sendText(sender, recipient)).resolves.toMatchObject({ sequence: 2 });

@@ -25,17 +25,21 @@ export function getMessageContent(senderId: string | null, message: PreviewSourc
 function getContent(row: NotificationRow): Content {
   const profilePath = `/users/${row.actorId}`;
   const videoPath = `/videos/${row.videoId}`;
+  const commentsPath = `${videoPath}/comments`;
   switch (row.type) {
     case 'message':
       return getMessageContent(row.actorId, row.message);
     case 'like':
       return { text: formatLikeText(row.likeCount ?? 0), targetPath: videoPath };
     case 'comment':
-      return { text: appendExcerpt('commented', row.commentText), targetPath: videoPath };
+      return { text: appendExcerpt('commented', row.commentText), targetPath: commentsPath };
     case 'reply':
-      return { text: appendExcerpt('replied to your comment', row.commentText), targetPath: videoPath };
+      return { text: appendExcerpt('replied to your comment', row.commentText), targetPath: commentsPath };
     case 'mention':
-      return { text: appendExcerpt('mentioned you', row.commentText), targetPath: videoPath };
+      return {
+        text: appendExcerpt('mentioned you', row.commentText),
+        targetPath: row.commentText === null ? videoPath : commentsPath,
+      };
     case 'follow':
       return { text: 'started following you', targetPath: profilePath };
     case 'follow_request':

@@ -58,7 +58,7 @@ describe('the Activity list', () => {
     await postComment(await createUser(), video, { text: 'Great\nlight' });
 
     expect(await listActivity(author)).toMatchObject([
-      { text: 'commented: Great light', targetPath: `/videos/${video.id}` },
+      { text: 'commented: Great light', targetPath: `/videos/${video.id}/comments` },
     ]);
   });
 

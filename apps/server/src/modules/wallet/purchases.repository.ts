@@ -9,10 +9,7 @@ import type { CoinPurchases } from '../../infra/database/schema.generated';
 export type PurchaseRow = Selectable<CoinPurchases>;
 
 /** Returns false when the id exists. */
-export function insertPurchase(
-  { db }: QueryContext,
-  purchase: Insertable<CoinPurchases>,
-): Promise<boolean> {
+export function insertPurchase({ db }: QueryContext, purchase: Insertable<CoinPurchases>): Promise<boolean> {
   return insertIfAbsent(db.insertInto('coinPurchases').values(purchase));
 }
 
