@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID ?? 'org.example.shortvideo';
 const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -9,6 +10,18 @@ const cameraPermission =
   'The camera records your videos, stories and live streams, makes video calls and scans profile codes.';
 const microphonePermission = 'The microphone records sound for your videos, voice messages, live streams and calls.';
 const photosPermission = 'Choose videos and photos from your library to post or send.';
+
+/** The foreground service of a call needs a type, which react-native-background-actions does not declare. */
+const withCallService: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    const name = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.service = [
+      ...(application.service ?? []).filter((service) => service.$['android:name'] !== name),
+      { $: { 'android:name': name, 'android:foregroundServiceType': 'microphone' } },
+    ];
+    return manifestConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Short Video Social',
@@ -44,7 +57,9 @@ const config: ExpoConfig = {
           },
         ]
       : undefined,
+    permissions: ['android.permission.FOREGROUND_SERVICE_MICROPHONE'],
     blockedPermissions: [
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
@@ -54,7 +69,8 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-video',
-    'expo-notifications',
+    // Android draws only the alpha channel of this icon. The opaque app icon would be a white square.
+    ['expo-notifications', { icon: `${__dirname}/assets/notification-icon.png` }],
     ['expo-splash-screen', { image: `${__dirname}/assets/logo.png`, imageWidth: 200, backgroundColor: '#000000' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-camera', { cameraPermission, microphonePermission }],
@@ -83,4 +99,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withCallService(config);

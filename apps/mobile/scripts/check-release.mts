@@ -1,9 +1,10 @@
 /** Exports both Hermes bundles, generates both native projects, and checks what they contain. */
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import configPlugins from 'expo/config-plugins';
 import plist from 'plist';
+import packageJson from '../package.json';
 import expected from './expected-permissions.json';
 
 function runExpo(command: string): void {
@@ -28,6 +29,11 @@ function checkBundle(platform: string): void {
     ownSources.filter((source) => /(^|\/)(dev|test)\/|\.test\./.test(source)),
     [],
   );
+  assert.deepEqual(
+    sources.filter((source) => /engine\.io-client\/.*\.node\.js$/.test(source)),
+    [],
+    `the bundle for platform=${platform} has the Node transports of Socket.IO`,
+  );
 }
 
 function checkInfoPlist(): void {
@@ -42,14 +48,23 @@ function checkInfoPlist(): void {
   );
 }
 
+/** Gradle merges the manifest of each library into the app's, without the permissions that the app removes. */
 async function checkAndroidManifest(): Promise<void> {
-  const { manifest } = await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(
-    'android/app/src/main/AndroidManifest.xml',
+  const libraryPaths = Object.keys(packageJson.dependencies)
+    .map((name) => `../../node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(existsSync);
+  const manifests = await Promise.all(
+    ['android/app/src/main/AndroidManifest.xml', ...libraryPaths].map((path) =>
+      configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(path),
+    ),
   );
-  const permissions = (manifest['uses-permission'] ?? [])
-    .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
-    .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''));
-  assert.deepEqual(permissions.sort(), Object.keys(expected.androidPermissions).sort());
+  const entries = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []).map((entry) => entry.$);
+  const permissions = new Set(entries.map((entry) => entry['android:name']));
+  for (const entry of entries) if (entry['tools:node'] === 'remove') permissions.delete(entry['android:name']);
+  assert.deepEqual(
+    [...permissions].map((name) => name.replace('android.permission.', '')).sort(),
+    Object.keys(expected.androidPermissions).sort(),
+  );
 }
 
 runExpo('export --platform ios --platform android --source-maps');

@@ -80,7 +80,10 @@ export function createFakeAudio({ fileSystem }: FakeDeviceOptions): FakeAudio {
       const getDurationSec = (): number => audio.recordedDurationSec ?? (Date.now() - startedAtMs) / 1000;
       audio.isRecording = true;
       return Promise.resolve({
-        getStatus: () => ({ durationSec: getDurationSec(), level: Math.abs(Math.sin(getDurationSec() * 4)) }),
+        getStatus: () => {
+          if (!audio.isRecording) throw new Error('the recorder was used after stop()');
+          return { durationSec: getDurationSec(), level: Math.abs(Math.sin(getDurationSec() * 4)) };
+        },
         stop: () => {
           audio.isRecording = false;
           return Promise.resolve(fileSystem.addCacheFile(createToneWav(getDurationSec())));

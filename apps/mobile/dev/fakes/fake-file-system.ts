@@ -36,7 +36,11 @@ export function createFakeFileSystem({
     readFile,
     listPaths: () => [...urisByPath.keys()],
     getUri: (path) => urisByPath.get(path) ?? `file:///documents/${path}`,
-    importFile: (sourceUri, path) => Promise.resolve(void urisByPath.set(path, sourceUri)),
+    importFile: (sourceUri, path) => {
+      // File.move does not overwrite.
+      if (urisByPath.has(path)) return Promise.reject(new Error(`path=${path} already exists`));
+      return Promise.resolve(void urisByPath.set(path, sourceUri));
+    },
     writeFile: (path, bytes) => Promise.resolve(void urisByPath.set(path, addCacheFile(bytes))),
     deletePath: (deletedPath) => {
       for (const path of urisByPath.keys()) {

@@ -18,6 +18,8 @@ const VOICE_OPTIONS: RecordingOptions = {
   isMeteringEnabled: true,
 };
 
+const PLAYBACK_MODE = { allowsRecording: false, playsInSilentMode: true };
+
 export interface AudioPlayerStatus {
   isPlaying: boolean;
   positionSec: number;
@@ -92,11 +94,11 @@ async function startRecording(): Promise<AudioRecording | null> {
   const { granted } = await requestRecordingPermissionsAsync();
   if (!granted) return null;
 
-  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+  await setAudioModeAsync({ ...PLAYBACK_MODE, allowsRecording: true });
   const recorder = new AudioModule.AudioRecorder(VOICE_OPTIONS);
   async function releaseRecorder(): Promise<void> {
     recorder.release();
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    await setAudioModeAsync(PLAYBACK_MODE);
   }
 
   try {
@@ -120,4 +122,8 @@ async function startRecording(): Promise<AudioRecording | null> {
   };
 }
 
-export const deviceAudio: Audio = { createPlayer, startRecording };
+export function createDeviceAudio(): Audio {
+  // The default session of iOS obeys the silent switch. Setting this per player would end the microphone of a call.
+  void setAudioModeAsync(PLAYBACK_MODE);
+  return { createPlayer, startRecording };
+}

@@ -1,5 +1,5 @@
 import { fetch } from 'expo/fetch';
-import { deviceAudio } from './audio';
+import { createDeviceAudio } from './audio';
 import { deviceCamera } from './camera';
 import { openDeviceDatabase } from './device-database';
 import { deviceFileSystem } from './file-system';
@@ -17,7 +17,7 @@ export function createExpoDependencies() {
     fileSystem: deviceFileSystem,
     mediaLibrary: deviceMediaLibrary,
     secureStore: deviceSecureStore,
-    audio: deviceAudio,
+    audio: createDeviceAudio(),
     camera: deviceCamera,
     sharing: deviceSharing,
   };

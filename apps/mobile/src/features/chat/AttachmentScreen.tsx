@@ -1,24 +1,32 @@
 import type { Message } from '@short-video/contract/messaging';
-import { useEvent } from 'expo';
 import { useLocalSearchParams } from 'expo-router';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsScreenVisible } from '../../hooks/use-is-screen-visible';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { useMessagesQuery } from '../messaging/messaging-queries';
+import { PlaybackStatus } from '../player/PlaybackStatus';
+import { reloadPlayer } from '../player/reload-player';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 function AttachedVideo({ url }: { url: string }): ReactNode {
   const player = useVideoPlayer(url, (newPlayer) => newPlayer.play());
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
-  if (status === 'error') {
-    const action = { label: 'Try again', onPress: () => player.replaceAsync(url) };
-    return <EmptyState icon="alert-circle-outline" title="Couldn’t play this video" action={action} />;
-  }
-  return <VideoView aria-label="Full-screen video" player={player} nativeControls style={styles.video} />;
+  return (
+    <View style={styles.video}>
+      {/* On Android, fullscreen is another activity: it would put the app in the background and so release the player. */}
+      <VideoView
+        aria-label="Full-screen video"
+        player={player}
+        nativeControls
+        fullscreenOptions={{ enable: false }}
+        style={styles.video}
+      />
+      <PlaybackStatus player={player} onRetry={() => reloadPlayer(player, url)} />
+    </View>
+  );
 }
 
 function Attachment({ message }: { message: Message | undefined }): ReactNode {
@@ -34,7 +42,9 @@ export function AttachmentScreen(): ReactNode {
   const query = useMessagesQuery(userId);
   return (
     <Screen>
-      <QueryView query={query}>{(messages) => <Attachment message={messages.find(({ id }) => id === messageId)} />}</QueryView>
+      <QueryView query={query}>
+        {(messages) => <Attachment message={messages.find(({ id }) => id === messageId)} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -34,11 +34,17 @@ function PeerButton({ peer }: { peer: UserSummary }): ReactNode {
   );
 }
 
-function ConversationButtons({ conversation }: { conversation: Conversation }): ReactNode {
+function ConversationButtons({
+  conversation,
+  permission,
+}: {
+  conversation: Conversation;
+  permission: Chat['permission'];
+}): ReactNode {
   const { peer, state } = conversation;
   const { showMenu } = useConversationActions(conversation, goBack);
   const startCall = useStartCall();
-  const canCall = useServerConfig()?.features.rooms === true && state === 'accepted';
+  const canCall = useServerConfig()?.features.rooms === true && state === 'accepted' && permission === 'any';
   return (
     <>
       {canCall && (
@@ -50,12 +56,12 @@ function ConversationButtons({ conversation }: { conversation: Conversation }): 
   );
 }
 
-export function ChatHeader({ chat: { peer, conversation } }: { chat: Chat }): ReactNode {
+export function ChatHeader({ chat: { peer, conversation, permission } }: { chat: Chat }): ReactNode {
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" label="Back" onPress={goBack} />
       <PeerButton peer={peer} />
-      {conversation && <ConversationButtons conversation={conversation} />}
+      {conversation && <ConversationButtons conversation={conversation} permission={permission} />}
     </View>
   );
 }

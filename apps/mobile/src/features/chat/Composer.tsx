@@ -1,10 +1,11 @@
 import { messageTextSchema } from '@short-video/contract/messaging';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ComposerField, SendButton } from '../../ui/Composer';
 import { ErrorText } from '../../ui/ErrorText';
 import { IconButton } from '../../ui/IconButton';
-import { colors, MIN_TARGET_SIZE, radii, spacing, typography } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 import { useSendMessage } from '../messaging/use-send-message';
 import { getTextMessageType } from './emoji';
 import { ExpressionPicker } from './ExpressionPicker';
@@ -47,30 +48,27 @@ export function Composer({ peerId, isTextOnly }: { peerId: string; isTextOnly: b
       <View style={styles.composer}>
         <ErrorText message={hasText ? error?.issues[0]?.message : undefined} />
         <View style={styles.row}>
-          <View style={styles.field}>
-            <TextInput
-              multiline
-              aria-label="Message"
-              placeholder="Message…"
-              value={text}
-              onChangeText={changeText}
-              onFocus={() => setIsPickerOpen(false)}
-              keyboardAppearance="dark"
-              placeholderTextColor={colors.textMuted}
-              selectionColor={colors.accent}
-              style={styles.input}
-            />
+          <ComposerField
+            multiline
+            aria-label="Message"
+            placeholder="Message…"
+            value={text}
+            onChangeText={changeText}
+            onFocus={() => setIsPickerOpen(false)}
+          >
             <IconButton
               icon={isPickerOpen ? 'happy' : 'happy-outline'}
               label="Emoji, GIFs and stickers"
               isSelected={isPickerOpen}
               onPress={togglePicker}
             />
-            {!isTextOnly && !hasText && <IconButton icon="image-outline" label="Send a photo or video" onPress={sendMedia} />}
+            {!isTextOnly && !hasText && (
+              <IconButton icon="image-outline" label="Send a photo or video" onPress={sendMedia} />
+            )}
             {recorder.progress && <RecordingBar progress={recorder.progress} onCancel={recorder.cancelRecording} />}
-          </View>
+          </ComposerField>
           {hasText || isTextOnly ? (
-            <IconButton icon="arrow-up" label="Send" color="onAccent" isDisabled={!body} onPress={sendText} style={styles.sendButton} />
+            <SendButton label="Send" isDisabled={!body} onPress={sendText} />
           ) : (
             <RecordButton recorder={recorder} />
           )}
@@ -91,21 +89,4 @@ export function Composer({ peerId, isTextOnly }: { peerId: string; isTextOnly: b
 const styles = StyleSheet.create({
   composer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  field: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    overflow: 'hidden',
-    borderRadius: MIN_TARGET_SIZE / 2,
-    backgroundColor: colors.surface,
-  },
-  input: {
-    flex: 1,
-    maxHeight: 120,
-    paddingLeft: spacing.lg,
-    paddingVertical: spacing.md,
-    color: colors.text,
-    fontSize: typography.heading.fontSize,
-  },
-  sendButton: { borderRadius: radii.full, backgroundColor: colors.accent },
 });

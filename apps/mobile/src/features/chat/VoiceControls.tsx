@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
   },
   levels: { flex: 1, overflow: 'hidden' },
   cancelHint: { flexDirection: 'row', alignItems: 'center' },

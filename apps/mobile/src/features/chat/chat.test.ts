@@ -148,8 +148,9 @@ describe('the history', () => {
       nextCursor: null,
     };
     const newestPage = { items: [buildMessage({ sequence: 2 })], nextCursor: 'older' };
-
     await openChat(({ query }) => (query.cursor ? olderPage : newestPage));
+
+    await fireEvent(await screen.findByLabelText('Messages'), 'startReached');
 
     expect(await screen.findByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
   });

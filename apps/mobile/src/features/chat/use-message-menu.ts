@@ -1,6 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import { router } from 'expo-router';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { showActionMenu } from '../../ui/ActionMenu';
 import { playHaptic } from '../../ui/haptics';
@@ -8,6 +7,7 @@ import { showErrorToast } from '../../ui/Toast';
 import { refreshQueries } from '../messaging/message-cache';
 import { messagingQueryKeys } from '../messaging/messaging-queries';
 import { useOutbox } from '../messaging/OutboxProvider';
+import { openReportSheet } from '../moderation/open-report-sheet';
 import type { ChatItem } from './chat-items';
 
 /** Returns the function that opens a message's menu. */
@@ -25,14 +25,15 @@ export function useMessageMenu({ message, isMine, outboxEntry }: ChatItem): () =
   const isQueued = outboxEntry !== undefined;
   const copyText = (): void => void sharing.copyText(body ?? '');
   const deleteQueuedMessage = (): void => void outbox.deleteMessage(id).catch(showErrorToast);
-  const reportMessage = (): void => router.push(`/sheets/report?targetType=message&targetId=${id}&userId=${senderId}`);
+  const reportMessage = (): void => openReportSheet({ targetType: 'message', targetId: id }, senderId);
 
   return () => {
     playHaptic();
     showActionMenu(dayjs(createdAt).format('MMM D, h:mm A'), [
       isText && { label: 'Copy', icon: 'copy-outline', onPress: copyText },
       isQueued && { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: deleteQueuedMessage },
-      isMine && !isQueued && { label: 'Unsend', icon: 'arrow-undo-outline', isDestructive: true, onPress: unsendMessage },
+      isMine &&
+        !isQueued && { label: 'Unsend', icon: 'arrow-undo-outline', isDestructive: true, onPress: unsendMessage },
       !isMine && { label: 'Report', icon: 'flag-outline', onPress: reportMessage },
     ]);
   };

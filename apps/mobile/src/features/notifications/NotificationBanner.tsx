@@ -10,8 +10,8 @@ import { colors, radii, spacing } from '../../ui/theme';
 import { NotificationRow } from './NotificationRow';
 
 const BANNER_DURATION_MS = 4000;
-/** The Inbox shows the notification itself. On the other screens, a stray tap would end a recording or a stream. */
-const BANNERLESS_PATH_PREFIXES = ['/inbox', '/create', '/live/'];
+/** The Inbox shows the notification itself. Elsewhere a stray tap would interrupt a recording, a stream or a call. */
+const BANNERLESS_PATH_PREFIXES = ['/inbox', '/create', '/live/', '/calls/'];
 
 function isBannerShown({ type, targetPath }: Notification, pathname: string): boolean {
   // A call opens its own ringing screen.
@@ -41,11 +41,22 @@ export function NotificationBanner(): ReactNode {
     router.push(notification.targetPath);
   };
   return (
-    <Animated.View aria-live="polite" entering={FadeInUp} exiting={FadeOutUp} style={[styles.banner, { top: insets.top + spacing.xs }]}>
+    <Animated.View
+      aria-live="polite"
+      entering={FadeInUp}
+      exiting={FadeOutUp}
+      style={[styles.banner, { top: insets.top + spacing.xs }]}
+    >
       <View style={styles.content}>
         <NotificationRow notification={notification} onPress={openTarget} />
       </View>
-      <IconButton icon="close" label="Dismiss notification" size={20} color="textMuted" onPress={() => setNotification(null)} />
+      <IconButton
+        icon="close"
+        label="Dismiss notification"
+        size={20}
+        color="textMuted"
+        onPress={() => setNotification(null)}
+      />
     </Animated.View>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { formatAge } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
+import { SymbolCircle } from '../../ui/ItemRow';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -26,9 +27,9 @@ export function NotificationRow({ notification, hasUnreadMark, onPress }: Notifi
       {actor ? (
         <Avatar user={actor} size={AVATAR_SIZE} />
       ) : (
-        <View style={styles.staffIcon}>
+        <SymbolCircle>
           <Icon name="shield-checkmark" color="accent" />
-        </View>
+        </SymbolCircle>
       )}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
@@ -57,7 +58,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   unreadMark: { position: 'absolute', left: 5, width: 6, height: 6, borderRadius: 3, backgroundColor: colors.accent },
-  staffIcon: { padding: spacing.md, borderRadius: radii.full, backgroundColor: colors.surface },
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },

@@ -1,5 +1,5 @@
 import type { Story } from '@short-video/contract/stories';
-import { useEvent, useEventListener } from 'expo';
+import { useEventListener } from 'expo';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router, useIsFocused } from 'expo-router';
 import type { VideoPlayer } from 'expo-video';
@@ -40,8 +40,7 @@ export function StoryControls({ story, player, index, storyCount, onPrevious, on
   });
   useRecordStoryView(story);
 
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const shouldPlay = useIsFocused() && !isHeld && !isPaused && status !== 'error';
+  const shouldPlay = useIsFocused() && !isHeld && !isPaused;
   useEffect(() => {
     if (!shouldPlay) return;
     player.play();

@@ -8,11 +8,11 @@ import { useDependencies } from '../../dependencies/app-dependencies';
 import { usePagedQuery } from '../../queries/use-paged-query';
 import { formatQuantity } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
+import { ItemRow } from '../../ui/ItemRow';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
 import { useDeleteStory } from './story-mutations';
 import { storyQueryKeys } from './story-queries';
 import { openStoryViewers } from './StoryViewersSheet';
@@ -35,25 +35,20 @@ function InsightRow({ story }: { story: Story }): ReactNode {
   const viewsText = formatQuantity(story.viewCount ?? 0, 'view');
   const statusText = formatStatus(story);
   return (
-    <View style={styles.row}>
-      <Touchable
-        aria-label={`${viewsText}, ${statusText}`}
-        onPress={() => openStoryViewers(story.id)}
-        style={styles.story}
-      >
-        <Image source={story.coverUrl} style={styles.cover} />
-        <View style={styles.texts}>
-          <Text variant="heading">{viewsText}</Text>
-          <Text variant="caption" color={story.status === 'published' ? 'accent' : 'textMuted'}>
-            {statusText}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {dayjs(story.createdAt).format('MMM D, h:mm A')}
-          </Text>
-        </View>
-      </Touchable>
-      <IconButton icon="trash-outline" label="Delete story" size={22} color="textMuted" onPress={deleteStory} />
-    </View>
+    <ItemRow
+      picture={<Image source={story.coverUrl} style={styles.cover} />}
+      title={viewsText}
+      subtitle={dayjs(story.createdAt).format('MMM D, h:mm A')}
+      accessory={
+        <IconButton icon="trash-outline" label="Delete story" size={22} color="textMuted" onPress={deleteStory} />
+      }
+      accessibilityLabel={`${viewsText}, ${statusText}`}
+      onPress={() => openStoryViewers(story.id)}
+    >
+      <Text variant="caption" color={story.status === 'published' ? 'accent' : 'textMuted'}>
+        {statusText}
+      </Text>
+    </ItemRow>
   );
 }
 
@@ -88,8 +83,5 @@ export function StoryInsightsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   explanation: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
-  story: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  cover: { width: 56, height: 80, borderRadius: radii.sm, backgroundColor: colors.surface },
-  texts: { flex: 1 },
+  cover: { width: 56, height: 74, borderRadius: radii.sm, backgroundColor: colors.surface },
 });

@@ -2,6 +2,7 @@ import { useVideoPlayer } from 'expo-video';
 import type { ReactNode } from 'react';
 import { PlaybackStatus } from '../player/PlaybackStatus';
 import { TIME_UPDATE_INTERVAL_MS } from '../player/player-pool';
+import { reloadPlayer } from '../player/reload-player';
 import { VideoSurface } from '../player/VideoSurface';
 import { StoryControls, type StoryControlsProps } from './StoryControls';
 
@@ -21,8 +22,7 @@ export function StoryPlayer({ isActive, ...controlsProps }: StoryPlayerProps): R
     <>
       <VideoSurface video={story} player={player} />
       <StoryControls player={player} {...controlsProps} />
-      {/* A failed retry sets the status `error` again. */}
-      <PlaybackStatus player={player} onRetry={() => void player.replaceAsync(source).catch(() => undefined)} />
+      <PlaybackStatus player={player} onRetry={() => reloadPlayer(player, source)} />
     </>
   );
 }

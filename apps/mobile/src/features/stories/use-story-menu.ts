@@ -2,6 +2,7 @@ import type { Story } from '@short-video/contract/stories';
 import { router } from 'expo-router';
 import { useMe } from '../../session/MeProvider';
 import { showActionMenu } from '../../ui/ActionMenu';
+import { openReportSheet } from '../moderation/open-report-sheet';
 import { useDeleteStory } from './story-mutations';
 
 interface StoryMenuCallbacks {
@@ -14,15 +15,18 @@ interface StoryMenuCallbacks {
 export function useStoryMenu(story: Story, { onAlert, onDeleted }: StoryMenuCallbacks): () => void {
   const isOwnStory = useMe().id === story.authorId;
   const deleteStory = useDeleteStory(story.id, onDeleted);
-  const reportParams = { targetType: 'story', targetId: story.id, userId: story.authorId };
   return () =>
     showActionMenu('Story', [
       !isOwnStory && {
         label: 'Report',
         icon: 'flag-outline',
-        onPress: () => router.push({ pathname: '/sheets/report', params: reportParams }),
+        onPress: () => openReportSheet({ targetType: 'story', targetId: story.id }, story.authorId),
       },
-      isOwnStory && { label: 'Story insights', icon: 'stats-chart-outline', onPress: () => router.push('/story-insights') },
+      isOwnStory && {
+        label: 'Story insights',
+        icon: 'stats-chart-outline',
+        onPress: () => router.push('/story-insights'),
+      },
       isOwnStory && {
         label: 'Delete',
         icon: 'trash-outline',
