@@ -15,7 +15,9 @@ async function signUp(context: TourContext): Promise<void> {
   await captureScreen('auth-code');
   await enterLoginCode(context);
 
-  await page.getByLabel('Day', { exact: true }).pressSequentially('14031998', { delay: 100 });
+  await page.getByLabel('Day', { exact: true }).fill('14');
+  await page.getByLabel('Month').and(page.locator(':focus')).fill('03');
+  await page.getByLabel('Year').and(page.locator(':focus')).fill('1998');
   await captureScreen('auth-age-check');
   await pressControl('Next');
 

@@ -1,12 +1,15 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { loadNextPage, type PagedQuery } from '../queries/use-paged-query';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { GridPlaceholders, RowPlaceholders, Spinner } from './Placeholders';
 import { QueryView } from './QueryView';
 import { useRefreshControl } from './use-refresh-control';
+
+/** Puts the empty state of a list without a header near the middle of the screen. */
+const EMPTY_HEIGHT_RATIO = 0.5;
 
 export interface PagedListProps<Item> {
   /** Read by a screen reader. */
@@ -40,6 +43,7 @@ export function PagedList<Item>({
   onRefresh,
 }: PagedListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const emptyStyle = { minHeight: EMPTY_HEIGHT_RATIO * useWindowDimensions().height };
   const placeholder = columnCount > 1 ? <GridPlaceholders columnCount={columnCount} /> : <RowPlaceholders />;
   return (
     <LegendList
@@ -59,9 +63,11 @@ export function PagedList<Item>({
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryView query={query} placeholder={placeholder}>
-          {() => <EmptyState {...emptyState} />}
-        </QueryView>
+        <View style={!header && emptyStyle}>
+          <QueryView query={query} placeholder={placeholder}>
+            {() => <EmptyState {...emptyState} />}
+          </QueryView>
+        </View>
       }
       ListFooterComponent={<ListFooter query={query} />}
       style={styles.list}

@@ -7,12 +7,12 @@ import { getErrorMessage } from '../../errors/error-messages';
 import { useMe } from '../../session/MeProvider';
 import { endSession } from '../../session/session-store';
 import { Button } from '../../ui/Button';
+import { FactRow } from '../../ui/FactRow';
 import { FormScreen } from '../../ui/FormScreen';
 import { TextField } from '../../ui/TextField';
 import { showToast } from '../../ui/Toast';
-import { type Fact, FactList } from './FactList';
 
-const FACTS: Fact[] = [
+const FACTS = [
   {
     icon: 'eye-off-outline',
     title: 'You disappear right away',
@@ -28,7 +28,7 @@ const FACTS: Fact[] = [
     title: 'Then it’s gone for good',
     description: 'Your videos, messages and followers are erased, along with any coins and unpaid earnings.',
   },
-];
+] as const;
 
 export function DeleteAccountScreen(): ReactNode {
   const { api } = useDependencies();
@@ -56,7 +56,9 @@ export function DeleteAccountScreen(): ReactNode {
         />
       }
     >
-      <FactList facts={FACTS} />
+      {FACTS.map((fact) => (
+        <FactRow key={fact.title} {...fact} />
+      ))}
       <TextField
         label={`Type ${handle} to confirm`}
         value={confirmationHandle}

@@ -2,13 +2,13 @@ import { EXPORT_LIFETIME_DAY_COUNT, MIN_EXPORT_INTERVAL_HOUR_COUNT } from '@shor
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
+import { FactRow } from '../../ui/FactRow';
 import { FormScreen } from '../../ui/FormScreen';
 import { QueryView } from '../../ui/QueryView';
 import { ExportStatusCard } from './ExportStatusCard';
-import { type Fact, FactList } from './FactList';
 import { useDataExport } from './use-data-export';
 
-const FACTS: Fact[] = [
+const FACTS = [
   {
     icon: 'film-outline',
     title: 'What you made',
@@ -24,7 +24,7 @@ const FACTS: Fact[] = [
     title: 'All in one zip file',
     description: `You can download it for ${EXPORT_LIFETIME_DAY_COUNT} days. Keep it somewhere private.`,
   },
-];
+] as const;
 
 function ExportActions({ query, request, download }: ReturnType<typeof useDataExport>): ReactNode {
   if (!query.data) return null;
@@ -55,7 +55,9 @@ export function ExportScreen(): ReactNode {
       <QueryView query={exportState.query}>
         {({ dataExport }) => (
           <>
-            <FactList facts={FACTS} />
+            {FACTS.map((fact) => (
+              <FactRow key={fact.title} {...fact} />
+            ))}
             {dataExport && <ExportStatusCard dataExport={dataExport} />}
           </>
         )}

@@ -45,7 +45,7 @@ function ChatList(): ReactNode {
       emptyState={{
         icon: 'chatbubbles-outline',
         title: 'No messages yet',
-        message: 'Say hello to someone you follow.',
+        message: 'Say hello to a friend or a creator.',
         action: { label: 'Start a chat', onPress: openNewChat },
       }}
     />
@@ -74,7 +74,11 @@ export function InboxScreen(): ReactNode {
   usePushPrompt();
 
   return (
-    <Screen isTabRoot title="Inbox" headerRight={<IconButton icon="create-outline" label="New chat" onPress={openNewChat} />}>
+    <Screen
+      isTabRoot
+      title="Inbox"
+      headerRight={<IconButton icon="create-outline" label="New chat" onPress={openNewChat} />}
+    >
       <TabStrip
         value={tab}
         onChange={setTab}
