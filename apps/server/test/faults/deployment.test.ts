@@ -53,6 +53,7 @@ describe('nginx', () => {
       'content-type': 'video/mp4',
       'cache-control': expect.stringContaining('private'),
       'x-content-type-options': 'nosniff',
+      'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
     });
   });
 

@@ -78,6 +78,25 @@ describe('the log', () => {
     expect(await readLog()).not.toMatch(new RegExp(`\\b${code}\\b|${linkUrl.split('/').at(-1)}|${sessionToken}`));
   });
 
+  it('names the user, the address and the error code of a refused request', async () => {
+    const { api, id: userId } = await createProcessUser();
+
+    await expect(api.listAuditEntries()).rejects.toThrow();
+
+    const expectedEntry = { userId, clientAddress: '127.0.0.1', errorCode: 'role_required' };
+    await expect.poll(() => findLogEntries('request')).toContainEqual(expect.objectContaining(expectedEntry));
+  });
+
+  it('names the user and the request of a sign-in', async () => {
+    const { api, id: userId, email } = await createProcessUser();
+    await api.requestLoginCode(email);
+
+    await api.createSession({ email, code: smtp.readLoginMail(email).code });
+
+    const expectedEntry = { userId, reqId: expect.any(String) };
+    await expect.poll(() => findLogEntries('session created')).toContainEqual(expect.objectContaining(expectedEntry));
+  });
+
   it('has no token of a signed URL', async () => {
     const { api } = await createProcessUser();
     const { mediaUrl } = await postClip(api, await createClip(), { audience: 'only_me' });

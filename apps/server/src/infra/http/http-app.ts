@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import swagger from '@fastify/swagger';
 import { APP_NAME } from '@short-video/contract/app-links';
-import { ApiError } from '@short-video/contract/errors';
+import { ApiError, type ErrorCode } from '@short-video/contract/errors';
 import { MAX_REQUEST_BODY_BYTE_COUNT } from '@short-video/contract/limits';
 import Fastify, {
   type FastifyBaseLogger,
@@ -11,26 +11,41 @@ import Fastify, {
   LogController,
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import type { z } from 'zod';
 import type { Context } from '../../context';
 import type { ServerModule } from '../../server-module';
 import { parseOutput } from '../parse-output';
 import { toApiError } from '../to-api-error';
 import { registerRoute } from './register-route';
+import { consumeAddressQuota } from './request-limits';
 import type { Authenticate } from './route-handler';
+import { createSecurityHeadersHook } from './security-headers';
 
 /** Fits a percent-encoded hashtag of the maximum length. */
 const MAX_PATH_PARAMETER_LENGTH = 1024;
 
-// A development server on a local network has no TLS, and link previews embed media from other origins.
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  crossOriginResourcePolicy: { policy: 'cross-origin' },
-});
+declare module 'fastify' {
+  interface FastifyRequest {
+    errorCode: ErrorCode | undefined;
+  }
+  interface FastifyContextConfig {
+    /** For a route that has its own rate limit, or only that of the reverse proxy. */
+    skipsDefaultRateLimit?: boolean;
+  }
+}
+
+/** Logs the route pattern, because a URL can hold a token. Who read what is not logged, unless it was refused. */
+function logRequest(request: FastifyRequest, { statusCode, elapsedTime }: FastifyReply): void {
+  const { log, method, routeOptions, caller, errorCode } = request;
+  const isSuccessfulRead = (method === 'GET' || method === 'HEAD') && statusCode < 400;
+  const actor = !isSuccessfulRead && { userId: caller?.viewerId, clientAddress: request.ip };
+  const durationMs = Math.round(elapsedTime);
+  log.info({ method, route: routeOptions.url, statusCode, durationMs, errorCode, ...actor }, 'request');
+}
 
 function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const problem = toApiError(error, request.log).toProblem();
+  request.errorCode = problem.code;
   if (problem.data?.retryAfterSec) reply.header('Retry-After', problem.data.retryAfterSec);
   reply.headers({ 'Cache-Control': 'no-store', 'X-Request-Id': request.id });
   reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem));
@@ -52,6 +67,7 @@ export async function createHttpApp(
     frameworkErrors: sendProblem,
   });
   app.decorateRequest('caller', null);
+  app.decorateRequest('errorCode');
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input, { reportInput: true });
     return { value: data, error };
@@ -66,10 +82,13 @@ export async function createHttpApp(
     throw new ApiError('not_found', `no route for method=${request.method} at this path`);
   });
 
-  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
-  // The route pattern is logged instead of the URL, which can hold a token.
-  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'request');
+  app.addHook('onRequest', createSecurityHeadersHook(context.config));
+  app.addHook('onRequest', (request, _reply, done) => {
+    if (request.routeOptions.config.skipsDefaultRateLimit) done();
+    else consumeAddressQuota(context, { scope: 'default', clientAddress: request.ip }).then(() => done(), done);
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    logRequest(request, reply);
     done();
   });
 

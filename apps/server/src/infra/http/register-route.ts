@@ -1,10 +1,11 @@
 import { ApiError } from '@short-video/contract/errors';
-import { MAX_REQUESTS_PER_MINUTE_PER_ADDRESS, MAX_REQUESTS_PER_MINUTE_PER_USER } from '@short-video/contract/limits';
 import type { Route } from '@short-video/contract/route';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { Logger } from 'pino';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Caller } from '../caller';
+import { authenticateWithinQuota, consumeAddressQuota } from './request-limits';
 import type { Authenticate, RouteHandler } from './route-handler';
 
 declare module 'fastify' {
@@ -20,11 +21,9 @@ function assertRole(route: Route, { role }: Caller): void {
   }
 }
 
-function limitRate(context: Context, route: Route, { caller, ip }: FastifyRequest): Promise<void> {
-  const scope = route.maxRequestsPerMinute ? `${route.method} ${route.path}` : 'http';
-  const defaultMaxCount = caller ? MAX_REQUESTS_PER_MINUTE_PER_USER : MAX_REQUESTS_PER_MINUTE_PER_ADDRESS;
-  const maxCount = route.maxRequestsPerMinute ?? defaultMaxCount;
-  return context.rateLimiter.consumeQuota(`${scope}:${caller?.viewerId ?? ip}`, { maxCount, windowSec: 60 });
+/** Fastify refuses an empty body under a Content-Type, which many clients send with every request. */
+function removeUnusedContentType({ headers }: FastifyRequest): void {
+  if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
 }
 
 function createFastifySchema(route: Route): FastifySchema {
@@ -47,16 +46,20 @@ export function registerRoute(
     method: route.method,
     url: route.path,
     schema: createFastifySchema(route),
+    config: { skipsDefaultRateLimit: true },
     // onRequest runs before the body is read, so a refused request costs no parsing.
     onRequest: async (request) => {
-      if (route.access !== 'anonymous') {
-        request.caller = await authenticate(context, request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]);
-        assertRole(route, request.caller);
-      }
-      await limitRate(context, route, request);
+      if (!route.body) removeUnusedContentType(request);
+      const { maxRequestsPerMinute: maxCount } = route;
+      const quota = { scope: maxCount ? `${route.method} ${route.path}` : 'http', clientAddress: request.ip, maxCount };
+      if (route.access === 'anonymous') return consumeAddressQuota(context, quota);
+
+      const sessionToken = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+      request.caller = await authenticateWithinQuota(context, authenticate, { ...quota, sessionToken });
+      assertRole(route, request.caller);
     },
-    handler: async ({ caller, params, query, body }, reply) => {
-      const response = await run(context, { ...caller, params, query, body });
+    handler: async ({ caller, params, query, body, log }, reply) => {
+      const response = await run({ ...context, logger: log as Logger }, { ...caller, params, query, body });
       reply.header('Cache-Control', 'no-store');
       return route.response ? reply.send(response) : reply.code(204).send();
     },

@@ -29,6 +29,7 @@ async function fetchAccessToken({ clientEmail, privateKey, tokenUrl }: FcmCreden
     .sign(privateKey);
   const response = await fetch(tokenUrl, {
     method: 'POST',
+    redirect: 'error',
     body: new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion }),
     signal: AbortSignal.timeout(PROVIDER_TIMEOUT_MS),
   });
@@ -61,6 +62,7 @@ export function createFcmSender(url: string, credentials: FcmCredentials): PushS
     sendPush: async (push) => {
       const response = await fetch(`${url}/v1/projects/${credentials.projectId}/messages:send`, {
         method: 'POST',
+        redirect: 'error',
         headers: { Authorization: `Bearer ${await getAccessToken()}`, 'Content-Type': 'application/json' },
         body: JSON.stringify({ message: createMessage(push) }),
         signal: AbortSignal.timeout(PROVIDER_TIMEOUT_MS),

@@ -11,13 +11,14 @@ import { createFcmSender } from './fcm-sender';
 
 const push = { token: 'abc123', title: 'Maya', body: 'Hello', targetPath: '/chats/1', collapseId: 'id1', ttlSec: 60 };
 
-/** `respond` returns the status and the JSON body of a response, or nothing to close the connection instead. */
+/** `respond` returns the status, JSON body and headers of a response, or nothing to close the connection. */
 async function startProvider(providerServer, respond) {
   const requests = [];
   providerServer.on('request', async (request, response) => {
     requests.push({ path: request.url, headers: request.headers, body: await readText(request) });
-    const [status, body] = respond(request) ?? [];
-    if (status) response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
+    const [status, body, headers] = respond(request) ?? [];
+    if (status)
+      response.writeHead(status, { 'Content-Type': 'application/json', ...headers }).end(JSON.stringify(body));
     else request.stream.session.destroy();
   });
   await once(providerServer.listen(0, '127.0.0.1'), 'listening');
@@ -187,6 +188,14 @@ describe('FCM', () => {
     const { sender } = await startFcm({ sendResponse: [400, { error: { code: 400, details } }] });
 
     expect(await sender.sendPush(push)).toMatchObject({ status: 'rejected' });
+  });
+
+  it('does not follow a redirect with its assertion', async () => {
+    const { sender, requests } = await startFcm({ tokenResponses: [[307, {}, { Location: '/other' }]] });
+
+    await expect(sender.sendPush(push)).rejects.toThrow();
+
+    expect(requests.map(({ path }) => path)).toEqual(['/token']);
   });
 
   it('requests an access token again after a refusal', async () => {

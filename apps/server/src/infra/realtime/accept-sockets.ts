@@ -1,8 +1,10 @@
 import type { Server as HttpServer } from 'node:http';
+import proxyAddr from '@fastify/proxy-addr';
 import { ApiError } from '@short-video/contract/errors';
 import { MAX_EVENT_BYTE_COUNT, MAX_EVENTS_PER_10_SEC_PER_SOCKET } from '@short-video/contract/limits';
 import type { Context } from '../../context';
 import type { ServerModule } from '../../server-module';
+import { authenticateWithinQuota } from '../http/request-limits';
 import type { Authenticate } from '../http/route-handler';
 import { toApiError } from '../to-api-error';
 import type { EventHandler } from './event-handler';
@@ -37,7 +39,10 @@ async function runEventHandler(
     const validPayload = handler.event.payload.parse(payload, { reportInput: true });
     return (await handler.run(context, { ...socket.data, socket, payload: validPayload })) ?? {};
   } catch (error) {
-    return { error: toApiError(error, context.logger.child({ eventName: handler?.event.name })).toProblem() };
+    const logger = context.logger.child({ eventName: handler?.event.name, userId: socket.data.viewerId });
+    const problem = toApiError(error, logger).toProblem();
+    logger.info({ errorCode: problem.code }, 'event refused');
+    return { error: problem };
   }
 }
 
@@ -62,12 +67,18 @@ export function acceptSockets(
   }
 
   io.use((socket, next) => {
-    authenticate(context, socket.handshake.auth.sessionToken).then(
+    const clientAddress = proxyAddr(socket.request, context.config.TRUST_PROXY ?? []);
+    const sessionToken: unknown = socket.handshake.auth.sessionToken;
+    authenticateWithinQuota(context, authenticate, { scope: 'handshake', clientAddress, sessionToken }).then(
       ({ viewerId, sessionId }) => {
         socket.data = { viewerId, sessionId };
         next();
       },
-      (error: unknown) => next(new Error(toApiError(error, logger).code)),
+      (error: unknown) => {
+        const errorCode = toApiError(error, logger).code;
+        logger.info({ errorCode, clientAddress }, 'socket refused');
+        next(new Error(errorCode));
+      },
     );
   });
 

@@ -130,6 +130,17 @@ describe('a second request', () => {
 });
 
 describe('the download URL', () => {
+  it('responds with an attachment that is not cached', async () => {
+    const { downloadUrl } = await createExport(await createUser());
+
+    const { headers } = await fetch(downloadUrl, { method: 'HEAD' });
+
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'cache-control': 'no-store',
+      'content-disposition': 'attachment; filename="my-data.zip"',
+    });
+  });
+
   it('responds with 404 without its token', async () => {
     const { downloadUrl } = await createExport(await createUser());
 

@@ -7,5 +7,8 @@ import { requireOwnExport } from './exports.service';
 export const accountLifecycleModule: ServerModule = {
   routes: accountHandlers,
   jobs: accountJobs,
-  registerRawRoutes: createMediaRoute('exports', requireOwnExport),
+  registerRawRoutes: createMediaRoute('exports', requireOwnExport, {
+    'Cache-Control': 'no-store',
+    'Content-Disposition': 'attachment; filename="my-data.zip"',
+  }),
 };

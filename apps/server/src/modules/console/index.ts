@@ -3,10 +3,6 @@ import fastifyStatic from '@fastify/static';
 import { CONSOLE_DIRECTORY } from '../../paths';
 import type { ServerModule } from '../../server-module';
 
-// Media URLs start with PUBLIC_URL, which need not be the origin at which staff opened the console.
-const CONTENT_SECURITY_POLICY =
-  "default-src 'self'; img-src * data:; media-src *; style-src 'self' 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'";
-
 /** Serves the build of `apps/console`. */
 export const consoleModule: ServerModule = {
   registerRawRoutes: (app) => {
@@ -19,9 +15,7 @@ export const consoleModule: ServerModule = {
     });
     for (const routePath of ['/console', '/console/*']) {
       app.get(routePath, (_request, reply) =>
-        reply
-          .header('Content-Security-Policy', CONTENT_SECURITY_POLICY)
-          .sendFile('index.html', CONSOLE_DIRECTORY, { immutable: false, maxAge: 0 }),
+        reply.sendFile('index.html', CONSOLE_DIRECTORY, { immutable: false, maxAge: 0 }),
       );
     }
   },

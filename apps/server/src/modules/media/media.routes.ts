@@ -15,6 +15,9 @@ type RequireAccess = (
   params: { viewerId: ViewerId; ownerId: string; resourceId: string },
 ) => Promise<unknown>;
 
+/** A shared cache would keep serving a file after its deletion. */
+const DEFAULT_RESPONSE_HEADERS = { 'Cache-Control': 'private, max-age=86400, immutable' };
+
 const paramsSchema = z.object({
   ownerId: idSchema,
   resourceId: idSchema,
@@ -25,22 +28,26 @@ const paramsSchema = z.object({
 export function createMediaRoute(
   collection: MediaCollection,
   requireAccess: RequireAccess,
+  responseHeaders: Record<string, string> = DEFAULT_RESPONSE_HEADERS,
 ): NonNullable<ServerModule['registerRawRoutes']> {
   return (app, context) => {
     const routePath = getMediaPath(`${collection}/:ownerId/:resourceId/:fileName`);
-    app.get<{ Querystring: { token?: unknown } }>(routePath, async (request, reply) => {
-      const params = paramsSchema.safeParse(request.params).data;
-      if (!params) throw new ApiError('not_found', 'path is not a media key');
-      const key = `${getMediaKeyPrefix({ collection, ...params })}/${params.fileName}`;
+    app.get<{ Querystring: { token?: unknown } }>(
+      routePath,
+      { config: { skipsDefaultRateLimit: true } },
+      async (request, reply) => {
+        const params = paramsSchema.safeParse(request.params).data;
+        if (!params) throw new ApiError('not_found', 'path is not a media key');
+        const key = `${getMediaKeyPrefix({ collection, ...params })}/${params.fileName}`;
 
-      const viewerId = verifyUrlToken(context, getMediaPath(key), request.query.token);
-      // A signed URL outlives the session, so the viewer's own account status is checked too.
-      if (viewerId) await requireVisibleUser(context, { viewerId: null, userId: viewerId });
-      await requireAccess(context, { viewerId, ...params });
+        const viewerId = verifyUrlToken(context, getMediaPath(key), request.query.token);
+        // A signed URL outlives the session, so the viewer's own account status is checked too.
+        if (viewerId) await requireVisibleUser(context, { viewerId: null, userId: viewerId });
+        await requireAccess(context, { viewerId, ...params });
 
-      // A shared cache would keep serving a file after its deletion.
-      reply.header('Cache-Control', 'private, max-age=86400, immutable');
-      await context.storage.sendFile(key, request, reply);
-    });
+        reply.headers(responseHeaders);
+        await context.storage.sendFile(key, request, reply);
+      },
+    );
   };
 }

@@ -58,4 +58,6 @@ export const moderationHandlers = [
   ),
 ];
 
-export const registerEvidenceMediaRoute = createMediaRoute('reports', assertEvidenceAccess);
+export const registerEvidenceMediaRoute = createMediaRoute('reports', assertEvidenceAccess, {
+  'Cache-Control': 'no-store',
+});

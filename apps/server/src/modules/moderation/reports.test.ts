@@ -182,6 +182,12 @@ describe('evidence', () => {
     expect(items.map(({ evidence }) => evidence?.text)).toEqual([undefined, undefined, 'After']);
   });
 
+  it('is not cached by the browser', async () => {
+    const { evidence } = await moderator.api.getReportCase((await createReportCase()).caseId);
+
+    expect((await fetch(evidence.videoUrl, { method: 'HEAD' })).headers.get('Cache-Control')).toBe('no-store');
+  });
+
   it('refuses a file without its token', async () => {
     const { evidence } = await moderator.api.getReportCase((await createReportCase()).caseId);
 

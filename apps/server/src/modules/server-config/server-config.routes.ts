@@ -20,7 +20,7 @@ export const serverConfigHandlers = [
 ];
 
 export function registerServerPages(app: FastifyInstance, context: Context): void {
-  app.get('/health', async () => {
+  app.get('/health', { config: { skipsDefaultRateLimit: true } }, async () => {
     await sql`select`.execute(context.db).catch(() => {
       throw new ApiError('service_unavailable', 'the database does not respond');
     });

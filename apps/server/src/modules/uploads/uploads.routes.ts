@@ -34,6 +34,7 @@ export function registerTusRoutes(app: FastifyInstance, context: Context): void 
     // tus also implements GET, which would serve the original file with its GPS tags.
     method: ['HEAD', 'PATCH'],
     url: getUploadPath(':id'),
+    config: { skipsDefaultRateLimit: true },
     handler: async (request, reply) => {
       if (!verifyUrlToken(context, getUploadPath(request.params.id), request.query.token)) {
         throw new ApiError('not_found', 'token is invalid or expired; repeat POST /v1/uploads to renew uploadUrl');
