@@ -1,6 +1,7 @@
 import type { PageQuery } from '@short-video/contract/pagination';
 import { type Insertable, type Selectable, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
 import type { DB } from '../../infra/database/schema.generated';
@@ -24,13 +25,8 @@ export function findStoredTerm({ db }: QueryContext, term: string): Promise<Stor
 }
 
 /** Returns false when the id or the term exists. */
-export async function insertTerm({ db }: QueryContext, values: Insertable<DB['blockedTerms']>): Promise<boolean> {
-  const result = await db
-    .insertInto('blockedTerms')
-    .values(values)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return result.numInsertedOrUpdatedRows === 1n;
+export function insertTerm({ db }: QueryContext, values: Insertable<DB['blockedTerms']>): Promise<boolean> {
+  return insertIfAbsent(db.insertInto('blockedTerms').values(values));
 }
 
 export function deleteStoredTerm({ db }: QueryContext, termId: string): Promise<StoredTerm | undefined> {

@@ -1,16 +1,4 @@
-import { blockedTermRoutes } from '@short-video/contract/blocked-terms';
-import { handleRoute } from '../../infra/http/route-handler';
 import type { ServerModule } from '../../server-module';
-import { createBlockedTerm, deleteBlockedTerm, listBlockedTerms } from './blocked-terms.service';
+import { blockedTermHandlers } from './blocked-terms.routes';
 
-export const blockedTermsModule: ServerModule = {
-  routes: [
-    handleRoute(blockedTermRoutes.listBlockedTerms, (context, { query }) => listBlockedTerms(context, query)),
-    handleRoute(blockedTermRoutes.createBlockedTerm, (context, { viewerId, body }) =>
-      createBlockedTerm(context, { viewerId, body }),
-    ),
-    handleRoute(blockedTermRoutes.deleteBlockedTerm, (context, { viewerId, params }) =>
-      deleteBlockedTerm(context, { viewerId, termId: params.id }),
-    ),
-  ],
-};
+export const blockedTermsModule: ServerModule = { routes: blockedTermHandlers };

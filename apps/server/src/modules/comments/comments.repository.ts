@@ -1,5 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import type { Comments } from '../../infra/database/schema.generated';
 
 export interface CommentParams {
@@ -10,13 +11,8 @@ export interface CommentParams {
 type NewCommentRow = Pick<Selectable<Comments>, 'id' | 'videoId' | 'authorId' | 'parentId' | 'requestHash' | 'text'>;
 
 /** Returns false when the id exists. A trigger updates the counters. */
-export async function insertComment({ db, clock }: QueryContext, comment: NewCommentRow): Promise<boolean> {
-  const result = await db
-    .insertInto('comments')
-    .values({ ...comment, createdAt: clock.now() })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows === 1n;
+export function insertComment({ db, clock }: QueryContext, comment: NewCommentRow): Promise<boolean> {
+  return insertIfAbsent(db.insertInto('comments').values({ ...comment, createdAt: clock.now() }));
 }
 
 /** Applies no access check. */

@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import { fetchPage } from '../../infra/database/pagination';
 import { isVisibleUser } from '../access/access.predicates';
 import { selectUserSummary, type UserSummaryRow } from '../access/access.selections';
@@ -22,17 +23,12 @@ export async function hasFollow({ db }: QueryContext, { followerId, followeeId }
 }
 
 /** Returns false when the row exists. */
-export async function insertFollow(
+export function insertFollow(
   { db, clock }: QueryContext,
   table: FollowTable,
   { followerId, followeeId }: FollowParams,
 ): Promise<boolean> {
-  const result = await db
-    .insertInto(table)
-    .values({ followerId, followeeId, createdAt: clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows === 1n;
+  return insertIfAbsent(db.insertInto(table).values({ followerId, followeeId, createdAt: clock.now() }));
 }
 
 /** Returns false when the row does not exist. */

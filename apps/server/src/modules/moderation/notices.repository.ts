@@ -5,6 +5,8 @@ import type { QueryContext } from '../../infra/database/database';
 import { fetchPage, mapPage } from '../../infra/database/pagination';
 import type { DB } from '../../infra/database/schema.generated';
 
+export type NewNoticeRow = Omit<Insertable<DB['notices']>, 'createdAt'>;
+
 /** For a query that joins `notices` and `reportCases`. */
 export const noticeTargetType = sql<NoticeTargetType | null>`
   coalesce(report_cases.target_type::text, notices.target_type)`.as('targetType');
@@ -58,10 +60,7 @@ export async function getSuspensionNotice(context: QueryContext, userId: string)
   return row && toNotice(row);
 }
 
-export async function insertNotice(
-  { db, clock }: QueryContext,
-  notice: Omit<Insertable<DB['notices']>, 'createdAt'>,
-): Promise<void> {
+export async function insertNotice({ db, clock }: QueryContext, notice: NewNoticeRow): Promise<void> {
   await db
     .insertInto('notices')
     .values({ ...notice, createdAt: clock.now() })

@@ -1,9 +1,9 @@
-import type { ReportReason, ReportTargetType } from '@short-video/contract/moderation';
+import type { NoticeTargetType, ReportReason, ReportTargetType } from '@short-video/contract/moderation';
 import { formatNoticeTitle } from '@short-video/contract/moderation-labels';
 import { createRandomToken } from '../../infra/crypto';
 import type { QueryContext } from '../../infra/database/database';
 import { createNotification } from '../notifications/notifications.service';
-import { insertNotice, insertReporterNotices } from './notices.repository';
+import { insertNotice, insertReporterNotices, type NewNoticeRow } from './notices.repository';
 
 interface AuthorNotice {
   type: 'content_removed' | 'account_suspended';
@@ -33,17 +33,26 @@ export function notifyUser(transaction: QueryContext, recipientId: string, sente
   return createNotification(transaction, { type: 'moderation', actorId: null, recipientId, detail: sentence });
 }
 
-/** Stores a notice that its user can appeal. */
-export async function notifyAuthor(transaction: QueryContext, { targetType, ...notice }: AuthorNotice): Promise<void> {
+async function sendAppealableNotice(
+  transaction: QueryContext,
+  notice: NewNoticeRow,
+  targetType: NoticeTargetType,
+): Promise<void> {
   await insertNotice(transaction, { ...notice, appealToken: createRandomToken() });
   await notifyUser(transaction, notice.userId, formatNoticeTitle({ type: notice.type, targetType }));
 }
 
-/** Stores a notice that its user can appeal, for content that staff have removed without a report. */
-export async function notifyOfRemoval(transaction: QueryContext, removal: UnreportedRemoval): Promise<void> {
-  const notice = { ...removal, type: 'content_removed', reason: 'other' } as const;
-  await insertNotice(transaction, { ...notice, appealToken: createRandomToken() });
-  await notifyUser(transaction, notice.userId, formatNoticeTitle(notice));
+export function notifyAuthor(transaction: QueryContext, { targetType, ...notice }: AuthorNotice): Promise<void> {
+  return sendAppealableNotice(transaction, notice, targetType);
+}
+
+/** For content that staff have removed without a report. */
+export function notifyOfRemoval(transaction: QueryContext, removal: UnreportedRemoval): Promise<void> {
+  return sendAppealableNotice(
+    transaction,
+    { ...removal, type: 'content_removed', reason: 'other' },
+    removal.targetType,
+  );
 }
 
 export async function notifyReporters(transaction: QueryContext, notice: ReporterNotice): Promise<void> {

@@ -1,9 +1,4 @@
-import { errorReportRoutes } from '@short-video/contract/error-reports';
-import { handleRoute } from '../../infra/http/route-handler';
 import type { ServerModule } from '../../server-module';
+import { errorReportHandlers } from './error-reports.routes';
 
-export const operationsModule: ServerModule = {
-  routes: [
-    handleRoute(errorReportRoutes.reportError, ({ logger }, { body }) => logger.warn({ report: body }, 'app error')),
-  ],
-};
+export const operationsModule: ServerModule = { routes: errorReportHandlers };

@@ -1,18 +1,13 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import type { Uploads } from '../../infra/database/schema.generated';
 
 export type UploadRow = Selectable<Uploads>;
 
 /** Returns false when the id exists. */
-export async function insertUpload({ db }: QueryContext, upload: Insertable<Uploads>): Promise<boolean> {
-  const row = await db
-    .insertInto('uploads')
-    .values(upload)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return row !== undefined;
+export function insertUpload({ db }: QueryContext, upload: Insertable<Uploads>): Promise<boolean> {
+  return insertIfAbsent(db.insertInto('uploads').values(upload));
 }
 
 /** Returns undefined unless the upload belongs to `ownerId`. */

@@ -1,4 +1,4 @@
-import { ApiError } from '@short-video/contract/errors';
+import { ApiError, hasErrorCode } from '@short-video/contract/errors';
 import type { Profile, Role, User, UserUpdate } from '@short-video/contract/users';
 import type { Context } from '../../context';
 import { runTransaction } from '../../infra/database/database';
@@ -68,6 +68,10 @@ export async function updateMe(
     await updateUser(transaction, viewerId, { ...profileFields, ...privacy, role, photoKey });
     if (photoKey !== undefined && user.photoKey)
       await enqueueJob(transaction, 'deleteFiles', { keyPrefix: user.photoKey });
+  }).catch(async (error: unknown) => {
+    if (photoKey && hasErrorCode(error, 'handle_taken'))
+      await enqueueJob(context, 'deleteFiles', { keyPrefix: photoKey });
+    throw error;
   });
   return getMe(context, viewerId);
 }

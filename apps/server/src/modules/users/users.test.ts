@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { uploadBytes } from '../../../dev/signed-in-user';
+import { createImage } from '../../../test/factories/clips';
 import { postComment } from '../../../test/factories/comments';
-import { countRows } from '../../../test/factories/server-state';
+import { countRows, waitForJobs } from '../../../test/factories/server-state';
 import { createUser } from '../../../test/factories/users';
 import { createPublishedVideo } from '../../../test/factories/videos';
-import { setUpTestServer } from '../../../test/test-server';
+import { server, setUpTestServer } from '../../../test/test-server';
 
 setUpTestServer();
 
@@ -49,6 +50,16 @@ describe('the photo', () => {
     const [topLeftRed] = await photo.raw().toBuffer();
 
     expect(topLeftRed).toBeGreaterThan(240);
+  });
+
+  it('is deleted when the handle of the same update is taken', async () => {
+    const [user, { handle }] = await Promise.all([createUser(), createUser()]);
+    const photoUploadId = await uploadBytes(user.api, 'image', await createImage());
+
+    await expect(user.api.updateMe({ handle, photoUploadId })).rejects.toMatchObject({ code: 'handle_taken' });
+
+    await waitForJobs();
+    expect(await server.context.storage.listKeys(`avatars/${user.id}`)).toEqual([]);
   });
 
   it('loses its GPS tags', async () => {
