@@ -9,6 +9,7 @@ export interface FakeRooms extends Rooms {
   captures: Set<Capture & { facing: CameraFacing }>;
   playingTones: Set<string>;
   isSpeakerOn: boolean;
+  isCallServiceRunning: boolean;
   /** A test replaces it to refuse the permissions, or to delay the capture. */
   requestPermissions: () => Promise<boolean>;
 }
@@ -44,6 +45,14 @@ export function createFakeRooms({ api, realtime }: Pick<FakeDeviceOptions, 'api'
       rooms.setSpeakerOn(media === 'video');
       return () => rooms.setSpeakerOn(false);
     },
+    startCallService: () => {
+      // Android 14 crashes an app that starts this service without the microphone permission.
+      if (rooms.captures.size === 0) throw new Error('the call service was started without a capture');
+      rooms.isCallServiceRunning = true;
+      return () => {
+        rooms.isCallServiceRunning = false;
+      };
+    },
     setSpeakerOn: (isOn) => {
       rooms.isSpeakerOn = isOn;
     },
@@ -55,6 +64,7 @@ export function createFakeRooms({ api, realtime }: Pick<FakeDeviceOptions, 'api'
     captures: new Set(),
     playingTones: new Set(),
     isSpeakerOn: false,
+    isCallServiceRunning: false,
     requestPermissions: () => Promise.resolve(true),
   };
   return rooms;

@@ -1,4 +1,5 @@
 import { RING_TIMEOUT_MS } from '@short-video/contract/calls';
+import { Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import type { Rooms } from './rooms';
 
@@ -9,6 +10,9 @@ export function createDeviceCallAudio(): Pick<Rooms, 'startAudioSession' | 'setS
   let sessionCount = 0;
   return {
     startAudioSession: (media) => {
+      // On iOS, stopping a ringtone later would deactivate the session, and a running session ignores `media`.
+      InCallManager.stopRingtone();
+      if (sessionCount > 0) InCallManager.stop();
       sessionCount += 1;
       InCallManager.start({ media });
       return () => {
@@ -21,6 +25,11 @@ export function createDeviceCallAudio(): Pick<Rooms, 'startAudioSession' | 'setS
       if (tone === 'ringback') {
         InCallManager.startRingback('_DTMF_');
         return () => InCallManager.stopRingback();
+      }
+      // On iOS, a ringtone replaces the session's category, which would end the microphone of a live stream.
+      if (sessionCount > 0) {
+        Vibration.vibrate(RING_VIBRATION_PATTERN_MS);
+        return () => Vibration.cancel();
       }
       InCallManager.startRingtone('_DEFAULT_', RING_VIBRATION_PATTERN_MS, 'default', RING_TIMEOUT_MS / 1000);
       return () => InCallManager.stopRingtone();

@@ -1,6 +1,7 @@
 import { createRoomClient } from '@short-video/client/rooms/room-client';
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 import type { AppDependencies } from './app-dependencies';
+import { startCallService } from './call-service';
 import { createDeviceCallAudio } from './device-call-audio';
 import { DeviceRoomVideo } from './DeviceRoomVideo';
 import type { Rooms } from './rooms';
@@ -35,6 +36,7 @@ export function createDeviceRooms({ api, realtime }: Pick<AppDependencies, 'api'
       createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
     }),
     startCapture,
+    startCallService,
     VideoView: DeviceRoomVideo,
     ...createDeviceCallAudio(),
   };

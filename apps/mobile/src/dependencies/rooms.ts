@@ -27,6 +27,8 @@ export interface Rooms {
   VideoView: ComponentType<RoomVideoProps>;
   /** Without a headset, `audio` uses the earpiece and `video` the speaker. Returns the function that ends it. */
   startAudioSession: (media: 'audio' | 'video') => () => void;
+  /** Keeps a started capture's microphone on in the background. Call it in the foreground. Returns the function that ends it. */
+  startCallService: () => () => void;
   setSpeakerOn: (isOn: boolean) => void;
   /** Returns the function that stops the tone. */
   playTone: (tone: 'ringtone' | 'ringback') => () => void;

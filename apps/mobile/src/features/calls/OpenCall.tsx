@@ -21,6 +21,7 @@ import { useAudioSession, useTone } from '../rooms/use-room-audio';
 import { useEndCall } from './call-queries';
 import { CallLayout } from './CallLayout';
 import { HangUpButton } from './HangUpButton';
+import { useCallService } from './use-call-service';
 
 const BUTTON_SIZE = 52;
 
@@ -53,6 +54,7 @@ export function OpenCall({ call, hasVideo }: { call: Call; hasVideo: boolean }):
   const [peerStream] = room.remoteStreams;
   const endCall = useEndCall(call.id);
   useAudioSession(hasVideo ? 'video' : 'audio', true);
+  useCallService(localMedia.stream !== null);
   useTone('ringback', !isConnected);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   usePreventRemove(true, () =>

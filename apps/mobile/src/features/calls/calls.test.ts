@@ -144,6 +144,14 @@ describe('a connected call', () => {
     expect(listEnabledKinds()).toEqual(['audio']);
   });
 
+  it('runs the call service in the background', async () => {
+    const { phone } = await openConnectedCall();
+
+    await setAppState('background');
+
+    expect(phone.rooms.isCallServiceRunning).toBe(true);
+  });
+
   it("replaces the peer's video when they turn their camera off", async () => {
     const { phone, call, peerFeed } = await openConnectedCall();
 

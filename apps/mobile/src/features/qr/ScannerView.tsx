@@ -46,5 +46,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
-  frame: { width: '66%', aspectRatio: 1, borderWidth: 3, borderColor: colors.text, borderRadius: radii.lg },
+  frame: {
+    width: '66%',
+    aspectRatio: 1,
+    borderWidth: 3,
+    borderColor: colors.text,
+    borderRadius: radii.lg,
+    // Dims everything outside the frame.
+    boxShadow: `0 0 0 1000px ${colors.scrim}`,
+  },
 });
