@@ -82,7 +82,7 @@ const rules = [
     attempt: (user) => user.api.updateMe({ privacy: { messagePermission: 'everyone' } }),
   },
   {
-    action: 'a message from a stranger',
+    action: 'a message from an unrelated user',
     attempt: (user) => receiveFirstMessage(user, { followsSender: false }),
     teen: 'messaging_refused',
   },

@@ -43,3 +43,13 @@ it('a sign-in on day 29 of a deletion request makes the account active', async (
 
   expect(await attemptSignIn(user)).toMatchObject({ user: { status: 'active' } });
 });
+
+it('staff see the status deleting until the purge', async () => {
+  const { id, handle, api } = await createUser();
+  await api.requestDeletion(handle);
+  advanceClock(29 * DAY_MS);
+
+  const moderator = await createUser({ role: 'moderator' });
+
+  expect(await moderator.api.getManagedUser(id)).toMatchObject({ status: 'deleting' });
+});

@@ -147,9 +147,9 @@ describe('typing', () => {
   });
 
   it('is refused without an accepted conversation', async () => {
-    const [socket, stranger] = [await connectSocket(await createUser()), await createUser()];
+    const [socket, unrelatedUser] = [await connectSocket(await createUser()), await createUser()];
 
-    await expect(socket.sendEvent(messagingEvents.sendTyping, { recipientId: stranger.id })).rejects.toMatchObject({ code: 'invalid_state' });
+    await expect(socket.sendEvent(messagingEvents.sendTyping, { recipientId: unrelatedUser.id })).rejects.toMatchObject({ code: 'invalid_state' });
   });
 });
 

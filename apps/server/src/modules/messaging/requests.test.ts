@@ -72,7 +72,7 @@ describe('a first message', () => {
   it.each([
     ['everyone', 1],
     ['followers', 0],
-  ])('from a stranger with messagePermission=%s gives %i push and badge', async (messagePermission, expectedCount) => {
+  ])('from an unrelated user with messagePermission=%s gives %i push and badge', async (messagePermission, expectedCount) => {
     const { sender, recipient } = await createUsers({ messagePermission });
     const token = await registerPushToken(recipient);
 

@@ -113,10 +113,10 @@ describe('access to a story', () => {
     expect((await viewer.api.listUserStories(author.id)).items).toHaveLength(expectedCount);
   });
 
-  it('hides a story for followers from a stranger', async () => {
-    const [story, stranger] = await Promise.all([createPublishedStory({ audience: 'followers' }), createUser()]);
+  it('hides a story for followers from an unrelated user', async () => {
+    const [story, unrelatedUser] = await Promise.all([createPublishedStory({ audience: 'followers' }), createUser()]);
 
-    await expect(stranger.api.getStory(story.id)).rejects.toMatchObject({ status: 404 });
+    await expect(unrelatedUser.api.getStory(story.id)).rejects.toMatchObject({ status: 404 });
   });
 
   it('responds with 404 to a media URL without its token', async () => {
