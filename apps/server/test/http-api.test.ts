@@ -30,6 +30,16 @@ describe('conventions', () => {
     expect(await sendRequest(null, route)).toMatchObject({ status: 200 });
   });
 
+  it.each([
+    ['POST /v1/uploads', { mediaType: 'image', byteCount: 10 }],
+    ['POST /v1/coin-purchases', { packCoins: 100 }],
+  ])('%s responds with 409 to the id of another user', async (route, fields) => {
+    const body = { id: randomUUID(), ...fields };
+    await fetchJson(author, route, body);
+
+    expect(await sendRequest(viewer, route, body)).toMatchObject({ status: 409 });
+  });
+
   it('an error is a problem document with a code', async () => {
     expect(await sendRequest(null, 'GET /v1/me')).toMatchObject({
       contentType: expect.stringContaining('application/problem+json'),
@@ -87,6 +97,13 @@ describe('accounts', () => {
 
     expect(await fetchJson(viewer, 'PATCH /v1/me', changes)).toMatchObject(changes);
   });
+
+  it.each([{ birthDate: '1980-01-01' }, { role: 'admin' }, { verified: true }])(
+    'PATCH /v1/me ignores %j',
+    async (changes) => {
+      expect(await fetchJson(viewer, 'PATCH /v1/me', changes)).not.toMatchObject(changes);
+    },
+  );
 
   it('POST /v1/me/deletion responds with 204', async () => {
     const user = await signUp();

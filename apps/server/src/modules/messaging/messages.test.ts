@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { MAX_EVENT_BYTE_COUNT, MAX_EVENTS_PER_10_SEC_PER_SOCKET } from '@short-video/contract/limits';
 import { MAX_MESSAGE_LENGTH, messagingEvents } from '@short-video/contract/messaging';
 import { describe, expect, it } from 'vitest';
-import { createChatPair, createSecondDevice, listHistory, listPushes, recordEvents, registerPushToken, sendText } from '../../../test/factories/messaging';
+import {
+  createChatPair,
+  createSecondDevice,
+  listHistory,
+  listPushes,
+  recordEvents,
+  registerPushToken,
+  sendText,
+} from '../../../test/factories/messaging';
 import { advanceClock } from '../../../test/factories/server-state';
 import { createUser, insertBlock } from '../../../test/factories/users';
 import { connectSocket, server, setUpTestServer } from '../../../test/test-server';
@@ -17,7 +25,10 @@ function buildPayload(recipient, fields = {}) {
 describe('message:send', () => {
   it.each(['sender', 'recipient'])('reaches another device of the %s', async (role) => {
     const pair = await createChatPair();
-    const events = recordEvents(await connectSocket(await createSecondDevice(pair[role])), messagingEvents.messageReceived);
+    const events = recordEvents(
+      await connectSocket(await createSecondDevice(pair[role])),
+      messagingEvents.messageReceived,
+    );
     const socket = await connectSocket(pair.sender);
 
     const { message } = await socket.sendEvent(messagingEvents.sendMessage, buildPayload(pair.recipient));
@@ -35,7 +46,9 @@ describe('message:send', () => {
     const { message } = await socket.sendEvent(messagingEvents.sendMessage, payload);
 
     expect(await listHistory(sender, recipient)).toEqual([message]);
-    expect(await listPushes(token)).toMatchObject([{ title: 'Sender', body: 'Hello', targetPath: `/chats/${sender.id}` }]);
+    expect(await listPushes(token)).toMatchObject([
+      { title: 'Sender', body: 'Hello', targetPath: `/chats/${sender.id}` },
+    ]);
   });
 
   it('refuses a used id with other content', async () => {
@@ -77,7 +90,11 @@ describe('a bad socket event', () => {
     ['a binary body', 'validation_failed', buildPayload(recipient, { body: Buffer.from('text') })],
     ['a body of whitespace', 'validation_failed', buildPayload(recipient, { body: ' \n\u200b' })],
     ['a NUL character', 'validation_failed', buildPayload(recipient, { body: 'a\0b' })],
-    ['a body past the limit', 'validation_failed', buildPayload(recipient, { body: 'a'.repeat(MAX_MESSAGE_LENGTH + 1) })],
+    [
+      'a body past the limit',
+      'validation_failed',
+      buildPayload(recipient, { body: 'a'.repeat(MAX_MESSAGE_LENGTH + 1) }),
+    ],
     ['the type call_log', 'validation_failed', buildPayload(recipient, { type: 'call_log' })],
     ['an oversized payload', 'payload_too_large', buildPayload(recipient, { body: 'a'.repeat(MAX_EVENT_BYTE_COUNT) })],
     ['an unknown recipient', 'not_found', buildPayload(recipient)],
@@ -87,11 +104,14 @@ describe('a bad socket event', () => {
     await expect(socket.sendEvent(messagingEvents.sendMessage, payload)).rejects.toMatchObject({ code });
   });
 
-  it.each(['message:unknown', 'error', '__proto__', 42])('with the name %s is acknowledged with not_found', async (name) => {
-    const socket = await connectSocket(await createUser());
+  it.each(['message:unknown', 'error', '__proto__', 42])(
+    'with the name %s is acknowledged with not_found',
+    async (name) => {
+      const socket = await connectSocket(await createUser());
 
-    await expect(socket.sendEvent({ name }, {})).rejects.toMatchObject({ code: 'not_found' });
-  });
+      await expect(socket.sendEvent({ name }, {})).rejects.toMatchObject({ code: 'not_found' });
+    },
+  );
 
   it('past the rate limit is acknowledged with rate_limited', async () => {
     const socket = await connectSocket(await createUser());
@@ -149,7 +169,9 @@ describe('typing', () => {
   it('is refused without an accepted conversation', async () => {
     const [socket, unrelatedUser] = [await connectSocket(await createUser()), await createUser()];
 
-    await expect(socket.sendEvent(messagingEvents.sendTyping, { recipientId: unrelatedUser.id })).rejects.toMatchObject({ code: 'invalid_state' });
+    await expect(socket.sendEvent(messagingEvents.sendTyping, { recipientId: unrelatedUser.id })).rejects.toMatchObject(
+      { code: 'invalid_state' },
+    );
   });
 });
 
@@ -233,4 +255,11 @@ it.each([
   await appendCallLog(server.context, callLog);
 
   expect((await recipient.api.listConversations()).items).toMatchObject([{ preview, unreadCount }]);
+});
+
+it('withholds an unreported conversation from a moderator', async () => {
+  const { conversationId } = await createChatPair();
+  const moderator = await createUser({ role: 'moderator' });
+
+  await expect(moderator.api.listMessages(conversationId)).rejects.toMatchObject({ code: 'not_found' });
 });
