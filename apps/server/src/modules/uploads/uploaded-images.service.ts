@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import type { Size } from '@short-video/contract/edit-spec';
 import { ApiError } from '@short-video/contract/errors';
 import { MAX_IMAGE_PIXEL_COUNT } from '@short-video/contract/uploads';
@@ -10,7 +12,15 @@ import { runInTemporaryDirectory } from '../../infra/temporary-directory';
 import { createMediaKey, type MediaLocation } from '../media/media-keys';
 import { openUpload, type UploadParams } from './uploads.service';
 
-const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+const SIGNATURE_BYTE_COUNT = 12;
+/** The first bytes of each supported format, in hexadecimal. */
+const SIGNATURE_PATTERNS = {
+  jpeg: /^ffd8ff/,
+  png: /^89504e470d0a1a0a/,
+  webp: /^52494646.{8}57454250/,
+  gif: /^47494638/,
+  heif: /^0000.{4}66747970/,
+};
 
 export interface StoredImage {
   key: string;
@@ -18,12 +28,18 @@ export interface StoredImage {
   height: number;
 }
 
+/** Keeps uploads away from the other parsers of libvips, such as those for SVG and TIFF. */
+async function hasSupportedSignature(localPath: string): Promise<boolean> {
+  const signature = (await buffer(createReadStream(localPath, { end: SIGNATURE_BYTE_COUNT - 1 }))).toString('hex');
+  return Object.values(SIGNATURE_PATTERNS).some((pattern) => pattern.test(signature));
+}
+
 async function openImage(localPath: string, label: string): Promise<{ image: Sharp; size: Size }> {
   // Loaded on first use: libvips adds about 25 MiB to the resident set.
   const { default: sharp } = await import('sharp');
   const image = sharp(localPath, { limitInputPixels: false, failOn: 'truncated' });
-  const metadata = await image.metadata().catch(() => undefined);
-  if (!metadata || !SUPPORTED_FORMATS.includes(metadata.format)) {
+  const metadata = (await hasSupportedSignature(localPath)) && (await image.metadata().catch(() => undefined));
+  if (!metadata) {
     throw new ApiError('format_unsupported', `${label} is not a JPEG, PNG, WebP, GIF or AVIF image`);
   }
   if (metadata.compression === 'hevc') throw new ApiError('heic_unsupported', `${label} is HEIC; convert it to JPEG`);

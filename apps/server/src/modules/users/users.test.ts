@@ -62,6 +62,25 @@ describe('the photo', () => {
     expect(await server.context.storage.listKeys(`avatars/${user.id}`)).toEqual([]);
   });
 
+  async function setPhoto(bytes: Uint8Array) {
+    const { api } = await createUser();
+    return api.updateMe({ photoUploadId: await uploadBytes(api, 'image', bytes) });
+  }
+
+  it.each(['png', 'webp', 'gif', 'avif'] as const)('can be a %s file', async (format) => {
+    const bytes = await sharp({ create: { width: 16, height: 16, channels: 3, background: 'red' } })
+      .toFormat(format)
+      .toBuffer();
+
+    expect(await setPhoto(bytes)).toMatchObject({ photoUrl: expect.any(String) });
+  });
+
+  it('cannot be an SVG file', async () => {
+    const bytes = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="16" height="16"/>');
+
+    await expect(setPhoto(bytes)).rejects.toMatchObject({ code: 'format_unsupported' });
+  });
+
   it('loses its GPS tags', async () => {
     const photo = await uploadTaggedPhoto();
 
