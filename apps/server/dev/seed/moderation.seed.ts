@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ReportReason, ReportTarget } from '@short-video/contract/moderation';
 import { findOpenCase } from '../../src/modules/moderation/cases.repository';
-import { listNotices } from '../../src/modules/moderation/notices.repository';
+import { listNotices } from '../../src/modules/notices/notices.repository';
 import { type SignedInUser, signUpUser } from '../signed-in-user';
 import type { DemoData } from './demo-data';
 

@@ -1,7 +1,7 @@
 import type { Credentials, SignInResult } from '@short-video/contract/auth';
 import { ApiError } from '@short-video/contract/errors';
 import type { Context } from '../../context';
-import { getSuspensionNotice } from '../moderation/notices.repository';
+import { getSuspensionNotice } from '../notices/notices.repository';
 import { getAccountStatus } from '../users/users.mappers';
 import { findUserByEmail, updateUser } from '../users/users.repository';
 import { redeemCode, redeemLoginLink } from './login-codes.service';

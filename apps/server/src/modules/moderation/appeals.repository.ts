@@ -7,7 +7,7 @@ import { fetchPage } from '../../infra/database/pagination';
 import type { Appeals } from '../../infra/database/schema.generated';
 import { selectUserSummary } from '../access/access.selections';
 import type { StoredEvidence } from './evidence';
-import { noticeTargetType } from './notices.repository';
+import { noticeTargetType } from '../notices/notices.repository';
 
 export type AppealRow = InferResult<ReturnType<typeof selectAppeals>>[number];
 

@@ -20,8 +20,8 @@ import {
   storeDecision,
 } from './appeals.repository';
 import { toEvidence } from './evidence';
-import { getSuspensionNotice } from './notices.repository';
-import { notifyUser } from './notices.service';
+import { getSuspensionNotice } from '../notices/notices.repository';
+import { notifyUser } from '../notices/notices.service';
 import { setContentRemoved } from './resolutions.service';
 import { assertMayReview, type StaffCaller } from './staff-policy';
 import { restoreUser } from './suspensions.service';

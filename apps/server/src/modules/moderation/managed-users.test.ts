@@ -7,7 +7,7 @@ import { createAnonymousApi, createTeen, createUser } from '../../../test/factor
 import { createPublishedVideo } from '../../../test/factories/videos';
 import { connectSocket, server, setUpTestServer } from '../../../test/test-server';
 import { DAY_MS } from '../../infra/clock';
-import { getSuspensionNotice } from './notices.repository';
+import { getSuspensionNotice } from '../notices/notices.repository';
 
 const INDEFINITE = { reason: 'spam', durationDays: null } as const;
 let moderator;

@@ -6,7 +6,7 @@ import { createMediaRoute } from '../media/media.routes';
 import { createAppeal, decideAppeal, listAppeals } from './appeals.service';
 import { assertEvidenceAccess, getReportCase, listCaseReports, listReportCases } from './cases.service';
 import { correctBirthDate, getManagedUser, listManagedUsers, setUserRole } from './managed-users.service';
-import { listNotices } from './notices.repository';
+import { listNotices } from '../notices/notices.repository';
 import { getOverview } from './overview.repository';
 import { createReport } from './reports.service';
 import { resolveReportCase } from './resolutions.service';

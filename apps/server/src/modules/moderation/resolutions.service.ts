@@ -9,7 +9,7 @@ import { revokeUserAccess } from '../account-lifecycle/revocation.service';
 import { endStream } from '../live/live-streams.service';
 import { syncVideoTopics } from '../ranking/ranking.service';
 import { type CaseRow, lockTarget, requireCase, updateCase } from './cases.repository';
-import { notifyAuthor, notifyReporters } from './notices.service';
+import { notifyAuthor, notifyReporters } from '../notices/notices.service';
 import { assertMayReview, type StaffCaller } from './staff-policy';
 import { applySuspension } from './suspensions.service';
 import { updateContentVisibility } from './targets.repository';

@@ -8,7 +8,7 @@ import { recordStaffAction } from '../audit/audit.repository';
 import { getAccountStatus } from '../users/users.mappers';
 import { updateUser, type UserRow } from '../users/users.repository';
 import { lockUser } from './managed-users.repository';
-import { notifyAuthor } from './notices.service';
+import { notifyAuthor } from '../notices/notices.service';
 import { assertMayManage, type StaffCaller } from './staff-policy';
 
 /** A repeated request asks for a slightly later end, and must change nothing. */

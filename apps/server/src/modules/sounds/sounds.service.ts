@@ -9,7 +9,7 @@ import { runInTemporaryDirectory } from '../../infra/temporary-directory';
 import { recordStaffAction } from '../audit/audit.repository';
 import { assertAllowedText } from '../blocked-terms/blocked-terms.service';
 import { getMediaKeyPrefix, type MediaLocation } from '../media/media-keys';
-import { notifyOfRemoval } from '../moderation/notices.service';
+import { notifyOfRemoval } from '../notices/notices.service';
 import { getSoundTopic } from '../ranking/topics';
 import { storeAudio } from '../uploads/uploaded-audio.service';
 import { openAudioUpload } from '../uploads/uploaded-media.service';
