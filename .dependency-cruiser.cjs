@@ -26,6 +26,7 @@ const MODULE_ORDER = [
   'follows',
   'users',
   'rooms',
+  'notices',
   'notifications',
   'ledger',
   'uploads',
