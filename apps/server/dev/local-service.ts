@@ -36,7 +36,7 @@ export async function startLocalService(
   let isRunning = false;
   let output = '';
 
-  async function start(): Promise<void> {
+  async function startProcess(): Promise<void> {
     const currentProcess = execa(command, commandArguments, {
       ...options,
       all: true,
@@ -61,15 +61,15 @@ export async function startLocalService(
         await sleep(POLL_INTERVAL_MS);
       }
     }
-    await stop('SIGKILL');
+    await stopProcess('SIGKILL');
     throw new Error(`command=${command} did not start. Is it installed and on PATH?\n${output}`);
   }
 
-  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | undefined> {
+  async function stopProcess(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | undefined> {
     if (isRunning && subprocess?.pid) process.kill(-subprocess.pid, signal);
     return (await subprocess)?.exitCode;
   }
 
-  await start();
-  return { start, stop, isRunning: () => isRunning, getOutput: () => output };
+  await startProcess();
+  return { start: startProcess, stop: stopProcess, isRunning: () => isRunning, getOutput: () => output };
 }

@@ -12,11 +12,12 @@ export async function sendRequest(caller, route: string, body?: object) {
   const [method, path] = route.split(' ');
   const headers = {
     ...(caller && { Authorization: `Bearer ${caller.sessionToken}` }),
-    ...(body && { 'Content-Type': 'application/json' }),
+    // Many HTTP clients send this header without a body too.
+    'Content-Type': 'application/json',
   };
   const response = await fetch(server.url + path, { method, headers, body: JSON.stringify(body) });
   const text = await response.text();
-  return { status: response.status, contentType: response.headers.get('Content-Type'), body: text && JSON.parse(text) };
+  return { status: response.status, headers: Object.fromEntries(response.headers), body: text && JSON.parse(text) };
 }
 
 export async function fetchJson(caller, route: string, body?: object) {

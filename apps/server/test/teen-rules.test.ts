@@ -53,12 +53,12 @@ async function createRemovedFollower(user) {
   return follower;
 }
 
-async function becomeGuest(user, state: 'requested' | 'invited') {
+async function becomeGuest(user, state: 'requested' | 'accepted') {
   const host = await createUser();
   const stream = await createLiveStream({ host });
   const { leaveRoom } = await joinRoomAs(user, stream.id);
-  const caller = state === 'invited' ? host : user;
-  await caller.api.setGuestState(stream.id, user.id, state).finally(leaveRoom);
+  if (state === 'accepted') await host.api.setGuestState(stream.id, user.id, 'invited');
+  await user.api.setGuestState(stream.id, user.id, state).finally(leaveRoom);
 }
 
 async function subscribeToCreator(user) {
@@ -71,7 +71,7 @@ async function subscribeToCreator(user) {
 const rules = [
   { action: 'going live', attempt: (user) => createLiveStream({ host: user }) },
   { action: 'asking to co-host', attempt: (user) => becomeGuest(user, 'requested') },
-  { action: 'being invited to co-host', attempt: (user) => becomeGuest(user, 'invited'), teen: 'guest_unavailable' },
+  { action: 'accepting an invitation to co-host', attempt: (user) => becomeGuest(user, 'accepted') },
   { action: 'posting with a location', attempt: postWithLocation },
   {
     action: 'adding a location',

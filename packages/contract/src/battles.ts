@@ -38,7 +38,7 @@ export const battleRoutes = {
     response: battleSchema,
     maxRequestsPerMinute: MAX_INVITATIONS_PER_MINUTE,
   }),
-  acceptBattle: defineRoute({ method: 'POST', path: '/v1/battles/:id/acceptance', ...battleRoute }),
+  acceptBattle: defineRoute({ method: 'POST', path: '/v1/battles/:id/accept', ...battleRoute }),
   /** Declines or withdraws an invitation, or ends an active battle at its current score. */
   endBattle: defineRoute({ method: 'POST', path: '/v1/battles/:id/end', ...battleRoute }),
 };

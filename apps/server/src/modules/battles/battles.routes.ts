@@ -3,9 +3,7 @@ import { handleRoute } from '../../infra/http/route-handler';
 import { acceptBattle, endBattle, inviteToBattle } from './battles.service';
 
 export const battleHandlers = [
-  handleRoute(battleRoutes.inviteToBattle, (context, { viewerId, body }) =>
-    inviteToBattle(context, { viewerId, body }),
-  ),
+  handleRoute(battleRoutes.inviteToBattle, inviteToBattle),
   handleRoute(battleRoutes.acceptBattle, (context, { viewerId, params }) =>
     acceptBattle(context, { viewerId, battleId: params.id }),
   ),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { BATTLE_DURATION_SEC, BATTLE_INVITATION_LIFETIME_SEC, battleUpdateEvent } from '@short-video/contract/battles';
+import { BATTLE_INVITATION_LIFETIME_SEC, battleUpdateEvent } from '@short-video/contract/battles';
 import { roomServerEvents } from '@short-video/contract/rooms';
 import { describe, expect, it } from 'vitest';
 import { recordEvents } from '../../../test/factories/messaging';
@@ -11,6 +11,8 @@ import { setUpTestServer } from '../../../test/test-server';
 
 // Without a worker, no delayed job of an earlier test ends a stream after a test has advanced the clock.
 setUpTestServer({ environment: { PROCESS_ROLES: 'api' } });
+
+const BATTLE_DURATION_MS = 300_000;
 
 function inviteHost(side, opponentSide) {
   return side.host.api.inviteToBattle({ id: randomUUID(), opponentStreamId: opponentSide.streamId });
@@ -101,6 +103,15 @@ describe('a battle', () => {
     await expect(viewer.subscribeToFeed(sideB.feedId)).rejects.toMatchObject({ code: 'not_found' });
   });
 
+  it('still scores a gift in its fifth minute', async () => {
+    const { sideA, giftSide, expectUpdate } = await startBattle();
+    advanceClock(BATTLE_DURATION_MS - 30_000);
+
+    await giftSide(sideA, 'rose');
+
+    await expectUpdate({ status: 'active', scoreA: 2 });
+  });
+
   it('scores the full cost of each gift', async () => {
     const { sideA, sideB, giftSide, expectUpdate } = await startBattle();
 
@@ -117,7 +128,7 @@ describe('a battle', () => {
     const { sideA, sideB, giftSide, expectUpdate } = await startBattle();
     await Promise.all([giftSide(sideA, giftIds[0]), giftSide(sideB, giftIds[1])]);
 
-    advanceClock(BATTLE_DURATION_SEC * 1000);
+    advanceClock(BATTLE_DURATION_MS);
     await runJob('endOverdueBattles');
 
     await expectUpdate({ status: 'ended', winner });
@@ -125,7 +136,7 @@ describe('a battle', () => {
 
   it('pays a gift after the deadline and does not score it, although the job is late', async () => {
     const { sideA, giftSide } = await startBattle();
-    advanceClock(BATTLE_DURATION_SEC * 1000);
+    advanceClock(BATTLE_DURATION_MS);
 
     await giftSide(sideA, 'coffee');
 
@@ -134,13 +145,13 @@ describe('a battle', () => {
   });
 
   it.each([
-    { cause: 'a host ends their stream', act: ({ sideB }) => sideB.host.api.endLiveStream(sideB.streamId) },
-    { cause: 'one host blocks the other', act: ({ sideA, sideB }) => sideB.host.api.blockUser(sideA.host.id) },
-  ])('ends at the current score when $cause', async ({ act }) => {
+    { cause: 'a host ends their stream', triggerCause: ({ sideB }) => sideB.host.api.endLiveStream(sideB.streamId) },
+    { cause: 'one host blocks the other', triggerCause: ({ sideA, sideB }) => sideB.host.api.blockUser(sideA.host.id) },
+  ])('ends at the current score when $cause', async ({ triggerCause }) => {
     const battle = await startBattle();
     await battle.giftSide(battle.sideB, 'rose');
 
-    await act(battle);
+    await triggerCause(battle);
 
     await battle.expectUpdate({ status: 'ended', scoreB: 2, winner: 'B' });
   });

@@ -4,7 +4,7 @@ import { endCall, getCall } from './calls.service';
 import { answerCall, getIncomingCall, startCall } from './ringing.service';
 
 export const callHandlers = [
-  handleRoute(callRoutes.startCall, (context, { viewerId, body }) => startCall(context, { viewerId, body })),
+  handleRoute(callRoutes.startCall, startCall),
   handleRoute(callRoutes.getCall, (context, { viewerId, params }) => getCall(context, { viewerId, callId: params.id })),
   handleRoute(callRoutes.answerCall, (context, { viewerId, params }) =>
     answerCall(context, { viewerId, callId: params.id }),

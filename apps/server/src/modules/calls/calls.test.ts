@@ -137,12 +137,16 @@ describe('answering', () => {
 
 describe('a ringing call', () => {
   it.each([
-    { cause: 'the callee ends it', status: 'declined', act: ({ callee, call }) => callee.api.endCall(call.id) },
-    { cause: 'the caller ends it', status: 'missed', act: ({ caller, call }) => caller.api.endCall(call.id) },
-  ])('is logged as $status when $cause', async ({ status, act }) => {
+    {
+      cause: 'the callee ends it',
+      status: 'declined',
+      triggerCause: ({ callee, call }) => callee.api.endCall(call.id),
+    },
+    { cause: 'the caller ends it', status: 'missed', triggerCause: ({ caller, call }) => caller.api.endCall(call.id) },
+  ])('is logged as $status when $cause', async ({ status, triggerCause }) => {
     const ringingCall = await createRingingCall();
 
-    await act(ringingCall);
+    await triggerCause(ringingCall);
 
     expect(await findCallLog(ringingCall.call.id)).toMatchObject({ call: { status } });
   });

@@ -29,9 +29,7 @@ export const feedControlHandlers = [
   handleRoute(routes.listMutedTerms, (context, { viewerId }) => listMutedTerms(context, viewerId)),
   handleRoute(routes.muteTerm, (context, { viewerId, params }) => muteTerm(context, viewerId, params.term)),
   handleRoute(routes.unmuteTerm, (context, { viewerId, params }) => deleteMutedTerm(context, viewerId, params.term)),
-  handleRoute(routes.listWatchHistory, (context, { viewerId, query }) =>
-    listWatchHistory(context, { viewerId, query }),
-  ),
+  handleRoute(routes.listWatchHistory, listWatchHistory),
   handleRoute(routes.clearWatchHistory, (context, { viewerId }) => clearWatchHistory(context, viewerId)),
   handleRoute(routes.getScreenTime, (context, { viewerId }) => getScreenTime(context, viewerId)),
   handleRoute(routes.updateScreenTime, (context, { viewerId, body }) => upsertViewingSettings(context, viewerId, body)),

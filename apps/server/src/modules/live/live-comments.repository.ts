@@ -2,6 +2,7 @@ import { ApiError } from '@short-video/contract/errors';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import { type Insertable, type RawBuilder, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import { fetchPage } from '../../infra/database/pagination';
 import type { LiveComments } from '../../infra/database/schema.generated';
 import { isVisibleUser } from '../access/access.predicates';
@@ -42,14 +43,8 @@ export function requireAuthor(
 }
 
 /** Returns false when the id exists. */
-export async function insertLiveComment({ db }: QueryContext, comment: Insertable<LiveComments>): Promise<boolean> {
-  const row = await db
-    .insertInto('liveComments')
-    .values(comment)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return row !== undefined;
+export function insertLiveComment({ db }: QueryContext, comment: Insertable<LiveComments>): Promise<boolean> {
+  return insertIfAbsent(db.insertInto('liveComments').values(comment));
 }
 
 export function getStoredLiveComment({ db }: QueryContext, id: string): Promise<{ id: string; requestHash: string }> {

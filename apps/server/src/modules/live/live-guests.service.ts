@@ -2,7 +2,7 @@ import { ApiError } from '@short-video/contract/errors';
 import { type GuestState, MAX_GUEST_COUNT } from '@short-video/contract/live-viewers';
 import type { Context } from '../../context';
 import { acquireLock, runTransaction } from '../../infra/database/database';
-import { assertAdult, getAgeBand } from '../access/age';
+import { assertAdult } from '../access/age';
 import { emitFeedRemovals } from '../rooms/feed-events';
 import { lockParticipants, updateParticipant } from '../rooms/participants.repository';
 import { closeFeeds } from '../rooms/sfu-handles.service';
@@ -20,17 +20,16 @@ function requireGuestAccess(context: Context, params: LiveViewerParams): Promise
     : requireOwnStream(context, params);
 }
 
+/** A teen can be invited but cannot accept. Refusing the invitation would tell the host the viewer's age band. */
 async function assertEligibleGuest(
   transaction: Context,
   { viewerId, streamId, userId }: LiveViewerParams,
 ): Promise<void> {
-  const user = await getUser(transaction, userId);
-  if (userId === viewerId) assertAdult(transaction, user, 'being a guest');
+  if (userId === viewerId) assertAdult(transaction, await getUser(transaction, userId), 'being a guest');
 
   const [participant] = await lockParticipants(transaction, { roomId: streamId, userId });
-  // One error for both reasons, so that the host is not told a viewer's age band.
-  if (!participant || getAgeBand(transaction, user) === 'teen') {
-    throw new ApiError('guest_unavailable', `userId=${userId} cannot be a guest of streamId=${streamId}`);
+  if (!participant) {
+    throw new ApiError('guest_unavailable', `userId=${userId} is not watching streamId=${streamId}`);
   }
 }
 

@@ -14,7 +14,7 @@ import { findOpenBattle } from '../battles/battles.repository';
 import { endStreamBattle } from '../battles/battles.service';
 import { assertAllowedText } from '../blocked-terms/blocked-terms.service';
 import { listTopSenders } from '../gifts/gifts.repository';
-import { createNotification } from '../notifications/notifications.service';
+import { notifyOfRemoval } from '../moderation/notices.service';
 import { listExpiredParticipants, lockParticipants, type ParticipantRow } from '../rooms/participants.repository';
 import { removeParticipant } from '../rooms/participants.service';
 import { insertRoom } from '../rooms/rooms.repository';
@@ -124,8 +124,13 @@ export async function endStreamAsStaff(
     targetId: streamId,
     detail: reason,
   });
-  const detail = `A moderator ended your live stream: ${reason}`;
-  await createNotification(context, { type: 'moderation', actorId: null, recipientId: stream.hostId, detail });
+  await notifyOfRemoval(context, {
+    userId: stream.hostId,
+    targetType: 'stream',
+    targetId: streamId,
+    contentText: stream.title,
+    note: reason,
+  });
   await endStream(context, streamId);
 }
 

@@ -61,13 +61,13 @@ describe('going live', () => {
   });
 
   it('lists a stream for followers to its followers only', async () => {
-    const [host, follower, stranger] = await Promise.all([createUser(), createUser(), createUser()]);
+    const [host, follower, unrelatedUser] = await Promise.all([createUser(), createUser(), createUser()]);
     await follower.api.followUser(host.id);
 
     const { id } = await createLiveStream({ host, audience: 'followers' });
 
     expect((await follower.api.listLiveStreams()).items.map((stream) => stream.id)).toContain(id);
-    expect((await stranger.api.listLiveStreams()).items.map((stream) => stream.id)).not.toContain(id);
+    expect((await unrelatedUser.api.listLiveStreams()).items.map((stream) => stream.id)).not.toContain(id);
   });
 });
 
@@ -222,8 +222,8 @@ describe('ending a stream', () => {
 
     await moderator.api.endLiveStreamAsStaff(streamId, { reason: 'Spam' });
 
-    expect((await host.api.listNotifications()).items).toMatchObject([
-      { text: 'A moderator ended your live stream: Spam' },
+    expect((await host.api.listNotices()).items).toMatchObject([
+      { targetType: 'stream', note: 'Spam', appealToken: expect.any(String) },
     ]);
   });
 });

@@ -73,8 +73,17 @@ describe('guests', () => {
     });
   });
 
-  it('refuses the invitation of a teen without naming their age', async () => {
+  it('shows the host an invited teen as it does an adult', async () => {
     const { streamId, host, viewer } = await startWithViewer(await createTeen());
+
+    await host.api.setGuestState(streamId, viewer.id, 'invited');
+
+    expect((await host.api.listLiveGuests(streamId)).items).toMatchObject([{ guestState: 'invited' }]);
+  });
+
+  it('refuses the invitation of a viewer who has left', async () => {
+    const { streamId, host, viewer } = await startWithViewer();
+    await viewer.leaveRoom();
 
     await expect(host.api.setGuestState(streamId, viewer.id, 'invited')).rejects.toMatchObject({
       code: 'guest_unavailable',

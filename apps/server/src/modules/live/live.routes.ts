@@ -25,9 +25,7 @@ function toViewerParams({
 }
 
 export const liveHandlers = [
-  handleRoute(liveRoutes.startLiveStream, (context, { viewerId, body }) =>
-    startLiveStream(context, { viewerId, body }),
-  ),
+  handleRoute(liveRoutes.startLiveStream, startLiveStream),
   handleRoute(liveRoutes.listLiveStreams, (context, { viewerId, query }) =>
     listLiveStreams(context, { viewerId, query, isStaff: false }),
   ),

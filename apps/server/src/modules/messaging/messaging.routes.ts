@@ -15,9 +15,7 @@ import { requireVisibleMessage } from './messages.repository';
 import { sendMessage, unsendMessage } from './messages.service';
 
 export const messagingHandlers = [
-  handleRoute(messagingRoutes.listConversations, (context, { viewerId, query }) =>
-    listConversations(context, { viewerId, query }),
-  ),
+  handleRoute(messagingRoutes.listConversations, listConversations),
   handleRoute(messagingRoutes.listMessages, (context, { viewerId, params, query }) =>
     listMessages(context, { viewerId, conversationId: params.id, query }),
   ),

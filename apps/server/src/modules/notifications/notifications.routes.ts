@@ -7,9 +7,7 @@ import { listNotifications } from './notifications.service';
 import { setPresence, setPushToken } from './push.service';
 
 export const notificationHandlers = [
-  handleRoute(notificationRoutes.listNotifications, (context, { viewerId, query }) =>
-    listNotifications(context, { viewerId, query }),
-  ),
+  handleRoute(notificationRoutes.listNotifications, listNotifications),
   handleRoute(notificationRoutes.markNotificationsRead, (context, { viewerId, body }) =>
     markActivityRead(context, viewerId, new Date(body.until)),
   ),

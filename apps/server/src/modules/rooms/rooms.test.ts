@@ -160,22 +160,22 @@ describe('signalling', () => {
 
 describe('the SFU handle of a viewer', () => {
   it.each([
-    { cause: 'their socket closes', act: ({ viewer }) => viewer.realtime.disconnect() },
-    { cause: 'they subscribe again', act: ({ viewer, feedId }) => viewer.subscribeToFeed(feedId) },
-    { cause: 'the host blocks them', act: ({ host, viewer }) => host.api.blockUser(viewer.id) },
-    { cause: 'they block the host', act: ({ host, viewer }) => viewer.api.blockUser(host.id) },
+    { cause: 'their socket closes', triggerCause: ({ viewer }) => viewer.realtime.disconnect() },
+    { cause: 'they subscribe again', triggerCause: ({ viewer, feedId }) => viewer.subscribeToFeed(feedId) },
+    { cause: 'the host blocks them', triggerCause: ({ host, viewer }) => host.api.blockUser(viewer.id) },
+    { cause: 'they block the host', triggerCause: ({ host, viewer }) => viewer.api.blockUser(host.id) },
     {
       cause: 'the host removes them',
-      act: ({ host, viewer, streamId }) => host.api.banLiveViewer(streamId, viewer.id),
+      triggerCause: ({ host, viewer, streamId }) => host.api.banLiveViewer(streamId, viewer.id),
     },
-    { cause: 'the host publishes again', act: ({ host }) => host.publishFeed() },
-    { cause: 'the stream ends', act: ({ host, streamId }) => host.api.endLiveStream(streamId) },
-  ])('is closed when $cause', async ({ act }) => {
+    { cause: 'the host publishes again', triggerCause: ({ host }) => host.publishFeed() },
+    { cause: 'the stream ends', triggerCause: ({ host, streamId }) => host.api.endLiveStream(streamId) },
+  ])('is closed when $cause', async ({ triggerCause }) => {
     const broadcast = await startBroadcast();
     const viewer = await enterRoom(broadcast.streamId);
     const handle = await openSubscription(viewer, broadcast.feedId);
 
-    await act({ ...broadcast, viewer });
+    await triggerCause({ ...broadcast, viewer });
 
     await expectClosedHandle(handle);
   });
