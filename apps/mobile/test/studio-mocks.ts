@@ -9,7 +9,8 @@ const AUDIO_URL = `${SERVER_URL}/anthem.m4a`;
 
 const playSpy = jest.spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'play');
 beforeEach(() => playSpy.mockClear());
-export const findSoundPlayer = () => playSpy.mock.contexts.findLast(({ source }) => source?.uri === AUDIO_URL);
+export const findPlayerByUri = (uri: string) => playSpy.mock.contexts.findLast(({ source }) => source?.uri === uri);
+export const findSoundPlayer = () => findPlayerByUri(AUDIO_URL);
 export const findClipPlayer = () => playSpy.mock.contexts.findLast(({ source }) => source?.uri.startsWith('file:'));
 
 export async function readStoredDraft(phone) {

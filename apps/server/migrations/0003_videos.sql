@@ -1,5 +1,6 @@
 create type media_type as enum ('video', 'image', 'audio');
 create type video_status as enum ('processing', 'published', 'failed');
+create type remix_type as enum ('duet', 'stitch');
 
 create table uploads (
   id uuid primary key,
@@ -24,6 +25,11 @@ create table videos (
   sound_id uuid,
   audience audience not null,
   comments_on boolean not null,
+  duet_on boolean not null default false,
+  stitch_on boolean not null default false,
+  -- Outlives the deletion of the source, so that the remix stays hidden.
+  remix_type remix_type,
+  remix_source_id uuid references videos on delete set null,
   latitude double precision,
   longitude double precision,
   edit_spec jsonb not null,
@@ -38,11 +44,14 @@ create table videos (
   removed_at timestamptz,
   created_at timestamptz not null,
   published_at timestamptz,
+  -- A remix is never a source, so the access policy follows one reference at most.
+  check (remix_type is null or not (duet_on or stitch_on)),
   check ((latitude is null) = (longitude is null)),
   check (status <> 'published' or num_nulls(media_key, cover_key, published_at) = 0)
 );
 create index on videos (author_id, published_at, id);
 create index on videos (published_at, id);
+create index on videos (remix_source_id) where remix_source_id is not null;
 
 -- Apart from videos and video_topics, so that a counter update rewrites none of their index entries.
 create table video_stats (

@@ -10,6 +10,9 @@ export type SpeedFactor = (typeof SPEED_FACTORS)[number];
 export const MAX_OVERLAY_EDGE_PX = 2560;
 /** The sum over all segments of one frame's pixels. A render holds a decoder for each segment in memory. */
 export const MAX_EDIT_PIXEL_COUNT = 100_000_000;
+export const MAX_STITCH_DURATION_SEC = 5;
+/** Two portrait pictures side by side, each of an even width, within 720p. */
+export const DUET_FRAME_SIZE: Size = { width: 808, height: 720 };
 const MAX_LONG_EDGE_PX = 1280;
 const MAX_SHORT_EDGE_PX = 720;
 
@@ -18,6 +21,7 @@ export const editErrorStatuses = {
   overlay_too_large: 422,
   edit_too_large: 422,
   render_failed: 422,
+  remix_unavailable: 422,
 } as const;
 
 const segmentSchema = z.object({
@@ -31,7 +35,7 @@ export type Segment = z.infer<typeof segmentSchema>;
 const trimSchema = z.object({ startSec: z.number().min(0), endSec: z.number().positive() });
 export type Trim = z.infer<typeof trimSchema>;
 
-/** Linear amplitude factors. */
+/** Linear amplitude factors. `music` applies to the Sound, or to the source of a remix. */
 const volumesSchema = z.object({ original: z.number().min(0).max(1), music: z.number().min(0).max(1) });
 export type Volumes = z.infer<typeof volumesSchema>;
 export const DEFAULT_VOLUMES: Volumes = { original: 1, music: 1 };
@@ -51,10 +55,34 @@ export const editSpecSchema = z.object({
   /** The time in the Sound at which the rendered video starts. */
   soundStartSec: z.number().min(0).optional(),
   volumes: volumesSchema.optional(),
-  /** A time in the rendered video. */
+  /** A time in the trimmed segments. */
   coverTimeSec: z.number().min(0).optional(),
 });
-export type EditSpec = z.infer<typeof editSpecSchema>;
+
+export const REMIX_TYPES = ['duet', 'stitch'] as const;
+export type RemixType = (typeof REMIX_TYPES)[number];
+
+// Compared in milliseconds, because 8.3 - 3.3 exceeds 5 in floating point.
+const stitchTrimSchema = trimSchema.refine(
+  ({ startSec, endSec }) => Math.round(1000 * (endSec - startSec)) <= 1000 * MAX_STITCH_DURATION_SEC,
+  `Use ${MAX_STITCH_DURATION_SEC} seconds or fewer`,
+);
+
+/** A duet plays its source on the left of the segments. A stitch plays `sourceTrim` of its source before them. */
+const remixSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('duet'), sourceVideoId: idSchema }),
+  z.object({ type: z.literal('stitch'), sourceVideoId: idSchema, sourceTrim: stitchTrimSchema }),
+]);
+export type Remix = z.infer<typeof remixSchema>;
+
+/** Only a video can be a remix: a story neither credits a source nor is hidden with it. */
+export const videoEditSpecSchema = editSpecSchema
+  .extend({ remix: remixSchema.optional() })
+  .refine(({ remix, soundId }) => !(remix && soundId), {
+    path: ['soundId'],
+    error: 'A duet or stitch can’t have a sound',
+  });
+export type EditSpec = z.infer<typeof videoEditSpecSchema>;
 
 export interface Size {
   width: number;
@@ -64,6 +92,11 @@ export interface Size {
 /** The factor that makes `size` as large as 720p allows, in either orientation. */
 export function getScaleTo720p({ width, height }: Size): number {
   return Math.min(MAX_LONG_EDGE_PX / Math.max(width, height), MAX_SHORT_EDGE_PX / Math.min(width, height));
+}
+
+/** The part of `frame` that the segments are fitted into, as is the source of a remix. */
+export function getPictureSize(frame: Size, remixType: RemixType | undefined): Size {
+  return { width: remixType === 'duet' ? frame.width / 2 : frame.width, height: frame.height };
 }
 
 /** The duration of the joined segments after their speed factors, before the trim. */

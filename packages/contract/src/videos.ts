@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { editSpecSchema } from './edit-spec';
+import { REMIX_TYPES, videoEditSpecSchema } from './edit-spec';
 import { hashtagNameSchema, MAX_HASHTAG_LENGTH, normalizeHashtag } from './hashtags';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import { defineRoute, idParamsSchema, idSchema, timestampSchema } from './route';
@@ -14,12 +14,15 @@ export const captionSchema = createTextSchema(MAX_CAPTION_LENGTH);
 export const geoSchema = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
 export type Geo = z.infer<typeof geoSchema>;
 
+const remixSourceSchema = z.object({ id: z.string(), authorHandle: z.string() });
+export type RemixSource = z.infer<typeof remixSourceSchema>;
+
 export const videoSchema = z.object({
   id: z.string(),
   authorId: z.string(),
   author: userSummarySchema,
   status: z.enum(['processing', 'published', 'failed', 'removed']),
-  /** null until the status is `published`, as is `coverUrl`. */
+  /** null unless the status is `published`, and while `remix.source` is null, as is `coverUrl`. */
   mediaUrl: z.string().nullable(),
   coverUrl: z.string().nullable(),
   durationSec: z.number(),
@@ -32,6 +35,10 @@ export const videoSchema = z.object({
   sound: z.object({ id: z.string(), title: z.string() }).nullable(),
   audience: audienceSchema,
   commentsOn: z.boolean(),
+  duetOn: z.boolean(),
+  stitchOn: z.boolean(),
+  /** `source` is null while the source is unavailable. Only the author of the remix gets the video then. */
+  remix: z.object({ type: z.enum(REMIX_TYPES), source: remixSourceSchema.nullable() }).nullable(),
   /** Returned to the author only. */
   geo: geoSchema.nullable(),
   counts: z.object({
@@ -52,15 +59,18 @@ export const videoPageSchema = createPageSchema(videoSchema);
 const newVideoSchema = z.object({
   id: idSchema,
   caption: captionSchema,
-  editSpec: editSpecSchema,
+  editSpec: videoEditSpecSchema,
   /** Defaults to the author's `privacy.postDefault`. */
   audience: audienceSchema.optional(),
   commentsOn: z.boolean().optional(),
+  /** Defaults to true, as does `stitchOn`. Both are always false for a teen's video and for a remix. */
+  duetOn: z.boolean().optional(),
+  stitchOn: z.boolean().optional(),
   geo: geoSchema.nullish(),
 });
 export type NewVideo = z.infer<typeof newVideoSchema>;
 
-const videoUpdateSchema = newVideoSchema.pick({ caption: true, audience: true, commentsOn: true, geo: true }).partial();
+const videoUpdateSchema = newVideoSchema.omit({ id: true, editSpec: true }).partial();
 export type VideoUpdate = z.infer<typeof videoUpdateSchema>;
 
 export const hashtagSchema = z.object({ name: z.string(), videoCount: z.number() });

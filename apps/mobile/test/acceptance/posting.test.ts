@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { pressControl, relaunchApp, setConnected } from '../app-driver';
 import { importClip } from '../post-driver';
 import { callFactory, createUser, openAppAs } from '../real-server';
@@ -74,6 +74,15 @@ describe('posting', () => {
     await importClip(phone, bytes ?? (await callFactory('createClip')), 'Hello');
     return { author, phone };
   }
+
+  it('publishes a video with duets turned off', async () => {
+    const { author } = await prepareDraft();
+
+    await fireEvent(screen.getByLabelText('Allow Duet'), 'valueChange', false);
+    await pressControl('Post');
+
+    expect(await listPostedVideos(author)).toMatchObject([{ duetOn: false, stitchOn: true }]);
+  });
 
   it('queues a post while offline', async () => {
     const { author, phone } = await prepareDraft();

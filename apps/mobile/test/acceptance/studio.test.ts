@@ -83,6 +83,27 @@ describe('the studio', () => {
     ]);
   });
 
+  it('publishes a duet with its source on the left and the recording on the right', async () => {
+    const [sourceAuthor, author] = [await createUser(), await createUser()];
+    const createColorClip = (color) => callFactory('createColorBars', { colors: [color], durationSec: 1 });
+    const uploadId = await uploadBytes(sourceAuthor, 'video', await createColorClip('red'));
+    const source = await callFactory('publishEdit', sourceAuthor, { segments: [{ uploadId, speedFactor: 1 }] });
+    const phone = await openAppAs(author, `/sheets/share?videoId=${source.id}`);
+    phone.camera.nextCapture = { bytes: await createColorClip('blue'), durationSec: 1 };
+
+    // The recording ends with the source, which opens the editor.
+    for (const name of ['Duet', 'Record', 'Next', 'Post']) await pressControl(name);
+    await screen.findByText('Your video is posted');
+
+    const [duet] = (await author.api.listUserVideos(author.id)).items;
+    const centers = [0.25, 0.75].map((x) => [x * duet.width, duet.height / 2]);
+    const [high, low] = [expect.closeTo(255, -1), expect.closeTo(0, -1)];
+    expect(await callFactory('readPixels', duet.mediaUrl, centers)).toEqual([
+      [high, low, low],
+      [low, low, high],
+    ]);
+  });
+
   it('keeps the draft when its Sound has been withdrawn', async () => {
     const musician = await createUser();
     const uploadId = await uploadBytes(musician, 'audio', await callFactory('createClip'));

@@ -1,1 +1,1 @@
-export { CameraScreen as default } from '../../features/studio/camera/CameraScreen';
+export { CreateScreen as default } from '../../features/studio/CreateScreen';

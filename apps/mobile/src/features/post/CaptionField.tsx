@@ -2,9 +2,10 @@ import { findHashtags } from '@short-video/contract/hashtags';
 import { captionSchema, MAX_CAPTION_LENGTH } from '@short-video/contract/videos';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { useDebouncedValue } from '../../hooks/use-debounced-value';
+import { Carousel } from '../../ui/Carousel';
 import { Chip } from '../../ui/Chip';
 import { TextField } from '../../ui/TextField';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/theme';
@@ -53,12 +54,7 @@ export function CaptionField({
         error={captionSchema.safeParse(caption).error?.issues[0]?.message}
       />
       <MentionSuggestions text={caption} caretIndex={textBeforeCursor.length} onChangeText={onChange} />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <Carousel contentContainerStyle={styles.chips}>
         {openHashtag ? (
           suggestions?.items.map(({ name }) => (
             <Chip
@@ -73,12 +69,12 @@ export function CaptionField({
             onPress={() => replaceTextBeforeCursor(`${textBeforeCursor.trimEnd()} #`.trimStart())}
           />
         )}
-      </ScrollView>
+      </Carousel>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  chips: { minHeight: MIN_TARGET_SIZE, gap: spacing.sm },
+  chips: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 0 },
 });

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsScreenVisible } from '../../hooks/use-is-screen-visible';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { StudioSlider } from '../studio/editor/PanelControls';
@@ -20,10 +21,11 @@ export function CoverPicker({
   const { coverTimeSec = 0 } = draft.editState;
   const { startSec, endSec } = getTrim(draft);
   const [shownTimeSec, setShownTimeSec] = useState(coverTimeSec);
+  const isVisible = useIsScreenVisible();
   return (
     <View style={styles.picker}>
       <DraftFrame draft={draft} bounds={PREVIEW_SIZE}>
-        {(size) => <EditPlayer draft={draft} size={size} stillTimeSec={startSec + shownTimeSec} />}
+        {(size) => isVisible && <EditPlayer draft={draft} size={size} stillTimeSec={startSec + shownTimeSec} />}
       </DraftFrame>
       <View style={styles.controls}>
         <Text variant="label">Cover</Text>

@@ -1,3 +1,4 @@
+import { getPictureSize } from '@short-video/contract/edit-spec';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../ui/format';
@@ -18,7 +19,7 @@ export function DraftThumbnail({ draft }: { draft: Draft }): ReactNode {
     <View>
       <DraftFrame draft={draft} bounds={THUMBNAIL_SIZE}>
         {(size) => (
-          <FilteredView filter={filter} style={size}>
+          <FilteredView filter={filter} style={[styles.picture, getPictureSize(size, draft.remix?.type)]}>
             <Thumbnail segments={draft.segments} timeSec={startSec + coverTimeSec} />
           </FilteredView>
         )}
@@ -31,6 +32,7 @@ export function DraftThumbnail({ draft }: { draft: Draft }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  picture: { alignSelf: 'flex-end' },
   duration: {
     position: 'absolute',
     right: spacing.xs,

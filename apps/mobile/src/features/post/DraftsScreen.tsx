@@ -44,8 +44,8 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
           <PostProgress draft={draft} />
         ) : (
           <View style={styles.buttons}>
-            {draft.status === 'failed' && <Button label="Retry" onPress={() => queueDraft.mutate(draft)} />}
-            <Button label="Edit" variant="secondary" onPress={() => reopenDraft(draft.id)} />
+            {draft.status === 'failed' && <Button label="Retry" isCompact onPress={() => queueDraft.mutate(draft)} />}
+            <Button label="Edit" isCompact variant="secondary" onPress={() => reopenDraft(draft.id)} />
           </View>
         )}
       </View>

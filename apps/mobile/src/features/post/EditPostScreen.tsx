@@ -37,6 +37,7 @@ export function EditPostScreen(): ReactNode {
         {(video) => (
           <PostSettingsFields
             settings={{ ...video, ...changes }}
+            isRemix={video.remix !== null}
             onChange={(newChanges) => setChanges((previousChanges) => ({ ...previousChanges, ...newChanges }))}
           />
         )}

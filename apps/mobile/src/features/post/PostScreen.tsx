@@ -46,6 +46,7 @@ export function PostScreen(): ReactNode {
       />
       <PostSettingsFields
         settings={draft}
+        isRemix={draft.remix !== undefined}
         onChange={(changes) => void store.updateDraft(draftId, changes).catch(showSaveError)}
       />
     </FormScreen>

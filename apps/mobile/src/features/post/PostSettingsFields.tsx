@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useMe } from '../../session/MeProvider';
 import { showPermissionAlert } from '../../ui/confirm-action';
 import { RadioGroup, SectionHeader, SwitchRow } from '../../ui/ListRow';
+import { REMIX_OPTIONS } from '../studio/remix/remix-options';
 import { useMonetization } from '../wallet/use-monetization';
 import { AUDIENCE_OPTIONS } from './audience-options';
 import { CaptionField } from './CaptionField';
@@ -13,9 +14,11 @@ const SUBSCRIBERS_OPTION = { value: 'subscribers', label: 'Subscribers', icon: '
 
 export function PostSettingsFields({
   settings,
+  isRemix,
   onChange,
 }: {
   settings: PostSettings;
+  isRemix: boolean;
   onChange: (changes: Partial<PostSettings>) => void;
 }): ReactNode {
   const isAdult = useMe().ageBand === 'adult';
@@ -44,6 +47,17 @@ export function PostSettingsFields({
         isOn={settings.commentsOn}
         onChange={(commentsOn) => onChange({ commentsOn })}
       />
+      {isAdult &&
+        !isRemix &&
+        Object.values(REMIX_OPTIONS).map(({ label, icon, setting }) => (
+          <SwitchRow
+            key={setting}
+            icon={icon}
+            label={`Allow ${label}`}
+            isOn={settings[setting] ?? true}
+            onChange={(isOn) => onChange({ [setting]: isOn })}
+          />
+        ))}
       {isAdult && (
         <SwitchRow
           icon="location-outline"

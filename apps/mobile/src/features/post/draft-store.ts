@@ -38,7 +38,7 @@ export class DraftStore {
   }
 
   /** Returns the id of an empty draft. It is stored with its first segment. */
-  createDraft(fields: Pick<Draft, 'mode' | 'audience' | 'caption'>): string {
+  createDraft(fields: Pick<Draft, 'mode' | 'audience' | 'caption' | 'remix'>): string {
     const id = randomUUID();
     this.state.drafts[id] = ref<Draft>({
       ...fields,

@@ -1,4 +1,4 @@
-import type { Size, SpeedFactor } from '@short-video/contract/edit-spec';
+import type { RemixType, Size, SpeedFactor, Trim } from '@short-video/contract/edit-spec';
 import type { Audience } from '@short-video/contract/users';
 import type { Geo } from '@short-video/contract/videos';
 import type { EditState } from '../studio/edit-state';
@@ -19,10 +19,21 @@ export interface DraftSegment extends DraftFile, Size {
   speedFactor: SpeedFactor;
 }
 
+export interface DraftRemix {
+  type: RemixType;
+  sourceVideoId: string;
+  authorHandle: string;
+  /** For a duet, the whole source. */
+  sourceTrim: Trim;
+}
+
 export interface PostSettings {
   caption: string;
   audience: Audience;
   commentsOn: boolean;
+  /** Undefined leaves the default to the server, as for `stitchOn`. */
+  duetOn?: boolean;
+  stitchOn?: boolean;
   geo: Geo | null;
 }
 
@@ -34,6 +45,7 @@ export interface Draft extends PostSettings {
   /** The id of the video or story that the draft becomes. It makes a repeated post request idempotent. */
   postId: string;
   segments: DraftSegment[];
+  remix?: DraftRemix;
   editState: EditState;
   /** The exported text, stickers and drawing. Each change of `editState` resets it. */
   overlayFile: DraftFile | null;

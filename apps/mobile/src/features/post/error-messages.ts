@@ -14,5 +14,6 @@ export const postErrorMessages = {
   trim_out_of_range: 'That trim is longer than your clip.',
   overlay_too_large: 'Your text, stickers and drawing are too large to add.',
   edit_too_large: 'That’s too many high-resolution clips for one video. Remove a few.',
+  remix_unavailable: 'The original video is no longer available for a duet or stitch.',
   render_failed: 'We couldn’t process that video.',
 };

@@ -60,10 +60,10 @@ describe('the Post screen', () => {
     expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
   });
 
-  it('offers no location to a teen', async () => {
+  it.each(['Add location', 'Allow Duet', 'Allow Stitch'])('offers a teen no switch "%s"', async (label) => {
     await openPostScreen('', buildUser({ ageBand: 'teen' }));
 
-    expect(screen.queryByLabelText('Add location')).toBeNull();
+    expect(screen.queryByLabelText(label)).toBeNull();
   });
 });
 
@@ -72,9 +72,10 @@ describe('a published post', () => {
     const author = buildUser();
     const video = buildVideo({ author, caption: 'Before' });
     mockRoute(videoRoutes.getVideo, () => video);
-    mockRoute(videoRoutes.updateVideo, ({ body }) => ({ ...video, ...body }));
+    const updateVideo = mockRoute(videoRoutes.updateVideo, ({ body }) => ({ ...video, ...body }));
     await openScreen(`/videos/${video.id}`, author);
     await pressControl('More');
+    return { updateVideo };
   }
 
   it('shows its new caption after an edit', async () => {
@@ -85,6 +86,16 @@ describe('a published post', () => {
     await pressControl('Save changes');
 
     expect(await screen.findByText('After')).toBeOnTheScreen();
+  });
+
+  it('turns stitches off in an edit', async () => {
+    const { updateVideo } = await openOwnVideoMenu();
+    await pressControl('Edit post');
+
+    await fireEvent(await screen.findByLabelText('Allow Stitch'), 'valueChange', false);
+    await pressControl('Save changes');
+
+    await waitFor(() => expect(updateVideo.mock.lastCall?.[0].body).toEqual({ stitchOn: false }));
   });
 
   it('asks before an edit is discarded', async () => {

@@ -48,7 +48,7 @@ function assertNotAborted(signal: AbortSignal, draft: Draft): void {
 
 /** The requests for the video or the story that `draft` becomes. */
 export function getPostRequests(api: ApiClient, draft: Draft) {
-  const { postId: id, caption, audience, commentsOn, geo } = draft;
+  const { postId: id, caption, audience, commentsOn, duetOn, stitchOn, geo } = draft;
   const editSpec = toEditSpec(draft);
   if (draft.mode === 'story') {
     return {
@@ -58,7 +58,7 @@ export function getPostRequests(api: ApiClient, draft: Draft) {
     };
   }
   return {
-    createPost: () => api.createVideo({ id, caption, audience, commentsOn, geo, editSpec }),
+    createPost: () => api.createVideo({ id, caption, audience, commentsOn, duetOn, stitchOn, geo, editSpec }),
     getPost: () => api.getVideo(id),
     deletePost: () => api.deleteVideo(id),
   };

@@ -1,6 +1,10 @@
-import { type EditSpec, getTimelineDurationSec } from '@short-video/contract/edit-spec';
+import { type EditSpec, getTimelineDurationSec, type Remix } from '@short-video/contract/edit-spec';
 import { getSoundStartSec, getTrim } from '../studio/timeline';
-import type { Draft } from './draft';
+import type { Draft, DraftRemix } from './draft';
+
+function toRemix({ type, sourceVideoId, sourceTrim }: DraftRemix): Remix {
+  return type === 'duet' ? { type, sourceVideoId } : { type, sourceVideoId, sourceTrim };
+}
 
 export function toEditSpec(draft: Draft): EditSpec {
   const { filter, effect, sound, volumes, coverTimeSec } = draft.editState;
@@ -21,5 +25,6 @@ export function toEditSpec(draft: Draft): EditSpec {
     soundStartSec: sound && getSoundStartSec(draft),
     volumes,
     coverTimeSec,
+    remix: draft.remix && toRemix(draft.remix),
   };
 }

@@ -6,12 +6,18 @@ import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-/** Up to five round buttons, each with its label below it. */
+const MAX_SINGLE_ROW_COUNT = 5;
+const WRAPPED_COLUMN_COUNT = 4;
+
+/** Round buttons, each with its label below it. */
 export function ActionRow({ actions }: { actions: MenuAction[] }): ReactNode {
+  const columnCount = actions.length > MAX_SINGLE_ROW_COUNT ? WRAPPED_COLUMN_COUNT : actions.length;
+  // Rounded down, so that a rounding error in the layout cannot wrap the last column.
+  const width = `${Math.floor(1000 / columnCount) / 10}%` as const;
   return (
     <View style={styles.row}>
       {actions.map(({ label, icon, isDestructive, onPress }) => (
-        <Touchable key={icon} aria-label={label} onPress={() => onPress()} style={styles.action}>
+        <Touchable key={icon} aria-label={label} onPress={() => onPress()} style={[styles.action, { width }]}>
           <View style={styles.circle}>
             <Icon name={icon} color={isDestructive ? 'danger' : 'text'} />
           </View>
@@ -25,8 +31,14 @@ export function ActionRow({ actions }: { actions: MenuAction[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
-  action: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  action: { alignItems: 'center', gap: spacing.xs },
   circle: {
     width: 52,
     height: 52,

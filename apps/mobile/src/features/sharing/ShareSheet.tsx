@@ -1,7 +1,8 @@
+import { REMIX_TYPES } from '@short-video/contract/edit-spec';
 import { getVideoPath } from '@short-video/contract/sharing';
 import type { Video } from '@short-video/contract/videos';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { updateCachedVideo } from '../../queries/cache-updates';
@@ -13,6 +14,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/Toast';
 import { SendToChatRow } from '../messaging/SendToChatRow';
+import { canRemixVideo, REMIX_OPTIONS } from '../studio/remix/remix-options';
 import { useVideoActions } from '../video-overlay/use-video-menu';
 import { useVideoQuery } from '../videos/video-queries';
 import { ActionRow } from './ActionRow';
@@ -47,6 +49,14 @@ function useSaveActions({ id, authorId, mediaUrl }: Video): MenuAction[] {
   return [{ label: 'Save video', icon: 'download-outline', onPress: saveVideo }];
 }
 
+function listRemixActions(video: Video): MenuAction[] {
+  return REMIX_TYPES.filter((type) => canRemixVideo(video, type)).map((type) => ({
+    label: REMIX_OPTIONS[type].label,
+    icon: REMIX_OPTIONS[type].icon,
+    onPress: () => router.replace({ pathname: '/create', params: { remixType: type, sourceVideoId: video.id } }),
+  }));
+}
+
 function closeSheetBefore(action: MenuAction): MenuAction {
   return {
     ...action,
@@ -73,7 +83,7 @@ function ShareOptions({ video }: { video: Video }): ReactNode {
         </Text>
       )}
       <SendToChatRow videoId={video.id} onSent={recordShare} />
-      <ActionRow actions={[...linkActions, ...otherActions.map(closeSheetBefore)]} />
+      <ActionRow actions={[...linkActions, ...listRemixActions(video), ...otherActions.map(closeSheetBefore)]} />
     </>
   );
 }

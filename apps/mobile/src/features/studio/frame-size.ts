@@ -1,4 +1,4 @@
-import { getScaleTo720p, type Size } from '@short-video/contract/edit-spec';
+import { DUET_FRAME_SIZE, getScaleTo720p, type Size } from '@short-video/contract/edit-spec';
 import type { Draft } from '../post/draft';
 
 export const PORTRAIT_FRAME_SIZE: Size = { width: 720, height: 1280 };
@@ -13,7 +13,8 @@ export function fitSize(size: Size, bounds: Size): Size {
 }
 
 /** The 720p frame in which the overlay is laid out and exported. */
-export function getFrameSize({ segments }: Draft): Size {
+export function getFrameSize({ segments, remix }: Draft): Size {
+  if (remix?.type === 'duet') return DUET_FRAME_SIZE;
   const size = segments[0] ?? PORTRAIT_FRAME_SIZE;
   return scaleSize(size, getScaleTo720p(size));
 }

@@ -9,13 +9,21 @@ export interface Clip {
   segment: DraftSegment;
   sourceStartSec: number;
   sourceEndSec: number;
-  /** The start of the clip in the rendered video. */
+  /** The start of the clip in the trimmed timeline. */
   outputStartSec: number;
 }
 
+/** The longest duration of the trimmed segments. A duet ends with its source, and a stitch starts with it. */
+export function getMaxDurationSec({ mode, remix }: Draft): number {
+  if (!remix) return MAX_DURATIONS_SEC[mode];
+  const sourceDurationSec = remix.sourceTrim.endSec - remix.sourceTrim.startSec;
+  return remix.type === 'duet' ? sourceDurationSec : MAX_DURATIONS_SEC[mode] - sourceDurationSec;
+}
+
 /** Without a trim of the user's, it is as much of the timeline as may be posted. */
-export function getTrim({ editState, segments, mode }: Draft): Trim {
-  return editState.trim ?? { startSec: 0, endSec: Math.min(getTimelineDurationSec(segments), MAX_DURATIONS_SEC[mode]) };
+export function getTrim(draft: Draft): Trim {
+  const endSec = Math.min(getTimelineDurationSec(draft.segments), getMaxDurationSec(draft));
+  return draft.editState.trim ?? { startSec: 0, endSec };
 }
 
 export function getSoundStartSec(draft: Draft): number {

@@ -21,7 +21,8 @@ export function useSoundPlayback({
   playbackRate,
 }: SoundPlayback): void {
   const audioUrl = sound?.audioUrl;
-  const player = useVideoPlayer(audioUrl ? { uri: audioUrl, useCaching: true } : null);
+  // Not cached: on iOS the cache accepts only video MIME types.
+  const player = useVideoPlayer(audioUrl ?? null);
   const currentTime = sound ? startSec % sound.durationSec : 0;
 
   useEffect(() => configurePlayer(player, { loop: true, preservesPitch: true, volume }), [player, volume]);

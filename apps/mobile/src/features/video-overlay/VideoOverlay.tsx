@@ -11,7 +11,7 @@ const COMPACT_ROW_HEIGHT = 640;
 
 /** Darkens the bottom of a video, so that the text of the overlay stays legible. */
 export function OverlayGradient(): ReactNode {
-  return <LinearGradient colors={[colors.transparent, colors.scrim]} style={styles.gradient} />;
+  return <LinearGradient colors={[colors.transparent, colors.scrimStrong]} style={styles.gradient} />;
 }
 
 /** The caption and the buttons over a video. */
@@ -31,7 +31,7 @@ export const VideoOverlay = memo(function VideoOverlay({
 });
 
 const styles = StyleSheet.create({
-  gradient: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '60%', pointerEvents: 'none' },
+  gradient: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '45%', pointerEvents: 'none' },
   overlay: {
     position: 'absolute',
     left: spacing.md,

@@ -31,6 +31,7 @@ export function VideoTile({ video, caption, onPress, style }: VideoTileProps): R
           {caption ?? formatCount(video.counts.views)}
         </Text>
         {video.audience !== 'everyone' && <Icon name="lock-closed" size={14} />}
+        {video.remix?.source === null && <Icon name="eye-off" size={14} />}
       </LinearGradient>
     </Touchable>
   );

@@ -90,12 +90,33 @@ export function isVisibleContent(
   )`;
 }
 
+/**
+ * Evaluates `selection` on `remix_source`, the source of the video in `table`. Gives null unless that source is
+ * public, and neither a block nor the viewer's own report hides it from the viewer.
+ */
+export function selectFromRemixSource<Value>(
+  context: QueryContext,
+  viewerId: ViewerId,
+  { table, selection }: { table: string; selection: RawBuilder<Value> },
+): RawBuilder<Value | null> {
+  const source = { table: 'remixSource', authorIdColumn: 'remixSource.authorId', targetType: 'video' } as const;
+  return sql`(
+    select ${selection} from videos remix_source
+    where remix_source.id = ${sql.table(table)}.remix_source_id
+      and remix_source.audience = 'everyone'
+      and remix_source.hidden_at is null
+      and ${isVisibleContent(context, viewerId, source)}
+  )`;
+}
+
 /** The row of `table` is a published video that the viewer may watch. */
 export function isVisibleVideo(context: QueryContext, viewerId: ViewerId, table = 'videos'): Condition {
   const authorIdColumn = `${table}.authorId`;
+  const hasVisibleSource = selectFromRemixSource(context, viewerId, { table, selection: sql`true` });
   return sql`(
     ${sql.table(table)}.status = 'published'
     and ${isInAudience(context, viewerId, { audienceColumn: `${table}.audience`, authorIdColumn })}
     and ${isVisibleContent(context, viewerId, { table, authorIdColumn, targetType: 'video' })}
+    and (${sql.table(table)}.remix_type is null or ${hasVisibleSource} is true)
   )`;
 }

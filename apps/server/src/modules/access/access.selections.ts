@@ -1,9 +1,10 @@
 /** The users and videos that lists of every module return, as the viewer sees them. */
 import type { FollowState, UserSummary } from '@short-video/contract/users';
+import type { RemixSource } from '@short-video/contract/videos';
 import { type InferResult, type RawBuilder, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { selectSoundSummary } from '../sounds/sounds.selections';
-import { isFollowing, isVisibleVideo, type ViewerId } from './access.predicates';
+import { isFollowing, isVisibleVideo, selectFromRemixSource, type ViewerId } from './access.predicates';
 
 export type UserSummaryRow = Omit<UserSummary, 'photoUrl'> & { photoKey: string | null };
 
@@ -28,6 +29,13 @@ export function selectUserSummary(viewerId: ViewerId, userIdColumn: string): Raw
   )`;
 }
 
+function selectRemixSource(context: QueryContext, viewerId: ViewerId): RawBuilder<RemixSource | null> {
+  const selection = sql<RemixSource>`json_build_object(
+    'id', remix_source.id, 'authorHandle', (select handle from users where id = remix_source.author_id)
+  )`;
+  return selectFromRemixSource(context, viewerId, { table: 'videos', selection });
+}
+
 /** The columns for `toVideo`. It applies no access check. */
 export function selectVideos(context: QueryContext, viewerId: ViewerId) {
   return context.db
@@ -40,6 +48,9 @@ export function selectVideos(context: QueryContext, viewerId: ViewerId) {
       'videos.hashtags',
       'videos.audience',
       'videos.commentsOn',
+      'videos.duetOn',
+      'videos.stitchOn',
+      'videos.remixType',
       'videos.latitude',
       'videos.longitude',
       'videos.durationSec',
@@ -57,6 +68,7 @@ export function selectVideos(context: QueryContext, viewerId: ViewerId) {
       'videoStats.shareCount',
       selectUserSummary(viewerId, 'videos.authorId').as('author'),
       selectSoundSummary(context, viewerId, 'videos.soundId').as('sound'),
+      selectRemixSource(context, viewerId).as('remixSource'),
       sql<boolean>`exists (select from likes where video_id = videos.id and user_id = ${viewerId})`.as('isLiked'),
       sql<boolean>`exists (select from saves where video_id = videos.id and user_id = ${viewerId})`.as('isSaved'),
     ]);

@@ -25,7 +25,7 @@ function canCopyStreams(segment: PlannedSegment, plan: RenderPlan): boolean {
   const { video, audio } = segment;
   const isWholeClip =
     plan.segments.length === 1 && segment.speedFactor === 1 && plan.durationSec === segment.durationSec;
-  const hasAdditions = Boolean(plan.filter ?? plan.effect ?? plan.overlayPath ?? plan.sound);
+  const hasAdditions = Boolean(plan.filter ?? plan.effect ?? plan.overlayPath ?? plan.sound ?? plan.remix);
   if (!isWholeClip || hasAdditions || plan.volumes.original !== 1) return false;
 
   const isConformantFormat = video.codec === 'h264' && video.pixelFormat === 'yuv420p' && !video.isHdr;
@@ -42,11 +42,12 @@ function createSegmentInputArguments({ localPath, sourceStartSec, isPhoto }: Pla
   return [...UNTRUSTED_INPUT_OPTIONS, ...seekOptions, '-i', localPath];
 }
 
-function createInputArguments({ segments, overlayPath, sound }: RenderPlan): string[] {
+function createInputArguments({ segments, overlayPath, sound, remix }: RenderPlan): string[] {
   return [
     ...segments.flatMap(createSegmentInputArguments),
     ...(overlayPath ? [...IMAGE_INPUT_OPTIONS, '-i', overlayPath] : []),
     ...(sound ? [...UNTRUSTED_INPUT_OPTIONS, '-stream_loop', '-1', '-i', sound.localPath] : []),
+    ...(remix ? createSegmentInputArguments(remix.source) : []),
   ];
 }
 

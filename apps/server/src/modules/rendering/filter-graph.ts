@@ -1,5 +1,5 @@
 import { createSegmentAudioFilters, createSoundFilters, MIX_FILTERS } from './audio-filters';
-import type { RenderPlan } from './render-plan';
+import { FRAME_RATE, type PlannedSegment, type RenderPlan } from './render-plan';
 import { createEffectFilters, createOverlayFilters, createSegmentVideoFilters } from './video-filters';
 
 function formatChain(inputLabels: string[], filters: string[], ...outputLabels: string[]): string {
@@ -7,51 +7,84 @@ function formatChain(inputLabels: string[], filters: string[], ...outputLabels: 
   return formatLabels(inputLabels) + filters.join(',') + formatLabels(outputLabels);
 }
 
-function createJoinChains(plan: RenderPlan): string[] {
-  const segmentChains = plan.segments.flatMap((segment, index) => [
-    formatChain([`${index}:${segment.video.index}`], createSegmentVideoFilters(segment, plan), `v${index}`),
-    formatChain(
-      segment.audio ? [`${index}:${segment.audio.index}`] : [],
-      createSegmentAudioFilters(segment),
-      `a${index}`,
-    ),
-  ]);
-  const labels = plan.segments.flatMap((_segment, index) => [`v${index}`, `a${index}`]);
-  const concat = `concat=n=${plan.segments.length}:v=1:a=1`;
-  return [...segmentChains, formatChain(labels, [concat], 'joinedVideo', 'joinedAudio')];
+/** Outputs `vINDEX` and `aINDEX`. */
+function createSegmentChains(
+  segment: PlannedSegment,
+  index: number,
+  { pictureSize, filter }: Pick<RenderPlan, 'pictureSize' | 'filter'>,
+): string[] {
+  const { video, audio } = segment;
+  return [
+    formatChain([`${index}:${video.index}`], createSegmentVideoFilters(segment, pictureSize, filter), `v${index}`),
+    formatChain(audio ? [`${index}:${audio.index}`] : [], createSegmentAudioFilters(segment), `a${index}`),
+  ];
 }
 
-function createVideoChains(plan: RenderPlan, overlayInputIndex: number): string[] {
-  const effectFilters = plan.effect ? createEffectFilters(plan.effect, plan) : ['null'];
-  if (!plan.overlayPath) return [formatChain(['joinedVideo'], effectFilters, 'video')];
+/** Outputs `ownVideo` and `ownAudio`: the joined segments with their filter, effect and volume. */
+function createJoinChains(plan: RenderPlan): string[] {
+  const { segments, effect, pictureSize, volumes } = plan;
+  const labels = segments.flatMap((_segment, index) => [`v${index}`, `a${index}`]);
   return [
-    formatChain(['joinedVideo'], effectFilters, 'background'),
-    formatChain([`${overlayInputIndex}:v`], createOverlayFilters(plan), 'overlay'),
+    ...segments.flatMap((segment, index) => createSegmentChains(segment, index, plan)),
+    formatChain(labels, [`concat=n=${segments.length}:v=1:a=1`], 'joinedVideo', 'joinedAudio'),
+    formatChain(['joinedVideo'], effect ? createEffectFilters(effect, pictureSize) : ['null'], 'ownVideo'),
+    formatChain(['joinedAudio'], [`volume=${volumes.original}`], 'ownAudio'),
+  ];
+}
+
+/** Outputs `background` and `audio`. */
+function createSoundChains({ sound, volumes }: RenderPlan, index: number): string[] {
+  const videoChain = formatChain(['ownVideo'], ['null'], 'background');
+  if (!sound) return [videoChain, formatChain(['ownAudio'], ['anull'], 'audio')];
+  return [
+    videoChain,
+    formatChain([`${index}:a:0`], [...createSoundFilters(sound.startSec), `volume=${volumes.music}`], 'music'),
+    formatChain(['ownAudio', 'music'], MIX_FILTERS, 'audio'),
+  ];
+}
+
+/** Outputs `background` and `audio`. */
+function createRemixChains(
+  { type, source }: NonNullable<RenderPlan['remix']>,
+  index: number,
+  { pictureSize, volumes }: RenderPlan,
+): string[] {
+  const sourceChains = [
+    ...createSegmentChains(source, index, { pictureSize }),
+    formatChain([`a${index}`], [`volume=${volumes.music}`], 'sourceAudio'),
+  ];
+  if (type === 'stitch') {
+    const labels = [`v${index}`, 'sourceAudio', 'ownVideo', 'ownAudio'];
+    return [...sourceChains, formatChain(labels, ['concat=n=2:v=1:a=1'], 'background', 'audio')];
+  }
+  return [
+    ...sourceChains,
+    // hstack pairs frames by their timestamps, which concat has rounded to microseconds.
+    formatChain(['ownVideo'], [`settb=1/${FRAME_RATE}`], 'rightVideo'),
+    formatChain([`v${index}`, 'rightVideo'], ['hstack'], 'background'),
+    formatChain(['ownAudio', 'sourceAudio'], MIX_FILTERS, 'audio'),
+  ];
+}
+
+/** Outputs `video`. */
+function createOverlayChains(plan: RenderPlan, index: number): string[] {
+  if (!plan.overlayPath) return [formatChain(['background'], ['null'], 'video')];
+  return [
+    formatChain([`${index}:v`], createOverlayFilters(plan), 'overlay'),
     formatChain(['background', 'overlay'], ['overlay'], 'video'),
   ];
 }
 
-function createAudioChains({ sound, volumes }: RenderPlan, soundInputIndex: number): string[] {
-  const originalFilters = [`volume=${volumes.original}`];
-  if (!sound) return [formatChain(['joinedAudio'], originalFilters, 'audio')];
-  return [
-    formatChain(['joinedAudio'], originalFilters, 'original'),
-    formatChain(
-      [`${soundInputIndex}:a:0`],
-      [...createSoundFilters(sound.startSec), `volume=${volumes.music}`],
-      'music',
-    ),
-    formatChain(['original', 'music'], MIX_FILTERS, 'audio'),
-  ];
-}
-
-/** The inputs are the segments, then the overlay and the Sound if present. The outputs are `video` and `audio`. */
+/**
+ * The inputs are the segments, then the overlay if present, then the Sound or the source of a remix if present.
+ * The outputs are `video` and `audio`.
+ */
 export function createFilterGraph(plan: RenderPlan): string {
   const overlayInputIndex = plan.segments.length;
-  const soundInputIndex = overlayInputIndex + (plan.overlayPath ? 1 : 0);
+  const lastInputIndex = overlayInputIndex + (plan.overlayPath ? 1 : 0);
   return [
     ...createJoinChains(plan),
-    ...createVideoChains(plan, overlayInputIndex),
-    ...createAudioChains(plan, soundInputIndex),
+    ...(plan.remix ? createRemixChains(plan.remix, lastInputIndex, plan) : createSoundChains(plan, lastInputIndex)),
+    ...createOverlayChains(plan, overlayInputIndex),
   ].join(';');
 }

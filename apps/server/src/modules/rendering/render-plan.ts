@@ -1,10 +1,14 @@
 import {
   DEFAULT_VOLUMES,
+  DUET_FRAME_SIZE,
   type EditSpec,
+  getPictureSize,
   getScaleTo720p,
   getTimelineDurationSec,
   MAX_EDIT_PIXEL_COUNT,
   MAX_VIDEO_DURATION_SEC,
+  type Remix,
+  type RemixType,
   type Size,
   type Trim,
   type Volumes,
@@ -32,11 +36,14 @@ export interface RenderSources {
   segments: SourceSegment[];
   overlayPath?: string;
   sound?: { localPath: string; startSec: number };
+  remix?: Remix & { source: SourceSegment };
 }
 
-export interface RenderPlan extends RenderSources, Size, Pick<EditSpec, 'filter' | 'effect'> {
+export interface RenderPlan extends Omit<RenderSources, 'remix'>, Size, Pick<EditSpec, 'filter' | 'effect'> {
   /** Without the segments that the trim excludes. */
   segments: PlannedSegment[];
+  remix?: { type: RemixType; source: PlannedSegment };
+  pictureSize: Size;
   volumes: Volumes;
   durationSec: number;
   coverTimeSec: number;
@@ -69,20 +76,20 @@ function trimSegments(sources: SourceSegment[], trim: Trim): PlannedSegment[] {
   });
 }
 
-/** Throws an ApiError when `editSpec` does not fit its sources. */
-export function createRenderPlan(sources: RenderSources, editSpec: EditSpec): RenderPlan {
-  const trim = resolveTrim(editSpec.trim, getTimelineDurationSec(sources.segments));
-  const segments = trimSegments(sources.segments, trim);
-  // Taken before the trim, so that a trim does not change the frame under the overlay.
-  const [firstSource] = sources.segments;
-  if (!firstSource || segments.length === 0) {
-    throw new ApiError(
-      'trim_out_of_range',
-      `trim.startSec=${trim.startSec} leaves no frame before endSec=${trim.endSec}`,
-    );
-  }
+function createEmptyTrimError({ startSec, endSec }: Trim): ApiError {
+  return new ApiError('trim_out_of_range', `trim.startSec=${startSec} leaves no frame before endSec=${endSec}`);
+}
 
-  const durationSec = trim.endSec - trim.startSec;
+/** The source of a duet shares the timeline of the segments, so their `trim` cuts it too. */
+function planRemix({ remix }: RenderSources, trim: Trim): RenderPlan['remix'] {
+  if (!remix) return undefined;
+  const sourceTrim = remix.type === 'duet' ? trim : resolveTrim(remix.sourceTrim, remix.source.durationSec);
+  const [source] = trimSegments([remix.source], sourceTrim);
+  if (!source) throw createEmptyTrimError(sourceTrim);
+  return { type: remix.type, source };
+}
+
+function assertWithinLimits(segments: PlannedSegment[], durationSec: number): void {
   if (durationSec > MAX_VIDEO_DURATION_SEC + DURATION_TOLERANCE_SEC) {
     throw new ApiError('duration_too_long', `durationSec=${durationSec} exceeds ${MAX_VIDEO_DURATION_SEC}`);
   }
@@ -93,9 +100,25 @@ export function createRenderPlan(sources: RenderSources, editSpec: EditSpec): Re
       `segments have pixelCount=${pixelCount} in total, above ${MAX_EDIT_PIXEL_COUNT}`,
     );
   }
+}
 
-  const coverTimeSec = Math.min(editSpec.coverTimeSec ?? 0, durationSec);
+/** Throws an ApiError when `editSpec` does not fit its sources. */
+export function createRenderPlan(sources: RenderSources, editSpec: EditSpec): RenderPlan {
+  const trim = resolveTrim(editSpec.trim, getTimelineDurationSec(sources.segments));
+  if (sources.remix?.type === 'duet') trim.endSec = Math.min(trim.endSec, sources.remix.source.durationSec);
+  const segments = trimSegments(sources.segments, trim);
+  // Taken before the trim, so that a trim does not change the frame under the overlay.
+  const [firstSource] = sources.segments;
+  if (!firstSource || segments.length === 0) throw createEmptyTrimError(trim);
+
+  const remix = planRemix(sources, trim);
+  const segmentsStartSec = remix?.type === 'stitch' ? remix.source.frameCount / FRAME_RATE : 0;
+  const durationSec = segmentsStartSec + (trim.endSec - trim.startSec);
+  assertWithinLimits(segments, durationSec);
+
+  const coverTimeSec = Math.min(segmentsStartSec + (editSpec.coverTimeSec ?? 0), durationSec);
   const { filter, effect, volumes = DEFAULT_VOLUMES } = editSpec;
-  const size = getOutputSize(firstSource.video);
-  return { ...sources, ...size, segments, filter, effect, volumes, durationSec, coverTimeSec };
+  const size = remix?.type === 'duet' ? DUET_FRAME_SIZE : getOutputSize(firstSource.video);
+  const pictureSize = getPictureSize(size, remix?.type);
+  return { ...sources, ...size, pictureSize, segments, remix, filter, effect, volumes, durationSec, coverTimeSec };
 }

@@ -3,10 +3,12 @@ import { ApiError } from '@short-video/contract/errors';
 import pMap from 'p-map';
 import type { Sharp } from 'sharp';
 import type { Context } from '../../context';
+import { probeMedia } from '../../infra/ffmpeg/probe-media';
 import { requireUsableSound } from '../sounds/sounds.repository';
 import { convertImageUpload } from '../uploads/uploaded-images.service';
 import { openVideoUpload, type VideoFile } from '../uploads/uploaded-media.service';
 import type { UploadParams } from '../uploads/uploads.service';
+import { requireRemixSourceKey } from './remix-sources.repository';
 import { getOutputSize, type RenderSources, type SourceSegment } from './render-plan';
 
 const PROBE_CONCURRENCY = 4;
@@ -77,18 +79,32 @@ async function openSound(
   return { localPath, startSec: soundStartSec % durationSec };
 }
 
-/** Throws an ApiError that names the upload or the Sound that cannot be used. */
+async function openRemixSource(
+  context: Context,
+  { ownerId, editSpec: { remix } }: EditParams,
+  workDirectory: string,
+): Promise<RenderSources['remix']> {
+  if (!remix) return undefined;
+  const mediaKey = await requireRemixSourceKey(context, { viewerId: ownerId, remix });
+  const localPath = await context.storage.getLocalPath(mediaKey, workDirectory);
+  const { video, ...mediaInfo } = await probeMedia(localPath, `sourceVideoId=${remix.sourceVideoId}`);
+  if (!video) throw new Error(`mediaKey=${mediaKey} of a published video has no video stream`);
+  return { ...remix, source: { ...mediaInfo, video, localPath, speedFactor: 1, isPhoto: false } };
+}
+
+/** Throws an ApiError that names the upload, the Sound or the source video that cannot be used. */
 export async function openRenderSources(
   context: Context,
   params: EditParams,
   workDirectory: string,
 ): Promise<RenderSources> {
   const sound = await openSound(context, params, workDirectory);
+  const remix = await openRemixSource(context, params, workDirectory);
   const overlayPath = await openOverlay(context, params, workDirectory);
   const segments = await pMap(
     params.editSpec.segments,
     (segment) => openSegment(context, { ...segment, ownerId: params.ownerId }, workDirectory),
     { concurrency: PROBE_CONCURRENCY },
   );
-  return { segments, overlayPath, sound };
+  return { segments, overlayPath, sound, remix };
 }

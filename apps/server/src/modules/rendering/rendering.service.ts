@@ -32,8 +32,12 @@ async function planRender(context: Context, params: EditParams, workDirectory: s
 /** Probes the uploads of an edit without rendering it. Throws an ApiError that names the cause. */
 export function validateEdit(context: Context, params: EditParams): Promise<EditProperties> {
   return runInTemporaryDirectory(async (directory) => {
-    const { durationSec, width, height, sound, volumes, segments } = await planRender(context, params, directory);
-    const hasOriginalAudio = !sound && volumes.original > 0 && segments.some((segment) => segment.audio);
+    const { durationSec, width, height, sound, remix, volumes, segments } = await planRender(
+      context,
+      params,
+      directory,
+    );
+    const hasOriginalAudio = !sound && !remix && volumes.original > 0 && segments.some((segment) => segment.audio);
     return { durationSec, width, height, hasOriginalAudio };
   });
 }

@@ -1,7 +1,7 @@
 import { type FilterName, getColorMatrix } from '@short-video/contract/color-filters';
 import type { Size } from '@short-video/contract/edit-spec';
 import { type EffectName, FLASH, PULSE, SHAKE, VIGNETTE } from '@short-video/contract/effects';
-import { FRAME_RATE, type PlannedSegment, type RenderPlan } from './render-plan';
+import { FRAME_RATE, type PlannedSegment } from './render-plan';
 
 const BT709_OPTIONS = 'out_color_matrix=bt709:out_range=tv';
 
@@ -15,8 +15,8 @@ const TONE_MAPPING_FILTERS = [
   'zscale=t=bt709:m=bt709:r=tv',
 ];
 
-function createScaleFilters({ video }: PlannedSegment, plan: RenderPlan): string[] {
-  const ratio = Math.min(plan.width / video.width, plan.height / video.height);
+function createScaleFilters({ video }: PlannedSegment, size: Size): string[] {
+  const ratio = Math.min(size.width / video.width, size.height / video.height);
   const scaleEdge = (lengthPx: number): number => Math.max(2, 2 * Math.round((lengthPx * ratio) / 2));
   const scale = `scale=${scaleEdge(video.width)}:${scaleEdge(video.height)}:flags=lanczos`;
   // Tone mapping after scaling processes fewer pixels.
@@ -41,16 +41,16 @@ function createColorFilters(filter: FilterName): string[] {
   ];
 }
 
-export function createSegmentVideoFilters(segment: PlannedSegment, plan: RenderPlan): string[] {
+export function createSegmentVideoFilters(segment: PlannedSegment, size: Size, filter?: FilterName): string[] {
   return [
     `setpts=PTS/${segment.speedFactor}`,
     `fps=${FRAME_RATE}:start_time=0:eof_action=pass`,
-    ...createScaleFilters(segment, plan),
+    ...createScaleFilters(segment, size),
     'format=yuv420p',
     // Before the padding, which must stay black.
-    ...(plan.filter ? createColorFilters(plan.filter) : []),
+    ...(filter ? createColorFilters(filter) : []),
     'setsar=1',
-    `pad=${plan.width}:${plan.height}:-1:-1`,
+    `pad=${size.width}:${size.height}:-1:-1`,
     // Repeats a photo, or the last frame of a stream that ends early.
     'tpad=stop_mode=clone:stop=-1',
     `trim=end_frame=${segment.frameCount}`,

@@ -1,4 +1,4 @@
-import { editSpecSchema } from '@short-video/contract/edit-spec';
+import { videoEditSpecSchema } from '@short-video/contract/edit-spec';
 import type { Context } from '../../context';
 import { DAY_MS, SECOND_MS } from '../../infra/clock';
 import { runTransaction } from '../../infra/database/database';
@@ -28,7 +28,7 @@ function renderVideo(
   rendition: Rendition,
   signal?: AbortSignal,
 ): Promise<RenderedFiles | null> {
-  const editSpec = editSpecSchema.parse(video.editSpec);
+  const editSpec = videoEditSpecSchema.parse(video.editSpec);
   return renderStoredEdit(context, {
     ownerId: video.authorId,
     editSpec,

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { fetchPage } from '../../infra/database/pagination';
 import type { ViewerId } from '../access/access.predicates';
-import { selectVisibleVideos, type VideoRow } from '../access/access.selections';
+import { selectVideos, selectVisibleVideos, type VideoRow } from '../access/access.selections';
 
 export interface VideoListParams {
   viewerId: ViewerId;
@@ -17,15 +17,16 @@ export const NEWEST_VIDEOS_FIRST = {
   idColumn: 'videos.id',
 } as const;
 
+/** Authors also get their remixes whose source is unavailable, so that they can delete them. */
 export function fetchAuthorVideos(
   context: QueryContext,
   { viewerId, userId, query }: VideoListParams & { userId: string },
 ): Promise<Page<VideoRow>> {
-  return fetchPage(
-    selectVisibleVideos(context, viewerId).where('videos.authorId', '=', userId),
-    query,
-    NEWEST_VIDEOS_FIRST,
-  );
+  const videos =
+    viewerId === userId
+      ? selectVideos(context, viewerId).where('videos.status', '=', 'published').where('videos.removedAt', 'is', null)
+      : selectVisibleVideos(context, viewerId);
+  return fetchPage(videos.where('videos.authorId', '=', userId), query, NEWEST_VIDEOS_FIRST);
 }
 
 /** The videos that the viewer has liked or saved, latest reaction first. */

@@ -10,8 +10,10 @@ import { toUserSummary } from '../users/users.mappers';
 export function toVideo(context: Context, viewerId: ViewerId, row: VideoRow): Video {
   const { author, latitude, longitude } = row;
   const isPublic = row.audience === 'everyone' && row.hiddenAt === null;
+  const remix = row.remixType && { type: row.remixType, source: row.remixSource };
+  const isPlayable = row.removedAt === null && (remix === null || remix.source !== null);
   const toUrl = (key: string | null): string | null =>
-    key && !row.removedAt ? getMediaUrl(context, key, isPublic ? null : viewerId) : null;
+    key && isPlayable ? getMediaUrl(context, key, isPublic ? null : viewerId) : null;
   return {
     id: row.id,
     authorId: author.id,
@@ -28,6 +30,9 @@ export function toVideo(context: Context, viewerId: ViewerId, row: VideoRow): Vi
     sound: row.sound,
     audience: row.audience,
     commentsOn: row.commentsOn,
+    duetOn: row.duetOn,
+    stitchOn: row.stitchOn,
+    remix,
     geo: author.id === viewerId && latitude !== null && longitude !== null ? { lat: latitude, lng: longitude } : null,
     counts: {
       views: row.viewCount,

@@ -8,12 +8,14 @@ import { useIsScreenVisible } from '../../../hooks/use-is-screen-visible';
 import { Text } from '../../../ui/Text';
 import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/Toast';
-import type { Draft } from '../../post/draft';
+import type { Draft, DraftRemix } from '../../post/draft';
 import { useDraft, useDraftServices } from '../../post/DraftsProvider';
 import { MissingDraft } from '../../post/MissingDraft';
 import { showSaveError } from '../../post/show-save-error';
 import type { DraftSound } from '../edit-state';
-import { openEditor } from '../open-editor';
+import { DuetViewfinder } from '../remix/DuetViewfinder';
+import { RemixLabel } from '../remix/RemixLabel';
+import { RemixSourceLoader } from '../remix/RemixSourceLoader';
 import { SoundButton } from '../SoundButton';
 import { Stage } from '../Stage';
 import { StudioControls } from '../StudioControls';
@@ -22,31 +24,16 @@ import { CaptureBar } from './CaptureBar';
 import { CaptureOptions } from './CaptureOptions';
 import { CloseButton } from './CloseButton';
 import { ModeSwitch } from './ModeSwitch';
-import { Recorder } from './recorder';
 import { RecordingSound } from './RecordingSound';
 import { SegmentProgress } from './SegmentProgress';
 import { useCameraDraftId } from './use-camera-draft';
 import { useCameraPermissions } from './use-camera-permissions';
+import { useRecorder } from './use-recorder';
 import { Viewfinder } from './Viewfinder';
-
-function useRecorder(draftId: string): Recorder {
-  const { store } = useDraftServices();
-  const [recorder] = useState(
-    () =>
-      new Recorder({
-        getSegments: () => store.state.drafts[draftId]?.segments ?? [],
-        addSegment: (media, speedFactor) => store.addSegment(draftId, media, speedFactor),
-        onComplete: () => openEditor(draftId),
-        onError: () =>
-          showToast('That clip couldn’t be saved. Check your free space and try again. Earlier clips are safe.'),
-      }),
-  );
-  return recorder;
-}
 
 function DraftCamera({ draft }: { draft: Draft }): ReactNode {
   const { store } = useDraftServices();
-  const recorder = useRecorder(draft.id);
+  const recorder = useRecorder(draft);
   const permissions = useCameraPermissions();
   const { phase, countdownSec } = useSnapshot(recorder.state);
   const [isSpeedRowOpen, setIsSpeedRowOpen] = useState(false);
@@ -55,18 +42,29 @@ function DraftCamera({ draft }: { draft: Draft }): ReactNode {
   const canRecord = permissions?.hasCamera && permissions.hasMicrophone;
   usePreventRemove(!isIdle, () => recorder.stopCapture());
 
+  const { remix } = draft;
   const { sound } = draft.editState;
   const setSound = (newSound: DraftSound | undefined): void =>
     void store.updateEditState(draft.id, { sound: newSound }).catch(showSaveError);
 
+  const viewfinder = permissions && <Viewfinder recorder={recorder} permissions={permissions} />;
   return (
     <SafeAreaView style={styles.screen}>
       <Stage style={styles.stage}>
-        {permissions && <Viewfinder recorder={recorder} permissions={permissions} />}
+        {remix?.type === 'duet' && canRecord ? (
+          <DuetViewfinder recorder={recorder} remix={remix} segments={draft.segments}>
+            {viewfinder}
+          </DuetViewfinder>
+        ) : (
+          viewfinder
+        )}
         {sound && isVisible && <RecordingSound recorder={recorder} draft={draft} />}
         <StudioControls
           left={isIdle && <CloseButton draft={draft} />}
-          center={isIdle && <SoundButton sound={sound} isSynced onChange={setSound} />}
+          center={
+            isIdle &&
+            (remix ? <RemixLabel remix={remix} /> : <SoundButton sound={sound} isSynced onChange={setSound} />)
+          }
         >
           {canRecord && (
             <CameraTools
@@ -88,15 +86,21 @@ function DraftCamera({ draft }: { draft: Draft }): ReactNode {
         </LinearGradient>
       </Stage>
       <View style={styles.footer}>
-        {isIdle && draft.segments.length === 0 && <ModeSwitch recorder={recorder} draft={draft} />}
+        {isIdle && !remix && draft.segments.length === 0 && <ModeSwitch recorder={recorder} draft={draft} />}
       </View>
     </SafeAreaView>
   );
 }
 
-export function CameraScreen(): ReactNode {
-  const draft = useDraft(useCameraDraftId());
-  return draft ? <DraftCamera draft={draft} /> : <MissingDraft />;
+/** `remix` applies to a new draft. */
+export function CameraScreen({ remix }: { remix?: DraftRemix }): ReactNode {
+  const draft = useDraft(useCameraDraftId(remix));
+  if (!draft) return <MissingDraft />;
+  return (
+    <RemixSourceLoader remix={draft.remix}>
+      <DraftCamera draft={draft} />
+    </RemixSourceLoader>
+  );
 }
 
 const styles = StyleSheet.create({

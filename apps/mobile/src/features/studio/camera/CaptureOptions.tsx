@@ -7,7 +7,7 @@ import { formatDuration } from '../../../ui/format';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import type { Draft } from '../../post/draft';
-import { MAX_DURATIONS_SEC } from '../timeline';
+import { getMaxDurationSec, MAX_DURATIONS_SEC } from '../timeline';
 import { OptionRow } from './OptionRow';
 import type { Recorder } from './recorder';
 
@@ -17,6 +17,14 @@ const LIMITS = [
   { label: '60s', limitSec: 60 },
   { label: '3m', limitSec: 180 },
 ];
+
+/** The source of a stitch shortens the longest limit. */
+function listLimits(draft: Draft): typeof LIMITS {
+  return LIMITS.filter(({ limitSec }) => limitSec <= MAX_DURATIONS_SEC[draft.mode]).map(({ label, limitSec }) => ({
+    label,
+    limitSec: Math.min(limitSec, getMaxDurationSec(draft)),
+  }));
+}
 
 function RecordingClock({ startSec, speedFactor }: { startSec: number; speedFactor: number }): ReactNode {
   const nowMs = useNowMs(CLOCK_INTERVAL_MS);
@@ -50,19 +58,29 @@ export function CaptureOptions({ recorder, draft, isSpeedRowOpen }: CaptureOptio
     return <OptionRow label="Speed" options={speedOptions} />;
   }
 
+  // The source sets the length of a duet.
+  if (draft.remix?.type === 'duet') {
+    return (
+      <Text variant="caption" isCentered isOverVideo style={styles.hint}>
+        Use headphones to avoid an echo
+      </Text>
+    );
+  }
+
   const isPhoto = state.mediaType === 'image';
   const photoOption = { label: 'Photo', isSelected: isPhoto, onSelect: () => recorder.setMediaType('image') };
-  const limitOptions = LIMITS.filter(({ limitSec }) => limitSec <= MAX_DURATIONS_SEC[draft.mode]).map(
-    ({ label, limitSec }) => ({
-      label,
-      isSelected: !isPhoto && limitSec === state.limitSec,
-      onSelect: () => {
-        recorder.setMediaType('video');
-        recorder.updateSettings({ limitSec });
-      },
-    }),
-  );
+  const limitOptions = listLimits(draft).map(({ label, limitSec }) => ({
+    label,
+    isSelected: !isPhoto && limitSec === state.limitSec,
+    onSelect: () => {
+      recorder.setMediaType('video');
+      recorder.updateSettings({ limitSec });
+    },
+  }));
   return <OptionRow label="Length" options={draft.mode === 'story' ? [photoOption, ...limitOptions] : limitOptions} />;
 }
 
-const styles = StyleSheet.create({ clock: { paddingBottom: spacing.sm, fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  hint: { paddingBottom: spacing.sm },
+  clock: { paddingBottom: spacing.sm, fontVariant: ['tabular-nums'] },
+});

@@ -22,6 +22,6 @@ export function ModeSwitch({ recorder, draft }: { recorder: Recorder; draft: Dra
     { label: 'Story', isSelected: draft.mode === 'story', onSelect: () => selectMode('story') },
     { label: 'Post', isSelected: draft.mode === 'post', onSelect: () => selectMode('post') },
   ];
-  const liveOption = { label: 'Live', isSelected: false, onSelect: () => router.replace('/go-live') };
+  const liveOption = { label: 'LIVE', isSelected: false, onSelect: () => router.replace('/go-live') };
   return <OptionRow label="Mode" options={hasLiveStreams ? [...options, liveOption] : options} />;
 }

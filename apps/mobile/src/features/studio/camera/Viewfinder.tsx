@@ -12,8 +12,8 @@ import type { Recorder } from './recorder';
 
 /** The share of the zoom range that a doubling of the fingers' distance covers. */
 const ZOOM_PER_OCTAVE = 0.2;
-/** Keeps a notice clear of the controls at the bottom. */
-const CONTROLS_HEIGHT = 80;
+/** Keeps centred content clear of the controls at the bottom. */
+export const CONTROLS_HEIGHT = 80;
 
 function Notice(props: EmptyStateProps): ReactNode {
   return (

@@ -15,6 +15,8 @@ import { DrawingLayer } from '../overlay/DrawingLayer';
 import { ItemLayer } from '../overlay/ItemLayer';
 import type { StickerName } from '../overlay/stickers';
 import { EditPlayer } from '../preview/EditPlayer';
+import { RemixLabel } from '../remix/RemixLabel';
+import { RemixSourceLoader } from '../remix/RemixSourceLoader';
 import { SoundButton } from '../SoundButton';
 import { Stage } from '../Stage';
 import { StudioControls, ToolButton } from '../StudioControls';
@@ -92,7 +94,13 @@ function DraftEditor({ draft }: { draft: Draft }): ReactNode {
         {!isToolOpen && (
           <StudioControls
             left={<IconButton icon="chevron-back" label="Back" size={30} isOverVideo onPress={goBack} />}
-            center={<SoundButton sound={editState.sound} isSynced={false} onChange={(sound) => applyEdit({ sound })} />}
+            center={
+              draft.remix ? (
+                <RemixLabel remix={draft.remix} />
+              ) : (
+                <SoundButton sound={editState.sound} isSynced={false} onChange={(sound) => applyEdit({ sound })} />
+              )
+            }
           >
             <ToolButton icon="text" label="Text" onPress={itemActions.addText} />
             {PANELS.map(({ label, icon }) => (
@@ -124,7 +132,12 @@ function DraftEditor({ draft }: { draft: Draft }): ReactNode {
 
 export function EditorScreen(): ReactNode {
   const draft = useDraft(useLocalSearchParams<{ draftId: string }>().draftId);
-  return draft?.segments.length ? <DraftEditor draft={draft} /> : <MissingDraft />;
+  if (!draft?.segments.length) return <MissingDraft />;
+  return (
+    <RemixSourceLoader remix={draft.remix}>
+      <DraftEditor draft={draft} />
+    </RemixSourceLoader>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import Slider, { type SliderProps } from '@react-native-community/slider';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Carousel } from '../../../ui/Carousel';
 import { Text } from '../../../ui/Text';
 import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -27,17 +28,7 @@ export interface PanelProps {
 }
 
 export function ScrollRow({ children }: PropsWithChildren): ReactNode {
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollRow}
-      contentContainerStyle={styles.scrollContent}
-    >
-      {children}
-    </ScrollView>
-  );
+  return <Carousel contentContainerStyle={styles.scrollContent}>{children}</Carousel>;
 }
 
 interface TileProps extends PropsWithChildren {
@@ -144,8 +135,7 @@ export function PercentRow({
 }
 
 const styles = StyleSheet.create({
-  scrollRow: { flexGrow: 0 },
-  scrollContent: { alignItems: 'center', paddingHorizontal: spacing.sm },
+  scrollContent: { alignItems: 'center', gap: 0, paddingHorizontal: spacing.sm },
   tile: { alignItems: 'center', gap: spacing.xs, padding: spacing.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: radii.full, borderColor: colors.transparent },
   selectedRing: { borderColor: colors.accent },

@@ -1,11 +1,12 @@
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
+import { TextInput } from '../../../ui/TextInput';
 import { colors, radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import type { TextItem } from '../edit-state';
@@ -54,10 +55,7 @@ export function TextEditor({ item, viewScale, onChange, onClose }: TextEditorPro
           multiline
           allowFontScaling={false}
           maxLength={MAX_TEXT_LENGTH}
-          keyboardAppearance="dark"
           placeholder="Type something"
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
           value={item.text}
           onChangeText={(text) => onChange({ ...item, text })}
           style={[styles.input, itemStyle, getFontStyle(item.font)]}

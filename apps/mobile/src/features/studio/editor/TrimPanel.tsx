@@ -1,82 +1,22 @@
-import { getTimelineDurationSec, type Trim } from '@short-video/contract/edit-spec';
-import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { Text } from '../../../ui/Text';
-import { colors, MIN_TARGET_SIZE, spacing } from '../../../ui/theme';
+import { getTimelineDurationSec } from '@short-video/contract/edit-spec';
+import type { ReactNode } from 'react';
 import { Thumbnail } from '../preview/Thumbnail';
-import { getTrim, MAX_DURATIONS_SEC } from '../timeline';
+import { getMaxDurationSec, getTrim } from '../timeline';
 import type { PanelProps } from './PanelControls';
-import { TrimHandle } from './TrimHandle';
+import { TrimStrip, type TrimStripProps } from './TrimStrip';
 
-const THUMBNAIL_COUNT = 8;
-const STRIP_HEIGHT = 56;
-
-interface TrimPanelProps extends PanelProps {
-  /** Gets the time under the handle during a drag, and undefined after it. */
-  onScrub: (timeSec: number | undefined) => void;
-}
-
-export function TrimPanel({ draft, applyEdit, onScrub }: TrimPanelProps): ReactNode {
-  const trim = getTrim(draft);
-  const timelineSec = getTimelineDurationSec(draft.segments);
-  const pointsPerSec = (useWindowDimensions().width - 2 * MIN_TARGET_SIZE) / timelineSec;
-  const [draggedTrim, setDraggedTrim] = useState<Trim>();
-  const shownTrim = draggedTrim ?? trim;
-
-  const { startSec, endSec } = trim;
-  const liveTrim = useSharedValue(trim);
-  useEffect(() => liveTrim.set({ startSec, endSec }), [liveTrim, startSec, endSec]);
-  const leadingStyle = useAnimatedStyle(() => ({ width: liveTrim.get().startSec * pointsPerSec }));
-  const trailingStyle = useAnimatedStyle(() => ({ width: (timelineSec - liveTrim.get().endSec) * pointsPerSec }));
-
-  const handleProps = {
-    trim,
-    liveTrim,
-    pointsPerSec,
-    limits: { timelineSec, maxDurationSec: MAX_DURATIONS_SEC[draft.mode] },
-    onDrag: (newTrim: Trim, edge: keyof Trim) => {
-      setDraggedTrim(newTrim);
-      onScrub(newTrim[edge]);
-    },
-    onChange: (newTrim: Trim) => {
-      setDraggedTrim(undefined);
-      onScrub(undefined);
-      applyEdit({ trim: newTrim, coverTimeSec: undefined });
-    },
-  };
-
+export function TrimPanel({ draft, applyEdit, onScrub }: PanelProps & Pick<TrimStripProps, 'onScrub'>): ReactNode {
+  const maxDurationSec = getMaxDurationSec(draft);
+  const joinedSec = getTimelineDurationSec(draft.segments);
+  // The server drops the part of a duet's segments that outlasts the source.
+  const timelineSec = draft.remix?.type === 'duet' ? Math.min(joinedSec, maxDurationSec) : joinedSec;
   return (
-    <View style={styles.panel}>
-      <View>
-        <View style={styles.strip}>
-          {Array.from({ length: THUMBNAIL_COUNT }, (_thumbnail, index) => (
-            <Thumbnail
-              key={index}
-              segments={draft.segments}
-              timeSec={((index + 0.5) * timelineSec) / THUMBNAIL_COUNT}
-            />
-          ))}
-          <View style={styles.mask}>
-            <Animated.View style={[styles.excluded, leadingStyle]} />
-            <View style={styles.selection} />
-            <Animated.View style={[styles.excluded, trailingStyle]} />
-          </View>
-        </View>
-        <TrimHandle edge="startSec" {...handleProps} />
-        <TrimHandle edge="endSec" {...handleProps} />
-      </View>
-      <Text variant="caption" color="textMuted" isCentered>
-        {`${(shownTrim.endSec - shownTrim.startSec).toFixed(1)}s selected`}
-      </Text>
-    </View>
+    <TrimStrip
+      trim={getTrim(draft)}
+      limits={{ timelineSec, maxDurationSec }}
+      renderThumbnail={(timeSec) => <Thumbnail segments={draft.segments} timeSec={timeSec} />}
+      onScrub={onScrub}
+      onChange={(trim) => applyEdit({ trim, coverTimeSec: undefined })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { gap: spacing.sm, paddingTop: spacing.sm },
-  strip: { height: STRIP_HEIGHT, flexDirection: 'row', marginHorizontal: MIN_TARGET_SIZE },
-  mask: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
-  excluded: { backgroundColor: colors.scrim },
-  selection: { flex: 1, borderTopWidth: 3, borderBottomWidth: 3, borderColor: colors.accent },
-});

@@ -1,69 +1,37 @@
-import { useEventListener } from 'expo';
 import { Image } from 'expo-image';
-import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDependencies } from '../../../dependencies/app-dependencies';
-import { configurePlayer, setPlaying } from '../player-controls';
 import type { Clip } from '../timeline';
+import { type PlaybackProps, VideoRangeView } from './VideoRangeView';
 
-const TIME_UPDATE_INTERVAL_SEC = 0.05;
-
-interface ClipViewProps {
-  clip: Clip;
-  isPlaying: boolean;
-  volume: number;
-  /** A new value restarts the clip. */
-  restartKey: unknown;
-  onEnd: () => void;
+interface PhotoViewProps extends Required<PlaybackProps> {
+  uri: string;
+  durationSec: number;
 }
 
-function VideoClip({ uri, clip, isPlaying, volume, restartKey, onEnd }: ClipViewProps & { uri: string }): ReactNode {
-  const { segment, sourceStartSec, sourceEndSec } = clip;
-  const player = useVideoPlayer(uri, (newPlayer) =>
-    configurePlayer(newPlayer, { preservesPitch: true, timeUpdateEventInterval: TIME_UPDATE_INTERVAL_SEC }),
-  );
-  useEffect(() => configurePlayer(player, { volume }), [player, volume]);
-  useEffect(() => configurePlayer(player, { currentTime: sourceStartSec }), [player, sourceStartSec, restartKey]);
-  useEffect(
-    () => setPlaying(player, isPlaying, segment.speedFactor),
-    [player, isPlaying, segment.speedFactor, restartKey],
-  );
-
-  useEventListener(player, 'playToEnd', () => {
-    if (isPlaying) onEnd();
-  });
-  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
-    if (isPlaying && currentTime >= sourceEndSec) onEnd();
-  });
-
-  // Android can blend and transform a TextureView, but not the default SurfaceView.
-  return (
-    <VideoView
-      player={player}
-      nativeControls={false}
-      allowsVideoFrameAnalysis={false}
-      surfaceType="textureView"
-      style={styles.media}
-    />
-  );
-}
-
-function PhotoClip({ uri, clip, isPlaying, restartKey, onEnd }: ClipViewProps & { uri: string }): ReactNode {
-  const durationMs = 1000 * (clip.sourceEndSec - clip.sourceStartSec);
+function PhotoView({ uri, durationSec, isPlaying, restartKey, onEnd }: PhotoViewProps): ReactNode {
   const reportEnd = useEffectEvent(onEnd);
   useEffect(() => {
     if (!isPlaying) return;
-    const timer = setTimeout(() => reportEnd(), durationMs);
+    const timer = setTimeout(() => reportEnd(), 1000 * durationSec);
     return () => clearTimeout(timer);
-  }, [isPlaying, durationMs, restartKey]);
-  return <Image source={{ uri }} contentFit="contain" style={styles.media} />;
+  }, [isPlaying, durationSec, restartKey]);
+  return <Image source={{ uri }} contentFit="contain" style={StyleSheet.absoluteFill} />;
 }
 
-export function ClipView(props: ClipViewProps): ReactNode {
-  const { type, path } = props.clip.segment;
-  const uri = useDependencies().fileSystem.getUri(path);
-  return type === 'video' ? <VideoClip uri={uri} {...props} /> : <PhotoClip uri={uri} {...props} />;
+export function ClipView({ clip, ...playback }: Required<PlaybackProps> & { clip: Clip }): ReactNode {
+  const { segment, sourceStartSec, sourceEndSec } = clip;
+  const uri = useDependencies().fileSystem.getUri(segment.path);
+  if (segment.type === 'image')
+    return <PhotoView uri={uri} durationSec={sourceEndSec - sourceStartSec} {...playback} />;
+  return (
+    <VideoRangeView
+      uri={uri}
+      startSec={sourceStartSec}
+      endSec={sourceEndSec}
+      playbackRate={segment.speedFactor}
+      {...playback}
+    />
+  );
 }
-
-const styles = StyleSheet.create({ media: { width: '100%', height: '100%' } });
