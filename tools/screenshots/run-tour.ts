@@ -1,4 +1,4 @@
-import type { Browser, Page } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 import type { DemoData } from '../../apps/server/dev/seed/demo-data';
 import { DEMO_LOCATION } from '../../apps/server/dev/seed/videos.seed';
 import { LARGE_PHONE, savePhoneScreenshots } from './images';

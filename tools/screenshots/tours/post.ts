@@ -1,15 +1,5 @@
-import { createDemoClip } from '../../../apps/server/dev/seed/clips/demo-media';
+import { dragMouse, importGalleryClip } from '../steps';
 import type { Tour, TourContext } from '../tour';
-
-async function dragMouse(
-  { page }: TourContext,
-  [start, ...points]: [[number, number], ...[number, number][]],
-): Promise<void> {
-  await page.mouse.move(...start);
-  await page.mouse.down();
-  for (const point of points) await page.mouse.move(...point, { steps: 4 });
-  await page.mouse.up();
-}
 
 async function visitCamera({ page, pressControl, captureScreen }: TourContext): Promise<void> {
   await pressControl('Story', 'radio');
@@ -32,7 +22,7 @@ async function visitEditor(context: TourContext): Promise<void> {
   await pressControl('Script', 'radio');
   await captureScreen('studio-text');
   await pressControl('Done');
-  await page.getByLabel(/^Edit text/).waitFor();
+  await page.getByLabel(/^Edit text/).hover();
   await dragMouse(context, [
     [195, 392],
     [180, 200],
@@ -72,10 +62,7 @@ export const tour: Tour = {
   handle: 'maya',
   run: async (context) => {
     const { page, pressControl, captureScreen } = context;
-    const buffer = await createDemoClip({ foreground: 'mountains', palette: 'sunset', seed: 0 });
-    page.once('filechooser', (chooser) => void chooser.setFiles({ name: 'clip.mp4', mimeType: 'video/mp4', buffer }));
-    await pressControl('Create');
-    await pressControl('Choose from gallery');
+    await importGalleryClip(context);
     await visitEditor(context);
     await pressControl('Next');
     await page.getByLabel('Caption').fill('Back on the ridge #s');

@@ -23,7 +23,7 @@ async function openEditor(context: TourContext): Promise<void> {
   await page.getByLabel('Your text').fill('Golden hour');
   await pressControl('Script', 'radio');
   await pressControl('Done');
-  await page.getByLabel(/^Edit text/).waitFor();
+  await page.getByLabel(/^Edit text/).hover();
   await dragMouse(context, [
     [195, 392],
     [180, 170],
@@ -57,6 +57,6 @@ export const tour: Tour = {
       images.push(await image.toBuffer());
     }
     const row = sharp(images, { join: { across: images.length, shim: 40, background: '#0000' } });
-    await saveImage(row.png({ palette: true, dither: 0 }), 'screens');
+    await saveImage(row.png({}), 'screens');
   },
 };

@@ -44,6 +44,7 @@ export function BattleSheet(): ReactNode {
                 label="Invite"
                 accessibilityLabel={`Invite ${host.name}`}
                 variant="secondary"
+                isCompact
                 isDisabled={invite.isPending}
                 onPress={() => inviteHost(id)}
               />

@@ -70,7 +70,7 @@ function DiscoverSections(): ReactNode {
               </Carousel>
             </Section>
           )}
-          <LiveStreamRow heading={<Section title="Live now" onSeeAll={() => router.push('/live')} />} />
+          <LiveStreamRow />
           {hasItems(concepts) && (
             <Section title="Concepts to try">
               <Carousel>

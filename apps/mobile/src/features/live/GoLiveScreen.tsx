@@ -14,7 +14,7 @@ import { getErrorMessage } from '../../errors/error-messages';
 import { useIsScreenVisible } from '../../hooks/use-is-screen-visible';
 import { useMe } from '../../session/MeProvider';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { ErrorText } from '../../ui/ErrorText';
 import { goBack } from '../../ui/go-back';
 import { IconButton } from '../../ui/IconButton';
@@ -100,18 +100,11 @@ export function GoLiveScreen(): ReactNode {
                   <Text variant="caption" color="textMuted">
                     Who can watch
                   </Text>
-                  <View style={styles.audiences}>
-                    {AUDIENCE_OPTIONS.filter(({ value }) => value !== 'subscribers' || offersSubscription).map(
-                      ({ value, label }) => (
-                        <Chip
-                          key={value}
-                          label={label}
-                          isSelected={value === audience.value}
-                          onPress={() => audience.onChange(value)}
-                        />
-                      ),
-                    )}
-                  </View>
+                  <ChipGroup
+                    options={AUDIENCE_OPTIONS.filter(({ value }) => value !== 'subscribers' || offersSubscription)}
+                    value={audience.value}
+                    onChange={audience.onChange}
+                  />
                 </View>
               </>
             ) : (
@@ -137,5 +130,4 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.md },
   form: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.lg, backgroundColor: colors.scrimStrong },
-  audiences: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -2,9 +2,8 @@ import type { LiveStreamDetail } from '@short-video/contract/live';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CountBadge } from '../../ui/CountBadge';
 import { formatQuantity } from '../../ui/format';
-import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/theme';
 import { BattleButton } from '../battles/BattleButton';
 import { RoundButton } from '../rooms/RoundButton';
 import { useViewersQuery } from './viewer-queries';
@@ -23,25 +22,12 @@ export function HostButtons({ stream }: { stream: LiveStreamDetail }): ReactNode
           }
           onPress={() => router.push(`/sheets/live-viewers?streamId=${stream.id}`)}
         />
-        {requestCount > 0 && (
-          <Text aria-hidden variant="micro" color="onAccent" isCentered maxFontSizeMultiplier={1} style={styles.badge}>
-            {requestCount}
-          </Text>
-        )}
+        <CountBadge count={requestCount} style={styles.badge} />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    right: 0,
-    minWidth: spacing.lg,
-    padding: 1,
-    overflow: 'hidden',
-    borderRadius: radii.md,
-    backgroundColor: colors.accent,
-    pointerEvents: 'none',
-  },
+  badge: { position: 'absolute', right: 0, pointerEvents: 'none' },
 });

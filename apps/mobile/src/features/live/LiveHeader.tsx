@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { UserName } from '../../ui/UserName';
-import { useBlockUser } from '../blocks/use-block-user';
+import { useSafetyActions } from '../blocks/use-safety-actions';
 import { useToggleFollow } from '../profile/use-follow';
 import { ViewerCount } from './ViewerCount';
 
@@ -28,15 +28,8 @@ export function LiveHeader({ stream, likeCount, isReconnecting, onLeave }: LiveH
   const { host } = stream;
   const isHost = host.id === useMe().id;
   const toggleFollow = useToggleFollow(host);
-  const blockUser = useBlockUser();
-
-  function showStreamMenu(): void {
-    const reportPath = `/sheets/report?targetType=stream&targetId=${stream.id}&userId=${host.id}` as const;
-    showActionMenu(stream.title, [
-      { label: 'Report', icon: 'flag-outline', onPress: () => router.push(reportPath) },
-      { label: 'Block', icon: 'ban-outline', isDestructive: true, onPress: () => blockUser(host, goBack) },
-    ]);
-  }
+  const safetyActions = useSafetyActions(host, { targetType: 'stream', targetId: stream.id }, goBack);
+  const showStreamMenu = (): void => showActionMenu(stream.title, safetyActions);
 
   const identity = (
     <View style={styles.identity}>

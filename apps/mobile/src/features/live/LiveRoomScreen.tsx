@@ -3,8 +3,7 @@ import { hasErrorCode } from '@short-video/contract/errors';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useMe } from '../../session/MeProvider';
-import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
+import { QueryStatusScreen } from '../../ui/QueryStatusScreen';
 import { ClosedRoom } from './ClosedRoom';
 import { useLiveStreamQuery } from './live-queries';
 import { LiveRoom } from './LiveRoom';
@@ -16,13 +15,7 @@ export function LiveRoomScreen(): ReactNode {
   const [closedState, setClosedState] = useState<ClosedRoomState>();
   const stream = query.data;
 
-  if (!stream || hasErrorCode(query.error, 'not_found')) {
-    return (
-      <Screen title="LIVE">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
+  if (!stream || hasErrorCode(query.error, 'not_found')) return <QueryStatusScreen title="LIVE" query={query} />;
   if (stream.status === 'ended' || closedState === 'ended') {
     return stream.hostId === me.id ? (
       <Redirect href={`/live/${id}/summary`} />

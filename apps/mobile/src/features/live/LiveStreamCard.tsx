@@ -32,6 +32,6 @@ export function LiveStreamCard({ stream, style }: { stream: LiveStream; style: S
 }
 
 const styles = StyleSheet.create({
-  card: { aspectRatio: 3 / 4, padding: spacing.sm, overflow: 'hidden', borderRadius: radii.sm },
+  card: { aspectRatio: 3 / 4, padding: spacing.sm, overflow: 'hidden', borderRadius: radii.md },
   avatar: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

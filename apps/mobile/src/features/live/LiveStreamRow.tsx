@@ -1,27 +1,28 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../ui/theme';
+import { StyleSheet } from 'react-native';
+import { Carousel } from '../../ui/Carousel';
+import { Section } from '../../ui/Section';
 import { useLiveStreamsQuery } from './live-queries';
 import { LiveStreamCard } from './LiveStreamCard';
 
 const MAX_CARD_COUNT = 10;
 
-/** The most watched streams, in a horizontal row under `heading`. It renders nothing while no one is live. */
-export function LiveStreamRow({ heading }: { heading?: ReactNode }): ReactNode {
+/** The most watched streams. It renders nothing while no one is live. */
+export function LiveStreamRow(): ReactNode {
   const streams = useLiveStreamsQuery().data ?? [];
   if (streams.length === 0) return null;
 
   const topStreams = [...streams].sort((first, second) => second.viewerCount - first.viewerCount);
   return (
-    <>
-      {heading}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+    <Section title="LIVE now" onSeeAll={() => router.push('/live')}>
+      <Carousel>
         {topStreams.slice(0, MAX_CARD_COUNT).map((stream) => (
           <LiveStreamCard key={stream.id} stream={stream} style={styles.card} />
         ))}
-      </ScrollView>
-    </>
+      </Carousel>
+    </Section>
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: spacing.sm, paddingHorizontal: spacing.lg }, card: { width: 132 } });
+const styles = StyleSheet.create({ card: { width: 132 } });

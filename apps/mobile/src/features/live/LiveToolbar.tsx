@@ -3,12 +3,12 @@ import { liveClientEvents, liveCommentTextSchema } from '@short-video/contract/l
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { useMe } from '../../session/MeProvider';
-import { colors, MIN_TARGET_SIZE, radii, spacing, typography } from '../../ui/theme';
+import { ComposerField, SendButton } from '../../ui/Composer';
+import { MAX_FONT_SCALE, spacing } from '../../ui/theme';
 import { showToast } from '../../ui/Toast';
-import { RoundButton } from '../rooms/RoundButton';
 import { HostButtons } from './HostButtons';
 import { ViewerButtons } from './ViewerButtons';
 
@@ -33,7 +33,7 @@ export function LiveToolbar({ stream, onLike }: { stream: LiveStreamDetail; onLi
   const roleButtons = isHost ? <HostButtons stream={stream} /> : <ViewerButtons stream={stream} onLike={onLike} />;
   return (
     <View style={styles.toolbar}>
-      <TextInput
+      <ComposerField
         aria-label="Comment"
         placeholder={stream.isMuted ? 'You’re muted' : 'Comment…'}
         editable={!stream.isMuted}
@@ -43,31 +43,13 @@ export function LiveToolbar({ stream, onLike }: { stream: LiveStreamDetail; onLi
         submitBehavior="submit"
         returnKeyType="send"
         enablesReturnKeyAutomatically
-        keyboardAppearance="dark"
-        maxFontSizeMultiplier={1.3}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
-        style={styles.input}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.overVideo}
       />
-      {draft === '' || stream.isMuted ? (
-        roleButtons
-      ) : (
-        <RoundButton icon="arrow-up" label="Send comment" fillColor="accent" onPress={submitDraft} />
-      )}
+      {draft === '' || stream.isMuted ? roleButtons : <SendButton label="Send comment" onPress={submitDraft} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', gap: spacing.xs },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    height: MIN_TARGET_SIZE,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.full,
-    backgroundColor: colors.surfaceRaised,
-    color: colors.text,
-    fontSize: typography.body.fontSize,
-  },
 });

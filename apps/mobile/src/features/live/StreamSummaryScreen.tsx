@@ -7,12 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
-import { formatDuration, formatQuantity } from '../../ui/format';
+import { formatDuration } from '../../ui/format';
 import { FormScreen } from '../../ui/FormScreen';
 import { QueryView } from '../../ui/QueryView';
+import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { type ColorName, colors, radii, spacing } from '../../ui/theme';
 import { UserRow } from '../../ui/UserRow';
+import { CoinAmount } from '../wallet/CoinAmount';
 import { liveQueryKeys } from './live-queries';
 
 /** A count is shown in full, not as 1.2K. */
@@ -54,21 +56,12 @@ function SummaryContent({ summary }: { summary: StreamSummary }): ReactNode {
         <Statistic label="Coins earned" value={summary.coinsEarned} color="coin" />
       </View>
       {summary.topSenders.length > 0 && (
-        <Text role="heading" variant="heading" style={styles.sectionTitle}>
-          Top gifters
-        </Text>
+        <Section title="Top gifters">
+          {summary.topSenders.map(({ user, coins }) => (
+            <UserRow key={user.id} user={user} accessory={<CoinAmount coins={coins} />} />
+          ))}
+        </Section>
       )}
-      {summary.topSenders.map(({ user, coins }) => (
-        <UserRow
-          key={user.id}
-          user={user}
-          accessory={
-            <Text variant="label" color="coin">
-              {formatQuantity(coins, 'coin')}
-            </Text>
-          }
-        />
-      ))}
     </>
   );
 }
@@ -106,5 +99,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
-  sectionTitle: { padding: spacing.lg, paddingBottom: spacing.xs },
 });

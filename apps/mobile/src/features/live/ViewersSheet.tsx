@@ -49,6 +49,7 @@ function ViewerRow({ streamId, viewer }: { streamId: string; viewer: LiveViewer 
             label={label}
             accessibilityLabel={`${label} ${user.name}`}
             variant="secondary"
+            isCompact
             onPress={() => setGuestState(nextState)}
           />
           {guestState === 'requested' && (

@@ -6,6 +6,7 @@ import { type MenuAction, showActionMenu } from '../../ui/ActionMenu';
 import { confirmAction } from '../../ui/confirm-action';
 import { showToast } from '../../ui/Toast';
 import { useBlockUser } from '../blocks/use-block-user';
+import { openReportSheet } from '../moderation/open-report-sheet';
 import { liveQueryKeys } from './live-queries';
 
 type Viewer = Pick<UserSummary, 'id' | 'name'>;
@@ -50,7 +51,7 @@ export function useViewerMenu(streamId: string, isHost: boolean): (viewer: Viewe
       {
         label: 'Report',
         icon: 'flag-outline',
-        onPress: () => router.push(`/sheets/report?targetType=user&targetId=${viewer.id}&userId=${viewer.id}`),
+        onPress: () => openReportSheet({ targetType: 'user', targetId: viewer.id }, viewer.id),
       },
       { label: 'Block', icon: 'ban-outline', isDestructive: true, onPress: () => blockUser(viewer) },
     ]);

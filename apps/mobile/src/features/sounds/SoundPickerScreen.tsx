@@ -45,6 +45,7 @@ function SoundChoices({ searchText, showsOwnTracks, onChoose }: SoundChoicesProp
           accessory={
             <Button
               label="Use"
+              isCompact
               accessibilityLabel={`Use ${sound.title}`}
               variant={sound.id === playingSoundId ? 'primary' : 'secondary'}
               onPress={() => onChoose(sound)}
@@ -53,7 +54,7 @@ function SoundChoices({ searchText, showsOwnTracks, onChoose }: SoundChoicesProp
         />
       )}
       header={showsOwnTracks ? <UploadTrackRow /> : undefined}
-      emptyState={showsOwnTracks ? NO_TRACKS_STATE : getNoResultsState(searchText)}
+      emptyState={showsOwnTracks || searchText === '' ? NO_TRACKS_STATE : getNoResultsState(searchText)}
     />
   );
 }
