@@ -14,7 +14,7 @@ import { findOpenBattle } from '../battles/battles.repository';
 import { endStreamBattle } from '../battles/battles.service';
 import { assertAllowedText } from '../blocked-terms/blocked-terms.service';
 import { listTopSenders } from '../gifts/gifts.repository';
-import { notifyOfRemoval } from '../moderation/notices.service';
+import { notifyOfRemoval } from '../notices/notices.service';
 import { listExpiredParticipants, lockParticipants, type ParticipantRow } from '../rooms/participants.repository';
 import { removeParticipant } from '../rooms/participants.service';
 import { insertRoom } from '../rooms/rooms.repository';
