@@ -70,15 +70,15 @@ async function useOwnFeatures(user) {
 }
 
 async function addOtherRelations(user) {
-  const [teen, requester, stranger] = await Promise.all([createTeen(), createUser(), createUser()]);
+  const [teen, requester, unrelatedUser] = await Promise.all([createTeen(), createUser(), createUser()]);
   await user.api.followUser(teen.id);
   await requester.api.followUser(user.id);
   await createConversation(requester, user);
-  await user.api.blockUser(stranger.id);
+  await user.api.blockUser(unrelatedUser.id);
   await (await createUser()).api.blockUser(user.id);
 
   await (await createUser({ role: 'admin' })).api.setUserRole(user.id, 'moderator');
-  await user.api.suspendUser(stranger.id, { reason: 'spam', durationDays: 1 });
+  await user.api.suspendUser(unrelatedUser.id, { reason: 'spam', durationDays: 1 });
   await updateUser(server.context, user.id, { role: user.role });
 }
 

@@ -8,7 +8,7 @@ export async function startSmtpServer() {
   const mails = [];
   let smtpServer;
 
-  function start() {
+  function startListening() {
     smtpServer = new SMTPServer({
       disabledCommands: ['STARTTLS', 'AUTH'],
       disableReverseLookup: true,
@@ -23,10 +23,10 @@ export async function startSmtpServer() {
     return new Promise((resolve) => smtpServer.listen(port, '127.0.0.1', resolve));
   }
 
-  await start();
+  await startListening();
   return {
     url: `smtp://127.0.0.1:${port}`,
-    start,
+    start: startListening,
     stop: () => new Promise((resolve) => smtpServer.close(resolve)),
     readLoginMail: (email: string) => {
       const { subject, text } = mails.findLast((mail) => mail.to.text === email);

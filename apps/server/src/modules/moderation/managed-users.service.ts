@@ -13,7 +13,7 @@ import { getAccountStatus, toUserSummary } from '../users/users.mappers';
 import { getUser, updateUser, type UserRow } from '../users/users.repository';
 import { listManagedUserRows, lockUser } from './managed-users.repository';
 import { assertMayManage, type StaffCaller } from './staff-policy';
-import { clearVideoLocations } from './targets.repository';
+import { restrictVideosForTeen } from './targets.repository';
 
 interface ManagementParams {
   caller: StaffCaller;
@@ -54,7 +54,7 @@ function restrictPrivacy({ postDefault, followingVisibility, messagePermission }
   };
 }
 
-/** An adult who becomes a teen gets a teen's privacy settings, and loses their role, post locations and sessions. */
+/** An adult who becomes a teen gets a teen's privacy and post settings, and loses their role and sessions. */
 export async function correctBirthDate(
   context: Context,
   { caller, userId, birthDate }: ManagementParams & { birthDate: string },
@@ -74,7 +74,7 @@ export async function correctBirthDate(
     if (getAgeBand(context, user) === 'teen' || getAgeBand(context, { birthDate }) === 'adult') return false;
 
     await updateUser(transaction, userId, { ...restrictPrivacy(user), role: 'user' });
-    await clearVideoLocations(transaction, userId);
+    await restrictVideosForTeen(transaction, userId);
     return true;
   });
   if (hasBecomeTeen) await revokeUserAccess(context, userId);

@@ -186,14 +186,21 @@ describe('correcting a birth date', () => {
 
   it('applies the teen restrictions to a former adult', async () => {
     const user = await createUser({ role: 'business' });
-    const video = await createPublishedVideo({ author: user, latitude: 1, longitude: 2 });
 
     await moderator.api.correctBirthDate(user.id, getBirthDate(15));
 
     expect(await attemptSignIn(user)).toMatchObject({
       user: { ageBand: 'teen', role: 'user', privacy: { messagePermission: 'followers', followerApproval: true } },
     });
-    expect(await countRows('videos', { id: video.id, latitude: null })).toBe(1);
+  });
+
+  it('removes the location, duets and stitches from the posts of a former adult', async () => {
+    const author = await createUser();
+    const { id } = await createPublishedVideo({ author, latitude: 1, longitude: 2, duetOn: true, stitchOn: true });
+
+    await moderator.api.correctBirthDate(author.id, getBirthDate(15));
+
+    expect(await countRows('videos', { id, latitude: null, duetOn: false, stitchOn: false })).toBe(1);
   });
 
   it.each([

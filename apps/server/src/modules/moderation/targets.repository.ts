@@ -144,11 +144,10 @@ export async function restoreSound({ db }: QueryContext, soundId: string): Promi
   await db.updateTable('sounds').set({ removedAt: null }).where('id', '=', soundId).execute();
 }
 
-export async function clearVideoLocations({ db }: QueryContext, authorId: string): Promise<void> {
+export async function restrictVideosForTeen({ db }: QueryContext, authorId: string): Promise<void> {
   await db
     .updateTable('videos')
-    .set({ latitude: null, longitude: null })
+    .set({ latitude: null, longitude: null, duetOn: false, stitchOn: false })
     .where('authorId', '=', authorId)
-    .where('latitude', 'is not', null)
     .execute();
 }
