@@ -32,9 +32,9 @@ async function openPhoto(
   { durationSec, ...upload }: UploadParams & { durationSec: number },
   workDirectory: string,
 ): Promise<VideoFile> {
-  const convert = (image: Sharp, size: Size): Sharp =>
+  const convertPhoto = (image: Sharp, size: Size): Sharp =>
     image.resize(getOutputSize(size)).flatten().png({ compressionLevel: 1 });
-  const { localPath, ...size } = await convertImageUpload(context, { ...upload, convert }, workDirectory);
+  const { localPath, ...size } = await convertImageUpload(context, { ...upload, convert: convertPhoto }, workDirectory);
   return { localPath, durationSec, bitsPerSec: 0, video: { ...PHOTO_STREAM, ...size } };
 }
 
@@ -56,7 +56,7 @@ async function openOverlay(
   workDirectory: string,
 ): Promise<string | undefined> {
   if (!uploadId) return undefined;
-  function convert(image: Sharp, { width, height }: Size): Sharp {
+  function convertOverlay(image: Sharp, { width, height }: Size): Sharp {
     if (Math.max(width, height) > MAX_OVERLAY_EDGE_PX) {
       throw new ApiError(
         'overlay_too_large',
@@ -65,7 +65,7 @@ async function openOverlay(
     }
     return image.ensureAlpha().png({ compressionLevel: 1 });
   }
-  return (await convertImageUpload(context, { ownerId, uploadId, convert }, workDirectory)).localPath;
+  return (await convertImageUpload(context, { ownerId, uploadId, convert: convertOverlay }, workDirectory)).localPath;
 }
 
 async function openSound(

@@ -18,7 +18,6 @@ import { assertAllowedRemixSettings, resolveRemixSettings } from './remix-settin
 import { toVideo } from './videos.mappers';
 import {
   deleteStoredVideo,
-  findStoredVideo,
   insertVideo,
   requireOwnVideo,
   requireVideoRow,

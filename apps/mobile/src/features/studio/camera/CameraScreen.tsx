@@ -7,7 +7,6 @@ import { useSnapshot } from 'valtio';
 import { useIsScreenVisible } from '../../../hooks/use-is-screen-visible';
 import { Text } from '../../../ui/Text';
 import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../../ui/theme';
-import { showToast } from '../../../ui/Toast';
 import type { Draft, DraftRemix } from '../../post/draft';
 import { useDraft, useDraftServices } from '../../post/DraftsProvider';
 import { MissingDraft } from '../../post/MissingDraft';
