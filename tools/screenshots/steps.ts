@@ -1,4 +1,4 @@
-/** Steps that several tours share. */
+/** Reusable steps of tours. */
 import { createDemoClip } from '../../apps/server/dev/seed/clips/demo-media';
 import type { TourContext } from './tour';
 

@@ -1,9 +1,11 @@
 import sharp from 'sharp';
 import { LARGE_PHONE, saveImage, takeScreenshot } from '../images';
-import { dragMouse, importGalleryClip } from '../steps';
+import { importGalleryClip } from '../steps';
 import type { Tour, TourContext } from '../tour';
 
 const SCALE_FACTOR = 2;
+/** Keeps the file under 500 KB. */
+const OUTPUT_WIDTH = 2800;
 const SCREEN_SIZE = `width="${SCALE_FACTOR * LARGE_PHONE.width}" height="${SCALE_FACTOR * LARGE_PHONE.height}"`;
 const CORNER_MASK = Buffer.from(`<svg ${SCREEN_SIZE}><rect ${SCREEN_SIZE} rx="36"/></svg>`);
 
@@ -23,11 +25,7 @@ async function openEditor(context: TourContext): Promise<void> {
   await page.getByLabel('Your text').fill('Golden hour');
   await pressControl('Script', 'radio');
   await pressControl('Done');
-  await page.getByLabel(/^Edit text/).hover();
-  await dragMouse(context, [
-    [195, 392],
-    [180, 170],
-  ]);
+  await page.getByLabel(/^Edit text/).waitFor();
 }
 
 async function openLiveRoom({ page, openPath, pressControl }: TourContext): Promise<void> {
@@ -57,6 +55,7 @@ export const tour: Tour = {
       images.push(await image.toBuffer());
     }
     const row = sharp(images, { join: { across: images.length, shim: 40, background: '#0000' } });
-    await saveImage(row.png({}), 'screens');
+    const scaledRow = sharp(await row.png().toBuffer()).resize(OUTPUT_WIDTH);
+    await saveImage(scaledRow.png({ palette: true, compressionLevel: 9 }), 'screens');
   },
 };

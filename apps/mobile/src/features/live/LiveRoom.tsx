@@ -34,11 +34,13 @@ interface LiveRoomProps {
 export function LiveRoom({ stream, onClosed }: LiveRoomProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
-  const isHost = stream.hostId === useMe().id;
+  const me = useMe();
+  const isHost = stream.hostId === me.id;
   // An acceptance from an earlier visit or another device must not turn this camera on.
   const [hasAcceptedHere, setHasAcceptedHere] = useState(false);
   const isPublisher = isHost || (stream.guestState === 'accepted' && hasAcceptedHere);
-  const isInvited = !isPublisher && ['invited', 'accepted'].includes(stream.guestState);
+  // The server lets a host invite a teen, because a refusal would reveal their age.
+  const isInvited = me.ageBand === 'adult' && !isPublisher && ['invited', 'accepted'].includes(stream.guestState);
 
   const localMedia = useLocalMedia({ isEnabled: isPublisher && isVisible, hasVideo: true });
   const room = useRoom(isVisible ? stream.id : null, localMedia);

@@ -18,9 +18,9 @@ const leo = buildUser({ name: 'Leo' });
 const opponentStream = buildLiveStream({ host: leo });
 
 /** `host: me` opens the room as its host. */
-async function openRoom({ host = maya, otherPublishers = [], ...fields } = {}) {
+async function openRoom({ host = maya, viewer = me, otherPublishers = [], ...fields } = {}) {
   const stream = buildLiveStream({ host, ...fields });
-  const phone = await createMockedPhone(me);
+  const phone = await createMockedPhone(viewer);
   mockRoom(phone, host === me ? otherPublishers : [host, ...otherPublishers]);
   mockRoute(liveRoutes.getLiveStream, ({ params }) => (params.id === stream.id ? stream : opponentStream));
   await launchApp(phone, `/live/${stream.id}`);
@@ -155,6 +155,12 @@ describe('a guest', () => {
 
     expect(screen.getByRole('button', { name: 'Join' })).toBeOnTheScreen();
     expect(phone.rooms.captures.size).toBe(0);
+  });
+
+  it('gets no invitation prompt as a teen', async () => {
+    await openRoom({ viewer: buildUser({ ageBand: 'teen' }), guestState: 'invited' });
+
+    expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
   });
 
   it('releases their camera when the host removes them', async () => {
