@@ -28,7 +28,7 @@ export function defineQuery<Params extends object, Row>(
       buildQuery({ db, clock: { now: () => NOW_PLACEHOLDER } }, placeholders, limit).compile();
     compiledQueries.set(limit, query);
 
-    const now = clock.now();
+    const now = clock.now().toISOString();
     const parameters = query.parameters.map((value) => {
       if (value instanceof Placeholder) return params[value.name as keyof Params];
       return value === NOW_PLACEHOLDER ? now : value;

@@ -1,40 +1,36 @@
 import { sql } from 'kysely';
-import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 
 interface ViewParams {
-  viewerId: string;
+  userId: string;
   videoId: string;
-  /** The fraction watched, or null for an impression that does not qualify as a view. */
-  completion: number | null;
+  /** False for an impression that does not qualify as a view. */
+  isView: boolean;
+  /** The fraction watched. */
+  completion: number;
 }
 
 /** Marks the video as seen. Returns whether a view was counted, which happens at most once per UTC day. */
-export async function upsertView(
-  { db, clock }: QueryContext,
-  { viewerId, videoId, completion }: ViewParams,
-): Promise<boolean> {
-  const now = clock.now();
+export const upsertView = defineQuery(({ db, clock }, { userId, videoId, isView, completion }: ViewParams) => {
   const isFirstViewToday = sql`excluded.view_count = 1
     and get_utc_date(video_views.counted_at) is distinct from get_utc_date(excluded.counted_at)`;
-  const { countedAt } = await db
+  return db
     .insertInto('videoViews')
     .values({
-      userId: viewerId,
+      userId,
       videoId,
-      seenAt: now,
-      countedAt: completion === null ? null : now,
-      viewCount: completion === null ? 0 : 1,
-      completionSum: completion ?? 0,
+      seenAt: clock.now(),
+      countedAt: sql`case when ${isView} then ${clock.now()}::timestamptz end`,
+      viewCount: sql`case when ${isView} then 1 else 0 end`,
+      completionSum: sql`case when ${isView} then ${completion}::float8 else 0 end`,
     })
     .onConflict((conflict) =>
       conflict.columns(['userId', 'videoId']).doUpdateSet({
-        seenAt: now,
+        seenAt: clock.now(),
         countedAt: sql`case when ${isFirstViewToday} then excluded.counted_at else video_views.counted_at end`,
         viewCount: sql`video_views.view_count + (${isFirstViewToday})::int`,
         completionSum: sql`video_views.completion_sum + (${isFirstViewToday})::int * excluded.completion_sum`,
       }),
     )
-    .returning('countedAt')
-    .executeTakeFirstOrThrow();
-  return countedAt?.getTime() === now.getTime();
-}
+    .returning(sql<boolean | null>`counted_at = seen_at`.as('isCounted'));
+});

@@ -14,9 +14,9 @@ export async function recordView(
   const watchedSec = watchedMs / 1000;
   const isView = watchedMs >= MIN_COUNTED_VIEW_MS && video.authorId !== viewerId;
 
-  const completion = isView ? Math.min(1, watchedSec / video.durationSec) : null;
-  const isCounted = await upsertView(context, { viewerId, videoId, completion });
-  if (!isCounted) return;
+  const completion = Math.min(1, watchedSec / video.durationSec);
+  const [view] = await upsertView(context, { userId: viewerId, videoId, isView, completion });
+  if (!view?.isCounted) return;
 
   const weight = getViewInterestWeight({ watchedSec, durationSec: video.durationSec });
   await recordInterest(context, { viewerId, video, weight });

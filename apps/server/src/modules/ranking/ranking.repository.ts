@@ -60,14 +60,15 @@ export async function updateRankKeys(
     where video_topics.video_id = ranks.video_id`.execute(db);
 }
 
-export async function addInterestWeight(
-  { db }: QueryContext,
-  { userId, topics, weight }: { userId: string; topics: string[]; weight: number },
-): Promise<void> {
-  await sql`
-    insert into user_interests (user_id, topic, weight) select ${userId}, unnest(${topics}::text[]), ${weight}
-    on conflict (user_id, topic) do update set weight = user_interests.weight + excluded.weight`.execute(db);
-}
+export const addInterestWeight = defineQuery(
+  ({ db }, { userId, topics, weight }: { userId: string; topics: string[]; weight: number }) =>
+    db
+      .insertInto('userInterests')
+      .values({ userId, topic: sql`unnest(${topics}::text[])`, weight })
+      .onConflict((conflict) =>
+        conflict.columns(['userId', 'topic']).doUpdateSet({ weight: sql`user_interests.weight + excluded.weight` }),
+      ),
+);
 
 const selectInterests = defineQuery(({ db }, { userId }: { userId: string }) =>
   db
