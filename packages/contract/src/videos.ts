@@ -14,7 +14,7 @@ export const captionSchema = createTextSchema(MAX_CAPTION_LENGTH);
 export const geoSchema = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
 export type Geo = z.infer<typeof geoSchema>;
 
-const remixSourceSchema = z.object({ id: z.string(), authorHandle: z.string() });
+const remixSourceSchema = z.object({ id: z.string(), authorId: z.string(), authorHandle: z.string() });
 export type RemixSource = z.infer<typeof remixSourceSchema>;
 
 export const videoSchema = z.object({

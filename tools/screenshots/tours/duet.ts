@@ -5,7 +5,7 @@ import type { Tour } from '../tour';
 export const tour: Tour = {
   handle: 'tomas',
   run: async ({ page, users, openPath, pressControl, captureScreen }) => {
-    const sourceClip = await createDemoClip({ foreground: 'balloons', palette: 'dawn', seed: 3 });
+    const sourceClip = await createDemoClip({ foreground: 'mountains', palette: 'dawn', seed: 9 });
     const source = await postClip(users.noor.api, sourceClip, { caption: 'Show me your morning' });
     await openPath(`/videos/${source.id}`);
     await pressControl(/^Share/);

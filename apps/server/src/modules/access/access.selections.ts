@@ -31,7 +31,8 @@ export function selectUserSummary(viewerId: ViewerId, userIdColumn: string): Raw
 
 function selectRemixSource(context: QueryContext, viewerId: ViewerId): RawBuilder<RemixSource | null> {
   const selection = sql<RemixSource>`json_build_object(
-    'id', remix_source.id, 'authorHandle', (select handle from users where id = remix_source.author_id)
+    'id', remix_source.id, 'authorId', remix_source.author_id,
+    'authorHandle', (select handle from users where id = remix_source.author_id)
   )`;
   return selectFromRemixSource(context, viewerId, { table: 'videos', selection });
 }

@@ -101,7 +101,10 @@ describe('a published remix', () => {
   });
 
   it('credits its source', () => {
-    expect(remix.remix).toEqual({ type: 'stitch', source: { id: source.id, authorHandle: source.author.handle } });
+    expect(remix.remix).toEqual({
+      type: 'stitch',
+      source: { id: source.id, authorId: source.authorId, authorHandle: source.author.handle },
+    });
   });
 
   it('offers no Sound', () => {

@@ -127,7 +127,9 @@ describe('a stitch', () => {
 describe('the credit of a remix', () => {
   it('opens the source', async () => {
     const source = buildVideo({ caption: 'The original' });
-    const duet = buildVideo({ remix: { type: 'duet', source: { id: source.id, authorHandle: 'maya' } } });
+    const duet = buildVideo({
+      remix: { type: 'duet', source: { id: source.id, authorId: source.authorId, authorHandle: 'maya' } },
+    });
     mockRoute(videoRoutes.getVideo, ({ params }) => (params.id === source.id ? source : duet));
     await openScreen(`/videos/${duet.id}`);
 
