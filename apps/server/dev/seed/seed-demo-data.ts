@@ -9,6 +9,7 @@ import { seedLive } from './live.seed';
 import { seedMessaging } from './messaging.seed';
 import { seedModeration } from './moderation.seed';
 import { seedMoney } from './money.seed';
+import { seedRemixes } from './remixes.seed';
 import { seedStories } from './stories.seed';
 import { seedVideos } from './videos.seed';
 
@@ -19,6 +20,7 @@ export async function seedDemoData(server: ServerWithFakes): Promise<DemoData> {
   await seedEngagement(demoData);
   await seedCommunity(demoData);
   await seedDiscovery(demoData);
+  await seedRemixes(demoData);
   await seedStories(demoData);
   await seedMessaging(demoData);
   await seedLive(demoData);
