@@ -2,6 +2,9 @@ import { createDemoClip } from '../../../apps/server/dev/seed/clips/demo-media';
 import { postClip } from '../../../apps/server/dev/signed-in-user';
 import type { Tour } from '../tour';
 
+/** A render runs at a low CPU priority, beside the browser. */
+const RENDER_TIMEOUT_MS = 120_000;
+
 export const tour: Tour = {
   handle: 'tomas',
   run: async ({ page, users, openPath, pressControl, captureScreen }) => {
@@ -29,7 +32,7 @@ export const tour: Tour = {
     await pressControl('Next');
     await captureScreen('duet-post');
     await pressControl('Post');
-    await page.getByText('Your video is posted').waitFor();
+    await page.getByText('Your video is posted').waitFor({ timeout: RENDER_TIMEOUT_MS });
 
     const { items } = await users.tomas.api.listUserVideos(users.tomas.id);
     const duet = items.find(({ remix }) => remix?.source?.id === source.id);

@@ -72,7 +72,12 @@ describe('the editor', () => {
   it.each([
     [
       'drag-item',
-      [0, 0, 39].map((translationX) => ({ x: 195 + translationX, y: 346, translationX, translationY: 0 })),
+      // The gesture activates after the finger has left the sticker.
+      [
+        { x: 195, translationX: 0 },
+        { x: 330, translationX: 0 },
+        { x: 369, translationX: 39 },
+      ].map((event) => ({ ...event, y: 346, translationY: 0 })),
       { x: 0.6 },
     ],
     ['pinch-item', [1, 1, 2].map((scale) => ({ focalX: 195, focalY: 346, scale })), { scale: 2 }],

@@ -30,6 +30,7 @@ interface ItemGestureParams {
 export function useItemGesture({ drawnItems, frame, viewSize, onMove, onTap }: ItemGestureParams) {
   const movingItem = useSharedValue<MovingItem>(null);
   const activeGestureCount = useSharedValue(0);
+  const touchStart = useSharedValue({ x: 0, y: 0 });
   const targets = drawnItems
     .map(({ item: { id, placement }, width, height }) => ({ id, placement, width, height }))
     .reverse();
@@ -76,7 +77,9 @@ export function useItemGesture({ drawnItems, frame, viewSize, onMove, onTap }: I
   const drag = usePanGesture({
     testID: 'drag-item',
     averageTouches: true,
-    onActivate: ({ x, y, translationX, translationY }) => startGesture(x - translationX, y - translationY),
+    // On activation the finger may have left a small item, and the translation restarts from 0.
+    onBegin: ({ x, y }) => touchStart.set({ x, y }),
+    onActivate: () => startGesture(touchStart.get().x, touchStart.get().y),
     onUpdate: applyChange,
     onDeactivate: endGesture,
   });
