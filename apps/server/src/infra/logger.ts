@@ -1,6 +1,8 @@
 import pg from 'pg';
-import { type DestinationStream, type Logger, pino } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
+const BUFFER_BYTE_COUNT = 4096;
+const FLUSH_INTERVAL_MS = 200;
 /** The messages of this SQLSTATE class quote the value that was refused. */
 const DATA_EXCEPTION_CLASS = '22';
 
@@ -28,8 +30,13 @@ function serializeError(error: unknown): object {
   return { ...fields, message, table, column, constraint, routine };
 }
 
+/** Saves a system call for each entry. pino flushes the buffer when the process exits. */
+function createBufferedStdout(): DestinationStream {
+  return pino.destination({ minLength: BUFFER_BYTE_COUNT, periodicFlush: FLUSH_INTERVAL_MS, sync: false });
+}
+
 /** Writes one JSON object per line. Log an error under the key `err`. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(level: string, destination = createBufferedStdout()): Logger {
   // Fastify logs `req` beside some errors, and a URL can hold a token.
   const serializers = { err: serializeError, req: ({ method }: { method: string }) => ({ method }) };
   return pino({ level, serializers }, destination);
