@@ -23,9 +23,10 @@ async function* formatRows(rows: AsyncIterable<ExportedRow>, mediaKeys: Set<stri
   let separator = '';
   yield '[';
   for await (const row of rows) {
+    // The file of a duet or stitch contains its source, which another user can withdraw.
+    const isFileWithheld = row.removedAt || row.isSourceUnavailable;
     for (const [column, value] of Object.entries(row)) {
-      // The server does not hand out a file that staff have removed.
-      if (column.endsWith('Key') && typeof value === 'string' && !row.removedAt) mediaKeys.add(value);
+      if (column.endsWith('Key') && typeof value === 'string' && !isFileWithheld) mediaKeys.add(value);
     }
     yield `${separator}\n${JSON.stringify(row)}`;
     separator = ',';

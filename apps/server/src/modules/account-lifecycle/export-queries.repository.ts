@@ -1,6 +1,7 @@
 import { type AnyColumn, type Expression, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import type { DB } from '../../infra/database/schema.generated';
+import { selectFromRemixSource } from '../access/access.predicates';
 
 const FETCH_ROW_COUNT = 1000;
 
@@ -22,7 +23,9 @@ export async function* iterateRows(transaction: QueryContext, query: Expression<
  * The query of each file of an export. Columns are named one by one, so that a new column, which can hold a secret
  * or another user's data, is never exported by accident. A column whose name ends with `Key` adds its file.
  */
-export function createExportQueries({ db }: QueryContext, userId: string): Record<string, Expression<unknown>> {
+export function createExportQueries(context: QueryContext, userId: string): Record<string, Expression<unknown>> {
+  const { db } = context;
+
   /** `otherUserColumn` adds the handle of the user that it refers to. */
   function selectOwnRows<Table extends keyof DB>(
     table: Table,
@@ -34,6 +37,13 @@ export function createExportQueries({ db }: QueryContext, userId: string): Recor
     if (otherUserColumn) selections.push(sql`(select handle from users where users.id = ${sql.ref(otherUserColumn)})`);
     return sql`select ${sql.join(selections)} from ${sql.table(table)} where ${sql.ref(ownerColumn)} = ${userId}`;
   }
+
+  const isSourceVisible = selectFromRemixSource(context, userId, { table: 'videos', selection: sql`true` });
+  const videos = db
+    .selectFrom('videos')
+    .select(['id', 'caption', 'audience', 'latitude', 'longitude', 'mediaKey', 'coverKey', 'createdAt', 'removedAt'])
+    .select(sql<boolean>`remix_type is not null and ${isSourceVisible} is null`.as('isSourceUnavailable'))
+    .where('authorId', '=', userId);
 
   const messages = db
     .selectFrom('conversationMembers as member')
@@ -61,17 +71,7 @@ export function createExportQueries({ db }: QueryContext, userId: string): Recor
     'follow-requests': selectOwnRows('followRequests', 'followerId', ['createdAt'], 'followeeId'),
     blocks: selectOwnRows('blocks', 'blockerId', ['createdAt'], 'blockedId'),
 
-    videos: selectOwnRows('videos', 'authorId', [
-      'id',
-      'caption',
-      'audience',
-      'latitude',
-      'longitude',
-      'mediaKey',
-      'coverKey',
-      'createdAt',
-      'removedAt',
-    ]),
+    videos,
     stories: selectOwnRows('stories', 'authorId', ['mediaKey', 'viewCount', 'createdAt', 'removedAt']),
     sounds: selectOwnRows('sounds', 'ownerId', ['title', 'sourceVideoId', 'mediaKey', 'createdAt', 'removedAt']),
     comments: selectOwnRows('comments', 'authorId', ['id', 'videoId', 'parentId', 'text', 'createdAt', 'removedAt']),

@@ -84,6 +84,15 @@ it('leaves out the files of a video that staff have removed', async () => {
   expect(Object.keys(files).join()).not.toContain(id);
 });
 
+it('leaves out the files of a duet whose source is deleted', async () => {
+  const author = await createUser();
+  const { id } = await createPublishedVideo({ author, remixType: 'duet' });
+
+  const { files } = await downloadArchive(await createExport(author));
+
+  expect(Object.keys(files).join()).not.toContain(id);
+});
+
 it('builds the archive on a later attempt after a read error', async () => {
   const author = await createUser();
   await createPublishedVideo({ author });
