@@ -39,8 +39,15 @@ async function runMaintenanceQuery(query: string, values: string[] = []): Promis
 export async function createDatabaseIfAbsent(name: string, templateName = 'template0'): Promise<void> {
   const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [name]);
   if (rowCount) return;
+
+  // A server that was installed without a locale defaults to C, which knows no letters outside ASCII.
+  const asciiTemplates = await runMaintenanceQuery(
+    `select from pg_database where datname = $1 and datctype in ('C', 'POSIX')`,
+    [templateName],
+  );
+  const locale = asciiTemplates.rowCount ? `lc_ctype '${process.platform === 'linux' ? 'C' : 'en_US'}.UTF-8'` : '';
   await runMaintenanceQuery(
-    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8' ${locale}`,
   );
 }
 

@@ -8,6 +8,7 @@ import { getDevelopmentDatabaseUrl } from './databases';
 import { createLocalEnvironment } from './local-environment';
 
 const DATA_DIRECTORY = fileURLToPath(new URL('../../../.data', import.meta.url));
+const ENV_PATH = fileURLToPath(new URL('../../../.env', import.meta.url));
 
 /** Random and created once, because phones on the network can reach the development server. */
 function loadSigningSecret(): string {
@@ -23,6 +24,7 @@ function getLanAddress(): string {
 }
 
 export function loadDevelopmentConfig(): Config {
+  if (existsSync(ENV_PATH)) process.loadEnvFile(ENV_PATH);
   const settings = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
   return parseConfig({
     ...createLocalEnvironment(loadSigningSecret()),

@@ -22,6 +22,16 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
+/** With the locale C, search would silently match ASCII text only. */
+async function assertUnicodeLocale(client: pg.PoolClient): Promise<void> {
+  const { rowCount } = await client.query(`select where lower('Ж') = 'ж'`);
+  if (!rowCount) {
+    throw new StartupError(
+      'The database of DATABASE_URL needs a UTF-8 LC_CTYPE. Create it with: createdb --template template0 --encoding UTF8 --locale C.UTF-8 NAME',
+    );
+  }
+}
+
 /** Applies the pending migrations in one transaction. Processes that start together take turns. */
 export async function migrateDatabase({
   db,
@@ -36,6 +46,7 @@ export async function migrateDatabase({
     throw new StartupError(`Cannot connect to PostgreSQL (${cause.message || cause.code}). Check DATABASE_URL.`);
   });
   try {
+    await assertUnicodeLocale(lockClient);
     await lockClient.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);
     await runMigrations({ pgPool: pool, logger: createJobLogger(logger) });
     const { error, results = [] } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
