@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { formatBadgeCount } from './format';
 import { Text } from './Text';
 import { colors, radii, spacing } from './theme';
-
-const MAX_SHOWN_COUNT = 99;
 
 export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }): ReactNode {
   if (count === 0) return null;
   return (
     <View style={[styles.badge, style]}>
       <Text variant="micro" color="onAccent" maxFontSizeMultiplier={1.2}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

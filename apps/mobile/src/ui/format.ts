@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+const MAX_BADGE_COUNT = 99;
 const COUNT_UNITS = [
   { size: 1e9, suffix: 'B' },
   { size: 1e6, suffix: 'M' },
@@ -12,6 +13,11 @@ export function formatCount(count: number): string {
   if (!unit) return String(count);
   const value = Math.floor((10 * count) / unit.size) / 10;
   return `${value >= 100 ? Math.floor(value) : value}${unit.suffix}`;
+}
+
+/** 99, then 99+. */
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 /** 1 video, 1.2K videos. */

@@ -12,6 +12,11 @@ function refersToUser(resource: unknown, userId: string): boolean {
   return isObject(resource) && Object.values(resource).some((value) => (isObject(value) ? value.id : value) === userId);
 }
 
+/** Whether `item` is a duet or a stitch of one of the user's videos. */
+function isRemixOfUser(item: Record<string, unknown>, userId: string): boolean {
+  return isObject(item.remix) && refersToUser(item.remix.source, userId);
+}
+
 function isLoadedFeed({ queryKey, state }: Query): boolean {
   return queryKey[0] === 'feed' && state.data !== undefined;
 }
@@ -25,7 +30,7 @@ export function refetchAfterBlockChange(queryClient: QueryClient): void {
 export async function hideUser(queryClient: QueryClient, userId: string): Promise<void> {
   // A page request in progress would restore the earlier pages as they were at its start.
   await queryClient.cancelQueries({ predicate: isLoadedFeed });
-  removeCachedItems(queryClient, (item) => refersToUser(item, userId));
+  removeCachedItems(queryClient, (item) => refersToUser(item, userId) || isRemixOfUser(item, userId));
   void queryClient.resetQueries({ predicate: ({ state }) => refersToUser(state.data, userId) });
   refetchAfterBlockChange(queryClient);
 }

@@ -1,15 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { hasErrorCode } from '@short-video/contract/errors';
-import { MAX_STREAM_TITLE_LENGTH, type NewLiveStream, newLiveStreamSchema } from '@short-video/contract/live';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
+import { MAX_STREAM_TITLE_LENGTH, newLiveStreamSchema } from '@short-video/contract/live';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDependencies } from '../../dependencies/app-dependencies';
 import { getErrorMessage } from '../../errors/error-messages';
 import { useIsScreenVisible } from '../../hooks/use-is-screen-visible';
 import { useMe } from '../../session/MeProvider';
@@ -26,38 +21,13 @@ import { CaptureFailureNotice } from '../rooms/CaptureFailureNotice';
 import { ParticipantVideo } from '../rooms/ParticipantVideo';
 import { useLocalMedia } from '../rooms/use-local-media';
 import { useMonetization } from '../wallet/use-monetization';
-import { liveQueryKeys } from './live-queries';
-
-type StreamFields = Omit<NewLiveStream, 'id'>;
+import { type StreamFields, useStartStream } from './use-start-stream';
 
 const AUDIENCE_OPTIONS = [
   { value: 'everyone', label: 'Everyone' },
   { value: 'followers', label: 'Followers' },
   { value: 'subscribers', label: 'Subscribers' },
 ] as const;
-
-/** A host who is already live, as after a lost response or a restart of the app, returns to that stream. */
-function useStartStream() {
-  const { api } = useDependencies();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: async (fields: StreamFields) => {
-      try {
-        return (await api.startLiveStream({ id: randomUUID(), ...fields })).id;
-      } catch (error) {
-        if (!hasErrorCode(error, 'already_live')) throw error;
-        const stream = await api.getLiveStream(String(error.data?.streamId));
-        if (stream.audience !== fields.audience) throw error;
-        return stream.id;
-      }
-    },
-    onSuccess: (streamId) => {
-      void queryClient.invalidateQueries({ queryKey: liveQueryKeys.list });
-      router.replace(`/live/${streamId}`);
-    },
-    meta: { hasInlineError: true },
-  });
-}
 
 export function GoLiveScreen(): ReactNode {
   const me = useMe();

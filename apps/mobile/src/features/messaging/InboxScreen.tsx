@@ -1,6 +1,7 @@
 import type { Conversation } from '@short-video/contract/messaging';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { formatBadgeCount } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
@@ -11,11 +12,8 @@ import { ConversationRow } from './ConversationRow';
 import { useConversationsQuery, useUnreadCounts } from './messaging-queries';
 import { RequestActions } from './RequestActions';
 
-const MAX_SHOWN_COUNT = 99;
-
 function formatTabLabel(label: string, unreadCount: number): string {
-  if (unreadCount === 0) return label;
-  return `${label} (${unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount})`;
+  return unreadCount === 0 ? label : `${label} (${formatBadgeCount(unreadCount)})`;
 }
 
 function openNewChat(): void {

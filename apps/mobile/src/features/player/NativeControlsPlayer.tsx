@@ -26,11 +26,11 @@ export function NativeControlsPlayer({ url, label, shouldAutoplay }: NativeContr
         player={player}
         nativeControls
         fullscreenOptions={FULLSCREEN_OPTIONS}
-        style={styles.fill}
+        style={styles.video}
       />
       <PlaybackStatus player={player} onRetry={() => reloadPlayer(player, url)} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1, width: '100%' } });
+const styles = StyleSheet.create({ fill: { flex: 1, width: '100%' }, video: { width: '100%', height: '100%' } });

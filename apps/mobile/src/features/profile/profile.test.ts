@@ -1,5 +1,6 @@
 import { badgeRoutes } from '@short-video/contract/badges';
-import { blockRoutes } from '@short-video/contract/blocks';
+import { blockRoutes, hideUserEvent } from '@short-video/contract/blocks';
+import { feedRoutes } from '@short-video/contract/feed';
 import { followRoutes } from '@short-video/contract/follows';
 import { messagingRoutes } from '@short-video/contract/messaging';
 import { userRoutes } from '@short-video/contract/users';
@@ -78,6 +79,17 @@ describe('a blocked account', () => {
     await screen.findByText('@leo');
 
     expect(screen.queryByRole('button', { name: 'Leo, @leo' })).toBeNull();
+  });
+
+  it('takes the duets of its videos out of a loaded feed', async () => {
+    const remix = { type: 'duet', source: { id: buildVideo().id, authorId: leo.id, authorHandle: leo.handle } };
+    mockList(feedRoutes.getForYouFeed, [buildVideo({ caption: 'A duet', remix }), buildVideo()]);
+    const phone = await openScreen('/', me);
+    await screen.findByText('A duet');
+
+    await phone.realtime.emitServerEvent(hideUserEvent, { userId: leo.id });
+
+    await waitFor(() => expect(screen.queryByText('A duet')).toBeNull());
   });
 
   it('returns to the Inbox when it is unblocked', async () => {

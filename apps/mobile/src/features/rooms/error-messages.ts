@@ -7,7 +7,7 @@ export const roomErrorMessages = {
   callee_busy: 'They’re on another call.',
   stream_ended: 'This LIVE has ended.',
   guest_limit_reached: 'All 4 guest spots are taken.',
-  guest_unavailable: 'They can’t join as a guest.',
+  guest_unavailable: 'They’ve left the LIVE.',
   battle_unavailable: 'That battle can’t start right now.',
   sdp_rejected: 'Couldn’t set up audio and video on this phone.',
   media_server_unavailable: 'LIVE and calls aren’t available right now. Try again soon.',
