@@ -38,9 +38,11 @@ export const tour: Tour = {
     const duet = items.find(({ remix }) => remix?.source?.id === source.id);
     if (!duet) throw new Error(`no duet of videoId=${source.id} was published`);
     await openPath(`/videos/${duet.id}`);
+    await page.getByRole('link', { name: 'Duet with @noor' }).waitFor();
     await captureScreen('duet-published');
     await users.noor.api.deleteVideo(source.id);
     await openPath(`/videos/${duet.id}`);
+    await page.getByText('This video is hidden').waitFor();
     await captureScreen('duet-hidden');
     await users.tomas.api.deleteVideo(duet.id);
   },

@@ -4,9 +4,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../session/MeProvider';
 import { IconButton } from '../../ui/IconButton';
+import { formatRemixCredit, REMIX_OPTIONS } from '../studio/remix/remix-options';
 import { useMonetization } from '../wallet/use-monetization';
 import { FooterLink } from './FooterLink';
-import { RemixCredit } from './RemixCredit';
+
+function RemixCredit({ remix: { type, source } }: { remix: NonNullable<Video['remix']> }): ReactNode {
+  if (!source) return null;
+  return (
+    <FooterLink
+      icon={REMIX_OPTIONS[type].icon}
+      label={formatRemixCredit(type, source.authorHandle)}
+      onPress={() => router.push(`/videos/${source.id}`)}
+    />
+  );
+}
 
 /** The title of the Sound or the credit of a remix, and the gift button. */
 export function VideoFooter({ video: { id, authorId, sound, remix } }: { video: Video }): ReactNode {

@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../ui/theme';
+import { HiddenRemixNotice } from './HiddenRemixNotice';
 import { VideoActions } from './VideoActions';
 import { VideoDetails } from './VideoDetails';
 
@@ -22,6 +23,7 @@ export const VideoOverlay = memo(function VideoOverlay({
   video: Video;
   rowHeight: number;
 }): ReactNode {
+  if (video.remix?.source === null) return <HiddenRemixNotice videoId={video.id} />;
   return (
     <View style={styles.overlay}>
       <VideoDetails video={video} maxCaptionHeight={0.4 * rowHeight} />

@@ -1,6 +1,6 @@
 import { videoRoutes } from '@short-video/contract/videos';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { launchApp, pressControl, relaunchApp } from '../../../../test/app-driver';
+import { launchApp, pressAlertButton, pressControl, relaunchApp } from '../../../../test/app-driver';
 import { buildVideo } from '../../../../test/builders';
 import { createMockedPhone, mockError, mockRoute, openScreen } from '../../../../test/mock-server';
 import { moveSlider, recordSegment, selectSpeed, stepTrimHandle } from '../../../../test/studio-driver';
@@ -124,8 +124,8 @@ describe('a stitch', () => {
   });
 });
 
-describe('the credit of a remix', () => {
-  it('opens the source', async () => {
+describe('a published remix', () => {
+  it('opens its source from the credit', async () => {
     const source = buildVideo({ caption: 'The original' });
     const duet = buildVideo({
       remix: { type: 'duet', source: { id: source.id, authorId: source.authorId, authorHandle: 'maya' } },
@@ -138,12 +138,15 @@ describe('the credit of a remix', () => {
     expect(await screen.findByText('The original')).toBeOnTheScreen();
   });
 
-  it('tells the author when the source is unavailable', async () => {
+  it('can be deleted while its source is unavailable', async () => {
     const duet = buildVideo({ mediaUrl: null, coverUrl: null, remix: { type: 'duet', source: null } });
     mockRoute(videoRoutes.getVideo, () => duet);
-
+    const deleteVideo = mockRoute(videoRoutes.deleteVideo);
     await openScreen(`/videos/${duet.id}`);
 
-    expect(await screen.findByText(/the original video isn’t available/)).toBeOnTheScreen();
+    await pressControl('Delete video');
+    await pressAlertButton('Delete');
+
+    await waitFor(() => expect(deleteVideo).toHaveBeenCalledTimes(1));
   });
 });
