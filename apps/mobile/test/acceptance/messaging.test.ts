@@ -29,8 +29,10 @@ describe('check 9: a block, for messages', () => {
 
     await openAppAs(ben, `/chats/${ana.id}`);
 
-    expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+    await waitFor(() => {
+      expect(screen.getByText('This isn’t available')).toBeOnTheScreen();
+      expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+    });
   });
 
   it('closes the chat that the blocked user has open', async () => {

@@ -64,8 +64,10 @@ export function fetchCaptionMatches(
   // The rarest word selects the candidates, and the other words filter them.
   const matches = sql<{ videoId: string; publishedAt: Date }>`(
     with prefixes as (
-      select prefix, row_number() over (order by (select count(*) from (${prefixMatches}) counted), prefix) = 1 as is_rarest
-      from unnest(split_search_words(${query.q})) prefix
+      select prefix, row_number() over (
+        order by (select count(*) from (${prefixMatches}) counted where cardinality(words) > 1), prefix
+      ) = 1 as is_rarest
+      from split_search_words(${query.q}) words, unnest(words) prefix
     ), candidates as (
       select distinct published_at, video_id from prefixes, lateral (${prefixMatches}) entries where is_rarest
       order by published_at desc, video_id desc limit ${MAX_CAPTION_MATCH_COUNT}

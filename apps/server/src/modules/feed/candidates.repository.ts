@@ -1,7 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
-import { MAX_UNDEREXPOSED_IMPRESSION_COUNT } from '../ranking/scoring';
+import { selectInterests } from '../ranking/ranking.repository';
+import { type Interests, MAX_UNDEREXPOSED_IMPRESSION_COUNT } from '../ranking/scoring';
 import { GLOBAL_TOPIC } from '../ranking/topics';
 import { type Candidate, EXPLORATION_INTERVAL } from './arrange-feed';
 import { isFeedVideo } from './feed.predicates';
@@ -10,6 +11,7 @@ import { isFeedVideo } from './feed.predicates';
 const NEWEST_VIDEO_WINDOW_SIZE = 300;
 /** Candidates beyond the page size, from which to separate the videos of one author. */
 const SPARE_CANDIDATE_COUNT = 5;
+const CANDIDATE_TOPIC_COUNT = 5;
 
 interface EligibilityParams {
   viewerId: string;
@@ -20,43 +22,64 @@ function isEligible(context: QueryContext, { viewerId, servedVideoIds }: Eligibi
   return sql`videos.id not in (select unnest(${servedVideoIds}::uuid[])) and ${isFeedVideo(context, viewerId)}`;
 }
 
-/** The unseen videos at the top of the global index and of each topic's, and the newest with few impressions. */
-export const listUnseenCandidates = defineQuery(
-  (context, params: EligibilityParams & { topics: string[] }, pageSize) => {
-    // `offset 0` keeps this a lookup per row, so that each index scan below stops at its limit.
-    const selectCandidate = (videoId: RawBuilder<unknown>): RawBuilder<unknown> => sql`
-    select videos.id, author_id, published_at, duration_sec, hashtags, sound_id,
-      impression_count, completion_sum, like_count, commenter_count, share_count
+/** Gives one row if the video is eligible and unseen. `offset 0` keeps it a lookup, so that a scan stops at its limit. */
+function selectCandidate(context: QueryContext, params: EligibilityParams, videoIdColumn: string): RawBuilder<unknown> {
+  const videoId = sql.ref(videoIdColumn);
+  return sql`
+    select videos.id, author_id as "authorId", published_at as "publishedAt", duration_sec as "durationSec", hashtags,
+      sound_id as "soundId", impression_count as "impressionCount", completion_sum as "completionSum",
+      like_count as "likeCount", commenter_count as "commenterCount", share_count as "shareCount"
     from videos join video_stats on video_stats.video_id = videos.id
     where videos.id = ${videoId}
       and not exists (select from video_views where user_id = ${params.viewerId} and video_views.video_id = ${videoId})
       and ${isEligible(context, params)}
     offset 0`;
-    const selectTop = (topic: RawBuilder<unknown>, limit: number): RawBuilder<unknown> => sql`
-    select candidate.*
-    from video_topics cross join lateral (${selectCandidate(sql`video_topics.video_id`)}) candidate
-    where video_topics.topic = ${topic} order by video_topics.rank_key desc limit ${sql.lit(limit)}`;
+}
 
-    const candidates = sql<Candidate>`(
-    (${selectTop(sql.lit(GLOBAL_TOPIC), pageSize + SPARE_CANDIDATE_COUNT)})
-    union (
-      select ranked.* from unnest((select ${params.topics}::text[])) interest
-      cross join lateral (${selectTop(sql`interest`, Math.ceil(pageSize / 3))}) ranked
-    )
-    union (
+/** One row of JSON, which Node parses several times faster than a row per candidate. */
+const selectCandidatePool = defineQuery((context, params: EligibilityParams, pageSize) => {
+  const topVideos = sql`
+    select ranked.* from (
+      select ${sql.lit(GLOBAL_TOPIC)}, ${sql.lit(pageSize + SPARE_CANDIDATE_COUNT)}
+      union all (
+        select topic, ${sql.lit(Math.ceil(pageSize / 3))} from interests
+        where weight > 0 and topic <> ${sql.lit(GLOBAL_TOPIC)} order by weight desc limit ${sql.lit(CANDIDATE_TOPIC_COUNT)}
+      )
+    ) topics (name, video_count)
+    cross join lateral (
       select candidate.*
-      from (
-        select id from videos where published_at is not null
-        order by published_at desc limit ${sql.lit(NEWEST_VIDEO_WINDOW_SIZE)}
-      ) newest
-      cross join lateral (${selectCandidate(sql`newest.id`)}) candidate
-      where impression_count < ${sql.lit(MAX_UNDEREXPOSED_IMPRESSION_COUNT)}
-      limit ${sql.lit(2 * Math.ceil(pageSize / EXPLORATION_INTERVAL))}
-    )
-  )`;
-    return context.db.selectFrom(candidates.as('candidates')).selectAll();
-  },
-);
+      from video_topics cross join lateral (${selectCandidate(context, params, 'videoTopics.videoId')}) candidate
+      where video_topics.topic = topics.name order by video_topics.rank_key desc limit topics.video_count
+    ) ranked`;
+  const underexposedVideos = sql`
+    select candidate.* from (
+      select id from videos where published_at is not null
+      order by published_at desc limit ${sql.lit(NEWEST_VIDEO_WINDOW_SIZE)}
+    ) newest
+    cross join lateral (${selectCandidate(context, params, 'newest.id')}) candidate
+    where "impressionCount" < ${sql.lit(MAX_UNDEREXPOSED_IMPRESSION_COUNT)}
+    limit ${sql.lit(2 * Math.ceil(pageSize / EXPLORATION_INTERVAL))}`;
+
+  return context.db
+    .with('interests', () => selectInterests(context, params.viewerId))
+    .selectNoFrom([
+      sql<[string, number][] | null>`(select json_agg(json_build_array(topic, weight)) from interests)`.as('interests'),
+      sql<(Omit<Candidate, 'publishedAt'> & { publishedAt: string })[] | null>`(
+        select json_agg(pool) from ((${topVideos}) union (${underexposedVideos})) pool
+      )`.as('candidates'),
+    ]);
+});
+
+/** The unseen videos at the top of the global index and of each strong interest's, and the newest with few impressions. */
+export async function getCandidatePool(
+  context: QueryContext,
+  params: EligibilityParams,
+  pageSize: number,
+): Promise<{ interests: Interests; candidates: Candidate[] }> {
+  const [pool] = await selectCandidatePool(context, params, pageSize);
+  const candidates = (pool?.candidates ?? []).map((video) => ({ ...video, publishedAt: new Date(video.publishedAt) }));
+  return { interests: new Map(pool?.interests), candidates };
+}
 
 export async function listLeastRecentlySeenIds(
   context: QueryContext,

@@ -4,16 +4,12 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { decodeCursor, encodeCursor } from '../../infra/database/cursor';
 import type { VideoRow } from '../access/access.selections';
-import { getInterests } from '../ranking/ranking.repository';
-import type { Interests } from '../ranking/scoring';
-import { GLOBAL_TOPIC } from '../ranking/topics';
 import { toVideoPage } from '../videos/videos.mappers';
 import { arrangeFeed } from './arrange-feed';
-import { listLeastRecentlySeenIds, listUnseenCandidates } from './candidates.repository';
+import { getCandidatePool, listLeastRecentlySeenIds } from './candidates.repository';
 import { getServedVideoIds, listFeedVideos, saveServedVideoIds } from './feed.repository';
 import { fetchFollowedVideoIds } from './following.repository';
 
-const CANDIDATE_TOPIC_COUNT = 5;
 /** A longer list starts again. By then its earlier videos are recorded as seen. */
 const MAX_SERVED_VIDEO_COUNT = 2000;
 
@@ -26,24 +22,12 @@ interface PageParams {
   limit: number;
 }
 
-function getStrongestTopics(interests: Interests): string[] {
-  return [...interests]
-    .filter(([topic, weight]) => topic !== GLOBAL_TOPIC && weight > 0)
-    .slice(0, CANDIDATE_TOPIC_COUNT)
-    .map(([topic]) => topic);
-}
-
 /** Unseen videos by score, then the least recently seen. */
 async function chooseVideoIds(
   context: Context,
   { limit, previousAuthorId, ...eligibility }: PageParams,
 ): Promise<string[]> {
-  const interests = await getInterests(context, eligibility.viewerId);
-  const candidates = await listUnseenCandidates(
-    context,
-    { ...eligibility, topics: getStrongestTopics(interests) },
-    limit,
-  );
+  const { interests, candidates } = await getCandidatePool(context, eligibility, limit);
   const options = {
     interests,
     limit,

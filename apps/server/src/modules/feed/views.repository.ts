@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
+import type { Database, QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
+import { buildInterestUpsert, type InterestChange } from '../ranking/ranking.repository';
 
 interface ViewParams {
   userId: string;
@@ -11,7 +13,7 @@ interface ViewParams {
 }
 
 /** Marks the video as seen. Returns whether a view was counted, which happens at most once per UTC day. */
-export const upsertView = defineQuery(({ db, clock }, { userId, videoId, isView, completion }: ViewParams) => {
+function buildViewUpsert({ db, clock }: QueryContext, { userId, videoId, isView, completion }: ViewParams) {
   const isFirstViewToday = sql`excluded.view_count = 1
     and get_utc_date(video_views.counted_at) is distinct from get_utc_date(excluded.counted_at)`;
   return db
@@ -33,4 +35,10 @@ export const upsertView = defineQuery(({ db, clock }, { userId, videoId, isView,
       }),
     )
     .returning(sql<boolean | null>`counted_at = seen_at`.as('isCounted'));
+}
+
+/** One statement stores the impression and, if it counts as a view, adds `weight` to the viewer's interests. */
+export const upsertView = defineQuery((context, params: ViewParams & InterestChange) => {
+  const db = context.db.with('impression', () => buildViewUpsert(context, params)) as Pick<Database, 'insertInto'>;
+  return buildInterestUpsert(db, params, sql`(select is_counted from impression)`);
 });

@@ -1,8 +1,8 @@
 import { MIN_COUNTED_VIEW_MS } from '@short-video/contract/feed';
 import type { Context } from '../../context';
 import { requireVisibleVideo } from '../access/access.repository';
-import { recordInterest } from '../ranking/ranking.service';
 import { getViewInterestWeight } from '../ranking/scoring';
+import { getVideoTopics } from '../ranking/topics';
 import type { VideoParams } from '../videos/videos.repository';
 import { upsertView } from './views.repository';
 
@@ -12,12 +12,12 @@ export async function recordView(
 ): Promise<void> {
   const video = await requireVisibleVideo(context, { viewerId, videoId });
   const watchedSec = watchedMs / 1000;
-  const isView = watchedMs >= MIN_COUNTED_VIEW_MS && video.authorId !== viewerId;
-
-  const completion = Math.min(1, watchedSec / video.durationSec);
-  const [view] = await upsertView(context, { userId: viewerId, videoId, isView, completion });
-  if (!view?.isCounted) return;
-
-  const weight = getViewInterestWeight({ watchedSec, durationSec: video.durationSec });
-  await recordInterest(context, { viewerId, video, weight });
+  await upsertView(context, {
+    userId: viewerId,
+    videoId,
+    isView: watchedMs >= MIN_COUNTED_VIEW_MS && video.authorId !== viewerId,
+    completion: Math.min(1, watchedSec / video.durationSec),
+    topics: getVideoTopics(video),
+    weight: getViewInterestWeight({ watchedSec, durationSec: video.durationSec }),
+  });
 }

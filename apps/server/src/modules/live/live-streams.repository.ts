@@ -2,6 +2,7 @@ import { ApiError } from '@short-video/contract/errors';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
 import { type InferResult, type Insertable, type Selectable, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
 import type { LiveStreams } from '../../infra/database/schema.generated';
 import { selectUserSummary } from '../access/access.selections';
@@ -31,15 +32,15 @@ function selectStreams(context: QueryContext, viewerId: string) {
 export type StreamRow = InferResult<ReturnType<typeof selectStreams>>[number];
 
 /** Throws the same `not_found` for a missing stream and for one that the viewer may not see. It may have ended. */
-export function requireWatchableStream(
-  context: QueryContext,
-  { viewerId, streamId }: StreamParams,
-): Promise<StreamRow> {
-  return selectStreams(context, viewerId)
-    .where('id', '=', streamId)
-    .where(isWatchableStream(context, viewerId))
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', `streamId=${streamId} not found`));
+export async function requireWatchableStream(context: QueryContext, params: StreamParams): Promise<StreamRow> {
+  const [stream] = await selectWatchableStream(context, params);
+  if (!stream) throw new ApiError('not_found', `streamId=${params.streamId} not found`);
+  return stream;
 }
+
+const selectWatchableStream = defineQuery((context, { viewerId, streamId }: StreamParams) =>
+  selectStreams(context, viewerId).where('id', '=', streamId).where(isWatchableStream(context, viewerId)),
+);
 
 export function requireOwnStream(context: QueryContext, { viewerId, streamId }: StreamParams): Promise<StreamRow> {
   return selectStreams(context, viewerId)

@@ -1,5 +1,5 @@
 import { type NotNull, type Selectable, sql } from 'kysely';
-import type { QueryContext } from '../../infra/database/database';
+import type { Database, QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
 import type { VideoTopics } from '../../infra/database/schema.generated';
 
@@ -60,27 +60,40 @@ export async function updateRankKeys(
     where video_topics.video_id = ranks.video_id`.execute(db);
 }
 
-export const addInterestWeight = defineQuery(
-  ({ db }, { userId, topics, weight }: { userId: string; topics: string[]; weight: number }) =>
-    db
-      .insertInto('userInterests')
-      .values({ userId, topic: sql`unnest(${topics}::text[])`, weight })
-      .onConflict((conflict) =>
-        conflict.columns(['userId', 'topic']).doUpdateSet({ weight: sql`user_interests.weight + excluded.weight` }),
-      ),
-);
+export interface InterestChange {
+  userId: string;
+  topics: string[];
+  weight: number;
+}
 
-const selectInterests = defineQuery(({ db }, { userId }: { userId: string }) =>
-  db
+/** `db` can carry a common table expression that `condition` reads. */
+export function buildInterestUpsert(
+  db: Pick<Database, 'insertInto'>,
+  { userId, topics, weight }: InterestChange,
+  condition = sql`true`,
+) {
+  return db
+    .insertInto('userInterests')
+    .columns(['userId', 'topic', 'weight'])
+    .expression(sql`select ${userId}::uuid, unnest(${topics}::text[]), ${weight}::float8 where ${condition}`)
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'topic']).doUpdateSet({ weight: sql`user_interests.weight + excluded.weight` }),
+    );
+}
+
+export const addInterestWeight = defineQuery(({ db }, change: InterestChange) => buildInterestUpsert(db, change));
+
+/** The viewer's strongest interests and aversions, strongest first. */
+export function selectInterests({ db }: QueryContext, userId: string) {
+  return db
     .selectFrom('userInterests')
     .select(['topic', 'weight'])
     .where('userId', '=', userId)
     .orderBy(sql`abs(weight)`, 'desc')
-    .limit(sql.lit(MAX_INTEREST_COUNT)),
-);
+    .limit(sql.lit(MAX_INTEREST_COUNT));
+}
 
-/** The viewer's strongest interests and aversions, strongest first. */
 export async function getInterests(context: QueryContext, userId: string): Promise<Map<string, number>> {
-  const rows = await selectInterests(context, { userId });
+  const rows = await selectInterests(context, userId).execute();
   return new Map(rows.map(({ topic, weight }) => [topic, weight]));
 }

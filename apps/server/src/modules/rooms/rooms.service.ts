@@ -72,6 +72,9 @@ export async function withdrawFeeds(
   context: Context,
   { publisherId, userId }: { publisherId: string; userId: string },
 ): Promise<void> {
+  // Most users publish nothing, and cost no transaction.
+  if ((await lockFeeds(context, { userId: publisherId })).length === 0) return;
+
   const feeds = await runTransaction(context, async (transaction) => {
     const feeds = await lockFeeds(transaction, { userId: publisherId });
     for (const feed of feeds) await closeSubscriptions(transaction, { feedId: feed.id, userId });

@@ -13,8 +13,9 @@ export function getAccountStatus({ clock }: Context, user: UserRow): User['statu
   return user.deletionRequestedAt ? 'deleting' : 'active';
 }
 
-export function toUserSummary(context: Context, { photoKey, ...summary }: UserSummaryRow): UserSummary {
-  return { ...summary, photoUrl: photoKey && getMediaUrl(context, photoKey, null) };
+export function toUserSummary(context: Context, row: UserSummaryRow): UserSummary {
+  const { id, handle, name, photoKey, verified, followState } = row;
+  return { id, handle, name, verified, followState, photoUrl: photoKey && getMediaUrl(context, photoKey, null) };
 }
 
 export function toUserPage(context: Context, page: Page<{ user: UserSummaryRow }>): Page<UserSummary> {
