@@ -27,7 +27,10 @@ function trackHistory(user, peer, realtime) {
 }
 
 function createDevice(user, peer) {
-  const realtime = createRealtimeClient({ getServerUrl: () => user.serverUrl, getSessionToken: () => user.sessionToken });
+  const realtime = createRealtimeClient({
+    getServerUrl: () => user.serverUrl,
+    getSessionToken: () => user.sessionToken,
+  });
   const { applyMessage, listShownIds } = trackHistory(user, peer, realtime);
   const storage = createMemoryOutboxStorage();
   const typedIds = [];

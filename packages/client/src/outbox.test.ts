@@ -84,7 +84,9 @@ it('continues past a message that the server refuses', async () => {
 
   await enqueueMessages({ id: 'first' }, { id: 'second' });
 
-  expect(outbox.getEntries()).toMatchObject([{ message: { id: 'first' }, status: 'failed', errorCode: 'request_text_only' }]);
+  expect(outbox.getEntries()).toMatchObject([
+    { message: { id: 'first' }, status: 'failed', errorCode: 'request_text_only' },
+  ]);
 });
 
 it('lets a slow attachment delay only its own conversation', async () => {

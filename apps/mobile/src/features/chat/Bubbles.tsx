@@ -38,7 +38,11 @@ export function EmojiBubble({ message, onShowMenu }: BubbleProps): ReactNode {
   );
 }
 
-export function PlaceholderBubble({ icon, text, onShowMenu }: BubbleProps & { icon: IconName; text: string }): ReactNode {
+export function PlaceholderBubble({
+  icon,
+  text,
+  onShowMenu,
+}: BubbleProps & { icon: IconName; text: string }): ReactNode {
   return (
     <Touchable onPress={onShowMenu} onLongPress={onShowMenu} style={[styles.bubble, styles.outlinedBubble]}>
       <Icon name={icon} size={18} color="textMuted" />
@@ -56,7 +60,11 @@ export function BundledImageBubble({ images, ...props }: BubbleProps & { images:
   if (!image) return <PlaceholderBubble {...props} icon="image-outline" text="Update the app to see this" />;
   return (
     <Touchable aria-label={image.label} onPress={onShowMenu} onLongPress={onShowMenu}>
-      <Image source={image.source} autoplay={!isMotionReduced} style={message.type === 'gif' ? styles.gif : styles.sticker} />
+      <Image
+        source={image.source}
+        autoplay={!isMotionReduced}
+        style={message.type === 'gif' ? styles.gif : styles.sticker}
+      />
     </Touchable>
   );
 }
@@ -76,7 +84,11 @@ export function VoiceBubble({ message, isMine, onShowMenu }: BubbleProps): React
       style={[styles.bubble, isMine && styles.myBubble]}
     >
       <Icon name={isPlaying ? 'pause' : 'play'} size={20} color={color} />
-      <Waveform levels={resampleLevels(message.waveform ?? [])} color={color} progress={isCurrent ? playback.progress : undefined} />
+      <Waveform
+        levels={resampleLevels(message.waveform ?? [])}
+        color={color}
+        progress={isCurrent ? playback.progress : undefined}
+      />
       <Text variant="caption" color={color}>
         {formatDuration(track.durationSec)}
       </Text>
@@ -90,7 +102,11 @@ export function NoticeBubble({ message }: Pick<BubbleProps, 'message'>): ReactNo
   return (
     <View accessible style={[styles.bubble, styles.outlinedBubble]}>
       {call && (
-        <Icon name={call.kind === 'video' ? 'videocam' : 'call'} size={18} color={call.status === 'ended' ? 'text' : 'danger'} />
+        <Icon
+          name={call.kind === 'video' ? 'videocam' : 'call'}
+          size={18}
+          color={call.status === 'ended' ? 'text' : 'danger'}
+        />
       )}
       <Text color={call ? 'text' : 'textMuted'} style={styles.text}>
         {formatMessagePreview(message)}

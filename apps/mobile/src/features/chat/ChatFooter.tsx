@@ -31,7 +31,11 @@ export function ChatFooter({ chat: { peer, conversation, permission } }: { chat:
           <RequestActions conversation={conversation} acceptVariant="primary" onRemoved={goBack} />
         </>
       )}
-      {isTextOnly && <Notice text={`You can send up to ${MAX_REQUEST_MESSAGE_COUNT} text messages until your request is accepted.`} />}
+      {isTextOnly && (
+        <Notice
+          text={`You can send up to ${MAX_REQUEST_MESSAGE_COUNT} text messages until your request is accepted.`}
+        />
+      )}
       <Composer peerId={peer.id} isTextOnly={isTextOnly} />
     </>
   );

@@ -53,7 +53,12 @@ export function ExpressionPicker({ isTextOnly, onPickEmoji, onPickImage, onClose
         ) : (
           <>
             {BUNDLED_IMAGES[tab].map(({ name, label, source }) => (
-              <Touchable key={name} aria-label={label} onPress={() => onPickImage({ type: tab, body: name })} style={styles[tab]}>
+              <Touchable
+                key={name}
+                aria-label={label}
+                onPress={() => onPickImage({ type: tab, body: name })}
+                style={styles[tab]}
+              >
                 <Image source={source} autoplay={!isMotionReduced} style={styles.image} />
               </Touchable>
             ))}

@@ -70,7 +70,12 @@ export function SharedVideoBubble(props: BubbleProps): ReactNode {
   if (isProcessing) return <PlaceholderBubble {...props} icon="play-circle-outline" text="Shared a video" />;
   if (!video) return <PlaceholderBubble {...props} icon="eye-off-outline" text="Video unavailable" />;
   return (
-    <Thumbnail {...props} label={`Video by ${video.author.name}`} imageUrl={video.coverUrl} targetPath={`/videos/${video.id}`}>
+    <Thumbnail
+      {...props}
+      label={`Video by ${video.author.name}`}
+      imageUrl={video.coverUrl}
+      targetPath={`/videos/${video.id}`}
+    >
       <Avatar user={video.author} size={20} />
       <UserName user={video.author} variant="micro" isOverVideo />
     </Thumbnail>

@@ -64,7 +64,12 @@ export function MessageList({ chat: { peer, conversation } }: { chat: Chat }): R
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         query.hasNextPage ? (
-          <Button label="Earlier messages" variant="plain" isLoading={query.isFetchingNextPage} onPress={() => loadNextPage(query)} />
+          <Button
+            label="Earlier messages"
+            variant="plain"
+            isLoading={query.isFetchingNextPage}
+            onPress={() => loadNextPage(query)}
+          />
         ) : null
       }
       style={styles.list}
@@ -74,5 +79,12 @@ export function MessageList({ chat: { peer, conversation } }: { chat: Chat }): R
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  emptyChat: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, overflow: 'hidden', padding: spacing.xl },
+  emptyChat: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    overflow: 'hidden',
+    padding: spacing.xl,
+  },
 });

@@ -23,7 +23,11 @@ function MessageBubble({ item }: { item: ChatItem }): ReactNode {
   switch (message.type) {
     case 'text':
     case 'emoji':
-      return getTextMessageType(message.body ?? '') === 'emoji' ? <EmojiBubble {...props} /> : <TextBubble {...props} />;
+      return getTextMessageType(message.body ?? '') === 'emoji' ? (
+        <EmojiBubble {...props} />
+      ) : (
+        <TextBubble {...props} />
+      );
     case 'gif':
     case 'sticker':
       return <BundledImageBubble {...props} images={BUNDLED_IMAGES[message.type]} />;

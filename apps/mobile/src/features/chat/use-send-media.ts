@@ -12,7 +12,8 @@ export function useSendMedia(sendMessage: SendMessage): () => Promise<void> {
     if (!media) return;
 
     const { type, ...attachment } = media;
-    if (media.durationSec > MAX_VIDEO_DURATION_SEC) showToast(`Choose a video of up to ${MAX_VIDEO_DURATION_SEC / 60} minutes`);
+    if (media.durationSec > MAX_VIDEO_DURATION_SEC)
+      showToast(`Choose a video of up to ${MAX_VIDEO_DURATION_SEC / 60} minutes`);
     else await sendMessage({ type, uploadId: randomUUID() }, attachment);
   };
 }

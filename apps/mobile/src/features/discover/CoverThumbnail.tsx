@@ -18,7 +18,13 @@ export function CoverThumbnail({ url, symbol, size = 48 }: CoverThumbnailProps):
     <View style={[styles.frame, { width: size, height: size }]}>
       <Image source={url} transition={120} style={styles.image} />
       {symbol === '#' ? (
-        <Text aria-hidden variant="title" allowFontScaling={false} isOverVideo style={{ fontSize: size / 2, lineHeight: size }}>
+        <Text
+          aria-hidden
+          variant="title"
+          allowFontScaling={false}
+          isOverVideo
+          style={{ fontSize: size / 2, lineHeight: size }}
+        >
           #
         </Text>
       ) : (
@@ -29,6 +35,12 @@ export function CoverThumbnail({ url, symbol, size = 48 }: CoverThumbnailProps):
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.sm, backgroundColor: colors.surface },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surface,
+  },
   image: { ...StyleSheet.absoluteFill, opacity: 0.7 },
 });

@@ -32,7 +32,11 @@ export function HashtagCard({ hashtag }: { hashtag: HashtagDetails }): ReactNode
 
 export function CreatorCard({ creator }: { creator: Creator }): ReactNode {
   return (
-    <Touchable aria-label={`Profile of ${creator.name}`} onPress={() => router.push(`/users/${creator.id}`)} style={styles.creator}>
+    <Touchable
+      aria-label={`Profile of ${creator.name}`}
+      onPress={() => router.push(`/users/${creator.id}`)}
+      style={styles.creator}
+    >
       <Avatar user={creator} size={72} />
       <UserName user={creator} variant="caption" />
       <Text variant="micro" color="textMuted" numberOfLines={1}>
@@ -75,10 +79,23 @@ export function ConceptCard({ concept }: { concept: Concept }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hashtag: { width: 132, height: 176, justifyContent: 'flex-end', overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.surface },
+  hashtag: {
+    width: 132,
+    height: 176,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+  },
   hashtagTexts: { padding: spacing.sm, paddingTop: spacing.xxl },
   creator: { width: 92, alignItems: 'center', gap: 2 },
-  concept: { width: 270, gap: spacing.xs, padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.surface },
+  concept: {
+    width: 270,
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+  },
   prompt: { flexGrow: 1, marginBottom: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.sm },
   conceptTopics: { flex: 1, justifyContent: 'center' },

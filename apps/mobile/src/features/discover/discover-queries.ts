@@ -26,7 +26,9 @@ export function useSearchSources(text: string): SearchSources {
 
   return {
     users: createSource('users', (page) => (text ? api.searchUsers(text, page) : api.listPopularCreators(page))),
-    hashtags: createSource('hashtags', (page) => (text ? api.searchHashtags(text, page) : api.listTrendingHashtags(page))),
+    hashtags: createSource('hashtags', (page) =>
+      text ? api.searchHashtags(text, page) : api.listTrendingHashtags(page),
+    ),
     sounds: createSource('sounds', (page) => (text ? api.searchSounds(text, page) : api.listTrendingSounds(page))),
     videos: createSource('videos', (page) => api.searchVideos(text, page)),
   };

@@ -36,7 +36,8 @@ export function useNearbyLocation(): NearbyLocation {
     mutationFn: requestLocation,
     onSuccess: (geo) => {
       queryClient.setQueryData(LOCATION_QUERY_KEY, geo);
-      if (!geo) showPermissionAlert('Location is off', 'Allow location in your settings to see videos posted near you.');
+      if (!geo)
+        showPermissionAlert('Location is off', 'Allow location in your settings to see videos posted near you.');
     },
   });
   return {

@@ -33,7 +33,8 @@ export function OutboxProvider({ children }: PropsWithChildren): ReactNode {
             mediaType: message.type === 'voice' ? 'audio' : message.type,
             source: fileSystem.openUploadSource(fileSystem.getUri(getAttachmentPath(message))),
           }),
-        onSent: (message) => updateCachedMessages(queryClient, message.recipientId, (pages) => addMessage(pages, message)),
+        onSent: (message) =>
+          updateCachedMessages(queryClient, message.recipientId, (pages) => addMessage(pages, message)),
         onError: showErrorToast,
       }),
   );

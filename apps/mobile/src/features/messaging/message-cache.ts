@@ -24,7 +24,10 @@ export function updateCachedMessages(
 ): void {
   const queryKey = messagingQueryKeys.messages(peerId);
   function applyUpdate(): void {
-    queryClient.setQueryData<InfiniteData<Page<Message>>>(queryKey, (data) => data && { ...data, pages: update(data.pages) });
+    queryClient.setQueryData<InfiniteData<Page<Message>>>(
+      queryKey,
+      (data) => data && { ...data, pages: update(data.pages) },
+    );
   }
 
   applyUpdate();

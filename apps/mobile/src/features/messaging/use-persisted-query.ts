@@ -32,7 +32,11 @@ export function usePersistedQuery(queryKey: QueryKey, data: unknown, schema: z.Z
   useEffect(() => void (data === undefined ? restoreData() : storeData()), [cacheKey, data]);
 }
 
-export async function clearPersistedQuery(queryClient: QueryClient, database: LocalDatabase, queryKey: QueryKey): Promise<void> {
+export async function clearPersistedQuery(
+  queryClient: QueryClient,
+  database: LocalDatabase,
+  queryKey: QueryKey,
+): Promise<void> {
   await writeCacheEntry(database, hashKey(queryKey), null);
   await queryClient.resetQueries({ queryKey });
 }

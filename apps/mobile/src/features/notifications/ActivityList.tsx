@@ -25,7 +25,11 @@ export function ActivityList(): ReactNode {
   const { api } = useDependencies();
   const queryClient = useQueryClient();
   const isVisible = useIsScreenVisible();
-  const query = usePagedQuery({ queryKey: messagingQueryKeys.activity, fetchPage: api.listNotifications, staleTime: 0 });
+  const query = usePagedQuery({
+    queryKey: messagingQueryKeys.activity,
+    fetchPage: api.listNotifications,
+    staleTime: 0,
+  });
 
   const newestUnreadAt = query.data?.find(({ isRead }) => !isRead)?.createdAt;
   useEffect(() => {

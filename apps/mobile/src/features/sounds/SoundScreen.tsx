@@ -31,7 +31,11 @@ function SoundHeader({ sound }: { sound: Sound }): ReactNode {
         </Touchable>
       }
     >
-      <Touchable aria-label={`Profile of ${sound.owner.name}`} onPress={() => router.push(`/users/${sound.ownerId}`)} style={styles.owner}>
+      <Touchable
+        aria-label={`Profile of ${sound.owner.name}`}
+        onPress={() => router.push(`/users/${sound.ownerId}`)}
+        style={styles.owner}
+      >
         <Avatar user={sound.owner} size={24} />
         <UserName user={sound.owner} />
       </Touchable>
@@ -52,7 +56,11 @@ export function SoundScreen(): ReactNode {
               source={{ queryKey: soundQueryKeys.videos(id), fetchPage: (page) => api.listSoundVideos(id, page) }}
               header={<SoundHeader sound={sound} />}
               onRefresh={soundQuery.refetch}
-              emptyState={{ icon: 'musical-notes-outline', title: 'No videos yet', message: 'Be the first to use this sound.' }}
+              emptyState={{
+                icon: 'musical-notes-outline',
+                title: 'No videos yet',
+                message: 'Be the first to use this sound.',
+              }}
             />
             <TopicAction label="Use this sound" studioParams={{ soundId: id }} />
           </>

@@ -37,7 +37,11 @@ export function StoryViewersSheet(): ReactNode {
             }
           />
         )}
-        emptyState={{ icon: 'eye-outline', title: 'No viewers yet', message: 'Only you can see who watched your story.' }}
+        emptyState={{
+          icon: 'eye-outline',
+          title: 'No viewers yet',
+          message: 'Only you can see who watched your story.',
+        }}
       />
     </Sheet>
   );

@@ -30,7 +30,9 @@ export function useUserStoriesQuery(userId: string | undefined): UseQueryResult<
   const { api } = useDependencies();
   return useQuery({
     queryKey: storyQueryKeys.byUser(userId),
-    queryFn: userId ? async () => (await api.listUserStories(userId, { limit: MAX_ACTIVE_STORY_COUNT })).items : skipToken,
+    queryFn: userId
+      ? async () => (await api.listUserStories(userId, { limit: MAX_ACTIVE_STORY_COUNT })).items
+      : skipToken,
     refetchInterval: REFETCH_INTERVAL_MS,
     subscribed: useIsScreenVisible(),
   });

@@ -56,7 +56,11 @@ export function fetchRankedSounds(
   candidates: Candidates,
 ): Promise<Page<SoundRow>> {
   const ranked = rankCandidates(candidates, USE_COUNT);
-  return fetchPage(selectVisibleSounds(context, viewerId).innerJoin(ranked, 'ranked.key', 'sounds.id'), query, BY_SCORE);
+  return fetchPage(
+    selectVisibleSounds(context, viewerId).innerJoin(ranked, 'ranked.key', 'sounds.id'),
+    query,
+    BY_SCORE,
+  );
 }
 
 /** Leaves out a hashtag that has no public video for the viewer. */

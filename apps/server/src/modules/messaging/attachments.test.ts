@@ -82,7 +82,9 @@ describe('a photo', () => {
   it('cannot be another user’s upload', async () => {
     const { sender, recipient, uploadId } = await sendPhoto();
 
-    await expect(sendContent(recipient, sender, { type: 'image', uploadId })).rejects.toMatchObject({ code: 'upload_not_found' });
+    await expect(sendContent(recipient, sender, { type: 'image', uploadId })).rejects.toMatchObject({
+      code: 'upload_not_found',
+    });
   });
 });
 

@@ -72,15 +72,18 @@ describe('a first message', () => {
   it.each([
     ['everyone', 1],
     ['followers', 0],
-  ])('from an unrelated user with messagePermission=%s gives %i push and badge', async (messagePermission, expectedCount) => {
-    const { sender, recipient } = await createUsers({ messagePermission });
-    const token = await registerPushToken(recipient);
+  ])(
+    'from an unrelated user with messagePermission=%s gives %i push and badge',
+    async (messagePermission, expectedCount) => {
+      const { sender, recipient } = await createUsers({ messagePermission });
+      const token = await registerPushToken(recipient);
 
-    await sendText(sender, recipient);
+      await sendText(sender, recipient);
 
-    expect(await listPushes(token)).toHaveLength(expectedCount);
-    expect((await recipient.api.getUnreadCounts()).requests).toBe(expectedCount);
-  });
+      expect(await listPushes(token)).toHaveLength(expectedCount);
+      expect((await recipient.api.getUnreadCounts()).requests).toBe(expectedCount);
+    },
+  );
 
   it('to the sender is refused', async () => {
     const user = await createUser();

@@ -86,7 +86,9 @@ export function fetchUserStories(
   context: QueryContext,
   { viewerId, userId, query }: StoryListParams & { userId: string },
 ): Promise<Page<StoryRow>> {
-  const stories = selectStories(context, viewerId).where('authorId', '=', userId).where(isVisibleStory(context, viewerId));
+  const stories = selectStories(context, viewerId)
+    .where('authorId', '=', userId)
+    .where(isVisibleStory(context, viewerId));
   return fetchPage(stories, query, { ...NEWEST_FIRST, direction: 'asc' });
 }
 
