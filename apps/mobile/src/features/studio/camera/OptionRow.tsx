@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/Text';
-import { colors, radii, spacing } from '../../../ui/theme';
+import { colors, MAX_FONT_SCALE, radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
 interface Option {
@@ -27,8 +27,8 @@ export function OptionRow({ label, options }: { label: string; options: Option[]
             <Text
               variant="label"
               color={option.isSelected ? 'background' : 'text'}
-              isOverVideo
-              style={option.isSelected && styles.selectedText}
+              isOverVideo={!option.isSelected}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.overVideo}
             >
               {option.label}
             </Text>
@@ -44,5 +44,4 @@ const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
   pill: { alignItems: 'center', paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.full },
   selectedPill: { backgroundColor: colors.text },
-  selectedText: { textShadowColor: colors.transparent },
 });
