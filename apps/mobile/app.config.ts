@@ -1,3 +1,5 @@
+// Every Expo command loads this file. Metro calls Promise.withResolvers on each reload, and Node 20 lacks it.
+import 'core-js/modules/es.promise.with-resolvers.js';
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 

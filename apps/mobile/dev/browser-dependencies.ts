@@ -1,8 +1,8 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { AppDependencies } from '../src/dependencies/app-dependencies';
 import { openDeviceDatabase } from '../src/dependencies/device-database';
 import { createServerClients } from '../src/dependencies/server-clients';
 import { createBrowserCamera } from './fakes/browser-camera';
+import { pickBrowserMedia } from './fakes/browser-media-picker';
 import { createFakeDevice } from './fakes/fake-device';
 import { createFakeFileSystem } from './fakes/fake-file-system';
 import { createFakeSecureStore } from './fakes/fake-secure-store';
@@ -24,16 +24,6 @@ export function createBrowserDependencies(): AppDependencies {
       get: (key) => localStorage.getItem(key),
       set: (key, value) => localStorage.setItem(key, value),
     }),
-    mediaLibrary: {
-      ...device.mediaLibrary,
-      pickMedia: async (types) => {
-        const asset = (await launchImageLibraryAsync({ mediaTypes: types.map((type) => `${type}s` as const) }))
-          .assets?.[0];
-        if (!asset?.file) return null;
-        const uri = fileSystem.addCacheFile(new Uint8Array(await asset.file.arrayBuffer()));
-        // In a browser the picker reports seconds, where a phone reports milliseconds.
-        return { ...asset, uri, type: asset.type === 'video' ? 'video' : 'image', durationSec: asset.duration ?? 0 };
-      },
-    },
+    mediaLibrary: { ...device.mediaLibrary, pickMedia: (types) => pickBrowserMedia(fileSystem, types) },
   };
 }
