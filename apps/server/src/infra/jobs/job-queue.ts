@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { QueryContext } from '../database/database';
 
 /** The payload of each job. Each `<module>.jobs.ts` adds its jobs by module augmentation. */
@@ -16,19 +16,27 @@ interface EnqueueOptions {
   jobKey?: string;
 }
 
+/** Enqueues a job each time it is evaluated, so a statement can enqueue one for each row that it writes. */
+export function buildEnqueueExpression<Name extends JobName>(
+  name: Name,
+  payload: Expression<JobPayloads[Name]>,
+  { delayMs = 0, jobKey }: EnqueueOptions = {},
+): RawBuilder<number> {
+  return sql`(graphile_worker.add_job(
+    ${name},
+    ${payload},
+    run_at => now() + ${delayMs} * interval '1 millisecond',
+    job_key => ${jobKey ?? null},
+    job_key_mode => 'preserve_run_at'
+  )).id`;
+}
+
 /** Inside a transaction, the job exists only if the transaction commits. A job must be safe to run twice. */
 export async function enqueueJob<Name extends JobName>(
   { db }: QueryContext,
   name: Name,
   payload: JobPayloads[Name],
-  { delayMs = 0, jobKey }: EnqueueOptions = {},
+  options?: EnqueueOptions,
 ): Promise<void> {
-  await sql`
-    select from graphile_worker.add_job(
-      ${name},
-      ${JSON.stringify(payload)}::json,
-      run_at => now() + ${delayMs} * interval '1 millisecond',
-      job_key => ${jobKey ?? null},
-      job_key_mode => 'preserve_run_at'
-    )`.execute(db);
+  await sql`select ${buildEnqueueExpression(name, sql`${JSON.stringify(payload)}::json`, options)}`.execute(db);
 }

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { parseCronItems, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { parseCronItems, type RunnerOptions, type TaskList, type WorkerEvents } from 'graphile-worker';
 import type { Config } from '../../config';
 import type { Context } from '../../context';
 import { createPool } from '../database/database';
@@ -9,12 +9,32 @@ import { createJobLogger } from './job-logger';
 import { startRunnerHeartbeats } from './runner-heartbeats';
 import { startSupervisedRunner } from './supervised-runner';
 
-const RUNNERS: { name: RunnerName; role: Config['PROCESS_ROLES'][number]; concurrency: number }[] = [
-  { name: 'default', role: 'worker', concurrency: 4 },
-  // One ffmpeg process keeps about four cores busy. A second keeps a long render from delaying every short one.
-  { name: 'render', role: 'renderer', concurrency: Math.max(2, Math.floor(availableParallelism() / 4)) },
-  { name: 'background', role: 'renderer', concurrency: 1 },
+const BATCH_INTERVAL_MS = 20;
+const PREFETCHED_JOB_TTL_MS = 1000;
+/** One ffmpeg process keeps about four cores busy. A second keeps a long render from delaying every short one. */
+const RENDER_CONCURRENCY = Math.max(2, Math.floor(availableParallelism() / 4));
+
+const RUNNERS: { name: RunnerName; role: Config['PROCESS_ROLES'][number]; concurrency: number; batchSize: number }[] = [
+  { name: 'default', role: 'worker', concurrency: 4, batchSize: 50 },
+  { name: 'render', role: 'renderer', concurrency: RENDER_CONCURRENCY, batchSize: RENDER_CONCURRENCY },
+  { name: 'background', role: 'renderer', concurrency: 1, batchSize: 1 },
 ];
+
+function createBatchingPreset(batchSize: number): RunnerOptions['preset'] {
+  return {
+    worker: {
+      // Without a local queue, every runner queries the database once for each new job of any runner.
+      localQueue: {
+        size: batchSize,
+        ttl: PREFETCHED_JOB_TTL_MS,
+        refetchDelay: { durationMs: BATCH_INTERVAL_MS, threshold: batchSize - 1, maxAbortThreshold: Infinity },
+      },
+      // Without batch mode, a job that ends while the database is down causes an unhandled rejection.
+      completeJobBatchDelay: BATCH_INTERVAL_MS,
+      failJobBatchDelay: 0,
+    },
+  };
+}
 
 function createTaskList(context: Context, jobs: JobHandler[]): TaskList {
   const taskList: TaskList = {};
@@ -37,10 +57,11 @@ export async function startJobRunners(context: Context, jobs: JobHandler[]): Pro
   });
 
   const stopFunctions = await Promise.all(
-    RUNNERS.filter(({ role }) => roles.includes(role)).map(({ name, concurrency }) =>
+    RUNNERS.filter(({ role }) => roles.includes(role)).map(({ name, concurrency, batchSize }) =>
       startSupervisedRunner({
         pgPool,
         concurrency,
+        preset: createBatchingPreset(batchSize),
         taskList: createTaskList(
           context,
           jobs.filter((job) => job.runner === name),

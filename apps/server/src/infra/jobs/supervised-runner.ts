@@ -8,9 +8,7 @@ const RESTART_DELAY_MS = 1000;
  * Starts a runner that is replaced whenever it stops by itself, which it does when a job ends while the database is
  * down. Returns the function that stops it.
  */
-export async function startSupervisedRunner(runnerOptions: RunnerOptions): Promise<() => Promise<void>> {
-  // Without batch mode, that failure is an unhandled rejection, which would end the process.
-  const options = { ...runnerOptions, preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } } };
+export async function startSupervisedRunner(options: RunnerOptions): Promise<() => Promise<void>> {
   const stopController = new AbortController();
   const stopRequest = once(stopController.signal, 'abort');
   let runner = await run(options);

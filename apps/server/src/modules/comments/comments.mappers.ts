@@ -3,15 +3,19 @@ import type { Context } from '../../context';
 import { toUserSummary } from '../users/users.mappers';
 import type { CommentRow } from './comment-lists.repository';
 
-export function toComment(
-  context: Context,
-  { author, likeCount, replyCount, createdAt, ...fields }: CommentRow,
-): Comment {
+export function toComment(context: Context, row: CommentRow): Comment {
   return {
-    ...fields,
-    author: toUserSummary(context, author),
+    id: row.id,
+    videoId: row.videoId,
+    parentId: row.parentId,
+    authorId: row.authorId,
+    author: toUserSummary(context, row.author),
+    text: row.text,
     status: 'visible',
-    counts: { likes: likeCount, replies: replyCount },
-    createdAt: createdAt.toISOString(),
+    isPinned: row.isPinned,
+    isLiked: row.isLiked,
+    isSubscriber: row.isSubscriber,
+    counts: { likes: row.likeCount, replies: row.replyCount },
+    createdAt: row.createdAt.toISOString(),
   };
 }

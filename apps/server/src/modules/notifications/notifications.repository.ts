@@ -2,10 +2,12 @@ import { ApiError } from '@short-video/contract/errors';
 import type { PreviewSource } from '@short-video/contract/message-preview';
 import type { PageQuery } from '@short-video/contract/pagination';
 import { type Expression, type InferResult, type Insertable, type RawBuilder, sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage } from '../../infra/database/pagination';
 import type { Notifications } from '../../infra/database/schema.generated';
+import { buildEnqueueExpression } from '../../infra/jobs/job-queue';
 import { isVisibleContent, isVisibleUser, isVisibleVideo } from '../access/access.predicates';
 import { selectUserSummary, type UserSummaryRow } from '../access/access.selections';
 
@@ -21,7 +23,8 @@ export interface DeliveryParams {
   recipientId: string;
 }
 
-const upsertNotificationRow = defineQuery(({ db, clock }, notification: NewNotificationRow) => {
+/** Also enqueues the delivery. It does neither when the group's latest actor repeats the action. */
+export const upsertNotification = defineQuery(({ db, clock }, notification: NewNotificationRow) => {
   const { type, recipientId, actorId, groupKey, videoId, commentId, messageId, streamId, detail } = notification;
   return db
     .insertInto('notifications')
@@ -49,17 +52,11 @@ const upsertNotificationRow = defineQuery(({ db, clock }, notification: NewNotif
         })
         .whereRef('notifications.actorId', '<>', 'excluded.actorId'),
     )
-    .returning('id');
+    .returning((eb) => {
+      const payload = jsonBuildObject({ notificationId: eb.ref('id'), recipientId: eb.ref('recipientId') });
+      return buildEnqueueExpression('deliverNotification', payload).as('jobId');
+    });
 });
-
-/** Returns the id, or undefined when the group's latest actor repeats the action. */
-export async function upsertNotification(
-  context: QueryContext,
-  notification: NewNotificationRow,
-): Promise<string | undefined> {
-  const [row] = await upsertNotificationRow(context, notification);
-  return row?.id;
-}
 
 /** Leaves out a notification whose actor, video or comment the recipient may no longer see. */
 function filterVisibleNotifications(context: QueryContext, recipientId: string) {

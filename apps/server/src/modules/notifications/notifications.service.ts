@@ -9,7 +9,6 @@ import type { Context } from '../../context';
 import { addMs, DAY_MS } from '../../infra/clock';
 import type { QueryContext } from '../../infra/database/database';
 import { mapPage } from '../../infra/database/pagination';
-import { enqueueJob } from '../../infra/jobs/job-queue';
 import { emitEvent, getUserChannel } from '../../infra/realtime/realtime-server';
 import { toNotification } from './notifications.mappers';
 import {
@@ -54,14 +53,8 @@ function getGroupKey({ type, actorId, videoId, commentId, streamId }: NewNotific
  * visibility of the video or comment and the recipient's settings are checked at delivery.
  */
 export async function createNotification(transaction: QueryContext, notification: NewNotification): Promise<void> {
-  const { actorId, recipientId } = notification;
-  if (actorId === recipientId) return;
-
-  const notificationId = await upsertNotification(transaction, {
-    ...notification,
-    groupKey: getGroupKey(notification),
-  });
-  if (notificationId) await enqueueJob(transaction, 'deliverNotification', { notificationId, recipientId });
+  if (notification.actorId === notification.recipientId) return;
+  await upsertNotification(transaction, { ...notification, groupKey: getGroupKey(notification) });
 }
 
 export function emitNotification(context: Context, recipientId: string, event: NotificationEvent): void {
