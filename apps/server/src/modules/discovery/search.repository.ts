@@ -61,13 +61,14 @@ export function fetchCaptionMatches(
   const prefixMatches = sql`
     select video_id, published_at from caption_words where ${hasPrefix}
     order by word, published_at desc limit ${MAX_CAPTION_MATCH_COUNT}`;
-  // The rarest word selects the candidates, and the other words filter them.
+  // The rarest word selects the candidates, and the other words filter them. The last ORDER BY tells the planner
+  // that the rows are in page order, so that the join stops when the page is full.
   const matches = sql<{ videoId: string; publishedAt: Date }>`(
     with prefixes as (
       select prefix, row_number() over (
         order by (select count(*) from (${prefixMatches}) counted where cardinality(words) > 1), prefix
       ) = 1 as is_rarest
-      from split_search_words(${query.q}) words, unnest(words) prefix
+      from split_search_words((select ${query.q})) words, unnest(words) prefix
     ), candidates as (
       select distinct published_at, video_id from prefixes, lateral (${prefixMatches}) entries where is_rarest
       order by published_at desc, video_id desc limit ${MAX_CAPTION_MATCH_COUNT}
@@ -76,6 +77,7 @@ export function fetchCaptionMatches(
       select bool_and(exists (select from caption_words where video_id = candidates.video_id and ${hasPrefix}))
       from prefixes where not is_rarest
     ) is not false
+    order by published_at desc, video_id desc
   )`.as('matches');
   return fetchPage(selectVisibleVideos(context, viewerId).innerJoin(matches, 'matches.videoId', 'videos.id'), query, {
     sortColumn: 'matches.publishedAt',
