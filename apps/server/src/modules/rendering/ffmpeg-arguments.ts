@@ -10,8 +10,9 @@ const MAX_COPIED_BITS_PER_SEC = 8_000_000;
 /** ffmpeg reads only the PNG files that sharp has written, never an uploaded image. */
 const IMAGE_INPUT_OPTIONS = ['-f', 'png_pipe'];
 
+const SCALING_ALGORITHMS: Record<Rendition, string> = { initial: 'bilinear', optimized: 'lanczos' };
 const ENCODER_OPTIONS: Record<Rendition, string> = {
-  initial: '-preset superfast -bf 0 -weightp 0 -crf 21 -maxrate 5M -bufsize 10M -g 60',
+  initial: '-preset superfast -bf 0 -weightp 0 -partitions none -crf 21 -maxrate 5M -bufsize 10M -g 60',
   // Phone footage reaches maxrate, where bits are better spent on fidelity than on the preset's synthetic detail.
   optimized: '-preset slow -aq-mode 2 -psy-rd 0.4:0 -crf 23 -maxrate 2450k -bufsize 4900k -g 150',
 };
@@ -57,7 +58,8 @@ function createStreamArguments(plan: RenderPlan, rendition: Rendition): string[]
     return ['-map', `0:${segment.video.index}`, '-map', `0:${segment.audio.index}`, '-c', 'copy'];
   }
   const options = `-map [video] -map [audio] ${VIDEO_OPTIONS} ${ENCODER_OPTIONS[rendition]} ${AUDIO_OPTIONS}`;
-  return ['-filter_complex', createFilterGraph(plan), ...options.split(' ')];
+  const graph = `sws_flags=${SCALING_ALGORITHMS[rendition]};${createFilterGraph(plan)}`;
+  return ['-filter_complex', graph, ...options.split(' ')];
 }
 
 export function createRenderArguments(plan: RenderPlan, rendition: Rendition, outputPath: string): string[] {

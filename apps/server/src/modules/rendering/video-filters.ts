@@ -18,7 +18,7 @@ const TONE_MAPPING_FILTERS = [
 function createScaleFilters({ video }: PlannedSegment, size: Size): string[] {
   const ratio = Math.min(size.width / video.width, size.height / video.height);
   const scaleEdge = (lengthPx: number): number => Math.max(2, 2 * Math.round((lengthPx * ratio) / 2));
-  const scale = `scale=${scaleEdge(video.width)}:${scaleEdge(video.height)}:flags=lanczos`;
+  const scale = `scale=${scaleEdge(video.width)}:${scaleEdge(video.height)}`;
   // Tone mapping after scaling processes fewer pixels.
   if (video.isHdr) return [scale, ...TONE_MAPPING_FILTERS];
 
