@@ -1,7 +1,9 @@
-import type { Page, PageQuery } from '@short-video/contract/pagination';
-import { type SelectQueryBuilder, sql, type StringReference } from 'kysely';
+import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@short-video/contract/pagination';
+import { type RawBuilder, type SelectQueryBuilder, sql, type StringReference } from 'kysely';
 import { z } from 'zod';
 import { decodeCursor, encodeCursor } from './cursor';
+
+const ROUND_PAGE_SIZES = [10, 20, 50];
 
 const positionSchemas = {
   // Exact, because every stored time comes from the injected clock and so has whole milliseconds.
@@ -30,7 +32,17 @@ export function decodePosition(cursor: string, sortType: keyof typeof positionSc
   return decodeCursor<[unknown, string]>(cursor, positionSchemas[sortType]);
 }
 
-/** `rows` has one more than `limit` when there is a next page. */
+/** Each size is a prepared statement of up to 1 MB per connection, so a client must not be able to create hundreds. */
+export function roundUpPageSize(limit: number): number {
+  return ROUND_PAGE_SIZES.find((pageSize) => pageSize >= limit) ?? MAX_PAGE_SIZE;
+}
+
+/** Enough rows for a page and the start of the next. It is a literal, because a generic plan ignores a parameter. */
+export function getRowLimit(limit: number): RawBuilder<number> {
+  return sql.lit(roundUpPageSize(limit) + 1);
+}
+
+/** `rows` has more than `limit` elements when there is a next page. */
 export function toPage<Row extends PositionedRow>(rows: Row[], limit: number): Page<Row> {
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
@@ -39,7 +51,7 @@ export function toPage<Row extends PositionedRow>(rows: Row[], limit: number): P
   };
 }
 
-/** Restricts `query` to the rows of one page and the first row of the next. */
+/** Restricts `query` to the rows of one page and the start of the next. */
 export function limitToPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
   { cursor, limit }: PageQuery,
@@ -47,11 +59,7 @@ export function limitToPage<Tables, Table extends keyof Tables, Row>(
 ): SelectQueryBuilder<Tables, Table, Row> {
   const sortRef = sql.ref(sortColumn);
   const idRef = sql.ref(idColumn);
-  // A literal limit lets PostgreSQL reuse the plan.
-  const orderedQuery = query
-    .orderBy(sortRef, direction)
-    .orderBy(idRef, direction)
-    .limit(sql.lit(limit + 1));
+  const orderedQuery = query.orderBy(sortRef, direction).orderBy(idRef, direction).limit(getRowLimit(limit));
   if (!cursor) return orderedQuery;
 
   const [sortValue, id] = decodePosition(cursor, sortType);

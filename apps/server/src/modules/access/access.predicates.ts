@@ -33,9 +33,11 @@ export function isVisibleUser(context: QueryContext, viewerId: ViewerId, userIdC
 }
 
 export function isFollowing(viewerId: ViewerId, userIdColumn: string): Condition {
+  // Without `offset 0`, PostgreSQL can read all follows of the viewer, which may be thousands, to check a few rows.
   return sql`exists (
     select from follows viewer_follow
     where viewer_follow.follower_id = ${viewerId} and viewer_follow.followee_id = ${sql.ref(userIdColumn)}
+    offset 0
   )`;
 }
 

@@ -3,6 +3,7 @@ import type { SearchQuery } from '@short-video/contract/discovery';
 import type { Page } from '@short-video/contract/pagination';
 import { type RawBuilder, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { hasPrefix } from '../../infra/database/has-prefix';
 import { fetchPage } from '../../infra/database/pagination';
 import { selectVisibleVideos, type VideoRow } from '../access/access.selections';
 import { type Candidates, FOLLOWER_COUNT, type ListParams, rankCandidates } from './ranked-lists.repository';
@@ -56,10 +57,9 @@ export function fetchCaptionMatches(
   context: QueryContext,
   { viewerId, query }: ListParams<SearchQuery>,
 ): Promise<Page<VideoRow>> {
-  // A range, because LIKE uses an index only with a constant pattern. 1114111 is the last code point.
-  const hasPrefix = sql`word >= prefix and word < prefix || chr(1114111)`;
+  const isMatchingWord = hasPrefix('word', sql.ref('prefix'));
   const prefixMatches = sql`
-    select video_id, published_at from caption_words where ${hasPrefix}
+    select video_id, published_at from caption_words where ${isMatchingWord}
     order by word, published_at desc limit ${MAX_CAPTION_MATCH_COUNT}`;
   // The rarest word selects the candidates, and the other words filter them. The last ORDER BY tells the planner
   // that the rows are in page order, so that the join stops when the page is full.
@@ -68,13 +68,13 @@ export function fetchCaptionMatches(
       select prefix, row_number() over (
         order by (select count(*) from (${prefixMatches}) counted where cardinality(words) > 1), prefix
       ) = 1 as is_rarest
-      from split_search_words((select ${query.q})) words, unnest(words) prefix
+      from split_search_words(${query.q}) words, unnest(words) prefix
     ), candidates as (
       select distinct published_at, video_id from prefixes, lateral (${prefixMatches}) entries where is_rarest
       order by published_at desc, video_id desc limit ${MAX_CAPTION_MATCH_COUNT}
     )
     select * from candidates where (
-      select bool_and(exists (select from caption_words where video_id = candidates.video_id and ${hasPrefix}))
+      select bool_and(exists (select from caption_words where video_id = candidates.video_id and ${isMatchingWord}))
       from prefixes where not is_rarest
     ) is not false
     order by published_at desc, video_id desc

@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
+import { roundUpPageSize } from '../../infra/database/pagination';
 import { selectInterests } from '../ranking/ranking.repository';
 import { type Interests, MAX_UNDEREXPOSED_IMPRESSION_COUNT } from '../ranking/scoring';
 import { GLOBAL_TOPIC } from '../ranking/topics';
@@ -22,17 +23,21 @@ function isEligible(context: QueryContext, { viewerId, servedVideoIds }: Eligibi
   return sql`videos.id not in (select unnest(${servedVideoIds}::uuid[])) and ${isFeedVideo(context, viewerId)}`;
 }
 
-/** Gives one row if the video is eligible and unseen. `offset 0` keeps it a lookup, so that a scan stops at its limit. */
+/** `offset 0`, here and below, keeps a subquery a lookup, so that the outer scan stops at its limit. */
+function isUnseen({ viewerId }: EligibilityParams, videoIdColumn: string): RawBuilder<boolean> {
+  return sql`not exists (
+    select from video_views where user_id = ${viewerId} and video_views.video_id = ${sql.ref(videoIdColumn)} offset 0
+  )`;
+}
+
+/** Gives one row if the video is eligible. */
 function selectCandidate(context: QueryContext, params: EligibilityParams, videoIdColumn: string): RawBuilder<unknown> {
-  const videoId = sql.ref(videoIdColumn);
   return sql`
     select videos.id, author_id as "authorId", published_at as "publishedAt", duration_sec as "durationSec", hashtags,
       sound_id as "soundId", impression_count as "impressionCount", completion_sum as "completionSum",
       like_count as "likeCount", commenter_count as "commenterCount", share_count as "shareCount"
     from videos join video_stats on video_stats.video_id = videos.id
-    where videos.id = ${videoId}
-      and not exists (select from video_views where user_id = ${params.viewerId} and video_views.video_id = ${videoId})
-      and ${isEligible(context, params)}
+    where videos.id = ${sql.ref(videoIdColumn)} and ${isEligible(context, params)}
     offset 0`;
 }
 
@@ -49,7 +54,8 @@ const selectCandidatePool = defineQuery((context, params: EligibilityParams, pag
     cross join lateral (
       select candidate.*
       from video_topics cross join lateral (${selectCandidate(context, params, 'videoTopics.videoId')}) candidate
-      where video_topics.topic = topics.name order by video_topics.rank_key desc limit topics.video_count
+      where video_topics.topic = topics.name and ${isUnseen(params, 'videoTopics.videoId')}
+      order by video_topics.rank_key desc limit topics.video_count
     ) ranked`;
   const underexposedVideos = sql`
     select candidate.* from (
@@ -57,7 +63,7 @@ const selectCandidatePool = defineQuery((context, params: EligibilityParams, pag
       order by published_at desc limit ${sql.lit(NEWEST_VIDEO_WINDOW_SIZE)}
     ) newest
     cross join lateral (${selectCandidate(context, params, 'newest.id')}) candidate
-    where "impressionCount" < ${sql.lit(MAX_UNDEREXPOSED_IMPRESSION_COUNT)}
+    where ${isUnseen(params, 'newest.id')} and "impressionCount" < ${sql.lit(MAX_UNDEREXPOSED_IMPRESSION_COUNT)}
     limit ${sql.lit(2 * Math.ceil(pageSize / EXPLORATION_INTERVAL))}`;
 
   return context.db
@@ -76,7 +82,7 @@ export async function getCandidatePool(
   params: EligibilityParams,
   pageSize: number,
 ): Promise<{ interests: Interests; candidates: Candidate[] }> {
-  const [pool] = await selectCandidatePool(context, params, pageSize);
+  const [pool] = await selectCandidatePool(context, params, roundUpPageSize(pageSize));
   const candidates = (pool?.candidates ?? []).map((video) => ({ ...video, publishedAt: new Date(video.publishedAt) }));
   return { interests: new Map(pool?.interests), candidates };
 }

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@short-video/contract/pagination';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
-import { decodePosition, toPage } from '../../infra/database/pagination';
+import { decodePosition, getRowLimit, toPage } from '../../infra/database/pagination';
 
 /** Above this, followed videos are so common that walking the index of all videos is faster than a merge. */
 const MAX_MERGED_FOLLOW_COUNT = 200;
@@ -12,7 +12,7 @@ const selectFollowedVideos = defineQuery(
   ({ db }, { viewerId, publishedAt, id }: { viewerId: string; publishedAt: unknown; id: unknown }, limit) => {
     const isMerged = sql`(select following_count <= ${sql.lit(MAX_MERGED_FOLLOW_COUNT)} from user_stats where user_id = ${viewerId})`;
     const isAfterCursor = sql`(published_at, id) < (${publishedAt}::timestamptz, ${id}::uuid)`;
-    const takeNewest = sql`order by published_at desc, id desc limit ${sql.lit(limit)}`;
+    const takeNewest = sql`order by published_at desc, id desc limit ${getRowLimit(limit)}`;
     const rows = sql<{ cursorId: string; cursorSortValue: Date }>`(
     select id as cursor_id, published_at as cursor_sort_value from (
       select newest.* from follows cross join lateral (
@@ -39,7 +39,7 @@ export async function fetchFollowedVideoIds(
 ): Promise<Page<string>> {
   const [publishedAt, id] = cursor ? decodePosition(cursor, 'time') : FIRST_PAGE_POSITION;
   const { items, nextCursor } = toPage(
-    await selectFollowedVideos(context, { viewerId, publishedAt, id }, limit + 1),
+    await selectFollowedVideos(context, { viewerId, publishedAt, id }, limit),
     limit,
   );
   return { items: items.map((row) => row.cursorId), nextCursor };

@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@short-video/contract/pagination';
+import { sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import { fetchPage } from '../../infra/database/pagination';
@@ -46,9 +47,11 @@ export async function deleteFollow(
 }
 
 /** Deletes the follow or the follow request. */
-export async function clearFollow(context: QueryContext, follow: FollowParams): Promise<void> {
-  await deleteFollow(context, 'followRequests', follow);
-  await deleteFollow(context, 'follows', follow);
+export async function clearFollow({ db }: QueryContext, { followerId, followeeId }: FollowParams): Promise<void> {
+  const isPair = sql`follower_id = ${followerId} and followee_id = ${followeeId}`;
+  await sql`
+    with deleted_request as (delete from follow_requests where ${isPair})
+    delete from follows where ${isPair}`.execute(db);
 }
 
 const FOLLOW_LISTS = {

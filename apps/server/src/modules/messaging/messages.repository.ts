@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { decodeCursor, encodeCursor } from '../../infra/database/cursor';
 import type { QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
+import { getRowLimit } from '../../infra/database/pagination';
 import type { Messages } from '../../infra/database/schema.generated';
 import { isVisibleContent, isVisibleUser, type ViewerId } from '../access/access.predicates';
 
@@ -141,10 +142,7 @@ export async function fetchMessages(
   member: Member,
   { cursor, limit }: PageQuery,
 ): Promise<Page<MessageRow>> {
-  let query = filterHistory(context, member)
-    .selectAll()
-    .orderBy('sequence', 'desc')
-    .limit(sql.lit(limit + 1));
+  let query = filterHistory(context, member).selectAll().orderBy('sequence', 'desc').limit(getRowLimit(limit));
   if (cursor) query = query.where('sequence', '<', decodeCursor(cursor, z.int32()));
 
   const rows = await query.execute();

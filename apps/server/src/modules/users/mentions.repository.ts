@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { hasPrefix } from '../../infra/database/has-prefix';
 import { isFollowing, isVisibleUser } from '../access/access.predicates';
 import { selectUserSummary, type UserSummaryRow } from '../access/access.selections';
 import { hasHandleIn } from './users.repository';
@@ -26,16 +27,15 @@ export async function listUsersByHandlePrefix(
   context: QueryContext,
   { viewerId, prefix }: { viewerId: string; prefix: string },
 ): Promise<UserSummaryRow[]> {
-  // Unlike LIKE, a range uses the index in a generic plan. '~' sorts after every character of a handle.
-  const hasPrefix = sql`handle collate "C" between ${prefix} and ${`${prefix}~`}`;
+  const isMatch = hasPrefix('handle', prefix);
   const followedIds = sql`
     select followee_id from (
       select followee_id from follows where follower_id = ${viewerId}
       order by created_at desc limit ${sql.lit(SEARCHED_FOLLOW_COUNT)}
     ) recent_follows
-    where (select ${hasPrefix} from users where id = followee_id) limit ${sql.lit(SUGGESTION_COUNT)}`;
+    where (select ${isMatch} from users where id = followee_id) limit ${sql.lit(SUGGESTION_COUNT)}`;
   const otherIds = sql`
-    select id from users where ${hasPrefix} order by handle collate "C" limit ${sql.lit(SUGGESTION_COUNT)}`;
+    select id from users where ${isMatch} order by handle collate "C" limit ${sql.lit(SUGGESTION_COUNT)}`;
 
   const rows = await context.db
     .selectFrom('users')

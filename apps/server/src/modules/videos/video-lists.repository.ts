@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@short-video/contract/pagination';
 import type { Hashtag } from '@short-video/contract/videos';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { hasPrefix } from '../../infra/database/has-prefix';
 import { fetchPage } from '../../infra/database/pagination';
 import type { ViewerId } from '../access/access.predicates';
 import { selectVideos, selectVisibleVideos, type VideoRow } from '../access/access.selections';
@@ -66,9 +67,9 @@ export function listHashtagsByPrefix({ db }: QueryContext, prefix: string, limit
   return db
     .selectFrom('hashtags')
     .select(['name', 'videoCount'])
-    .where(sql<boolean>`starts_with(name, ${prefix})`)
+    .where(hasPrefix('name', prefix))
     .where('videoCount', '>', 0)
     .orderBy('videoCount', 'desc')
-    .limit(limit)
+    .limit(sql.lit(limit))
     .execute();
 }
