@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { waitForDueJobs } from '../../dev/wait-for-due-jobs';
 import type { DB } from '../../src/infra/database/schema.generated';
 import type { JobName } from '../../src/infra/jobs/job-queue';
 import { serverModules } from '../../src/modules';
@@ -16,11 +16,7 @@ export async function runJob(name: JobName, payload: object = {}) {
   await job.run(server.context, payload);
 }
 
-/** Resolves when no job is due or running. */
-export async function waitForJobs() {
-  const dueJobs = sql`select from graphile_worker.jobs where run_at <= now() and attempts < max_attempts limit 1`;
-  while ((await dueJobs.execute(server.context.db)).rows.length > 0) await sleep(20);
-}
+export const waitForJobs = () => waitForDueJobs(server.context);
 
 export async function countRows(table: keyof DB, filter: Record<string, unknown> = {}) {
   const rows = await server.context.db
