@@ -23,7 +23,8 @@ async function servePreview(): Promise<string> {
   await execa('expo', ['export', '--platform', 'web', '--no-minify'], {
     cwd: DEV_ENTRY_DIRECTORY,
     preferLocal: true,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    // With splitting, the chunk of SQLite's worker lacks the modules that it shares with the app.
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_BUNDLE_SPLITTING: '1' },
   });
   const app = Fastify();
   await app.register(fastifyStatic, { root: path.join(DEV_ENTRY_DIRECTORY, 'dist') });
