@@ -27,9 +27,9 @@ async function watchStreams({ page, users, openPath, pressControl, captureScreen
   await pressControl('Leave');
 }
 
-async function hostStream({ page, users, openPath, pressControl, captureScreen }: TourContext): Promise<void> {
+async function hostStream({ page, users, pressControl, captureScreen }: TourContext): Promise<void> {
   const { maya, noor, tomas } = users;
-  await openPath('/go-live');
+  await pressControl('Start your own LIVE');
   await page.getByLabel('Title').fill('Golden hour on the ridge');
   await captureScreen('live-setup');
   await pressControl('Go LIVE');
