@@ -61,7 +61,7 @@ export function PagedList<Item>({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      ListHeaderComponent={header}
+      ListHeaderComponent={header && <View>{header}</View>}
       ListEmptyComponent={
         <View style={!header && emptyStyle}>
           <QueryView query={query} placeholder={placeholder}>
