@@ -2,12 +2,11 @@ import { type Call, RING_TIMEOUT_MS } from '@short-video/contract/calls';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { Avatar } from '../../ui/Avatar';
 import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
+import { TopBanner } from '../../ui/TopBanner';
 import { UserName } from '../../ui/UserName';
 import { RoundButton } from '../rooms/RoundButton';
 import { useTone } from '../rooms/use-room-audio';
@@ -20,7 +19,6 @@ const BUTTON_SIZE = 48;
 export function IncomingCallBanner({ call }: { call: Call }): ReactNode {
   const { api } = useDependencies();
   const queryClient = useQueryClient();
-  const insets = useSafeAreaInsets();
   const declineCall = useEndCall(call.id);
   const answer = useMutation({
     mutationFn: () => api.answerCall(call.id),
@@ -38,7 +36,7 @@ export function IncomingCallBanner({ call }: { call: Call }): ReactNode {
   }, [queryClient]);
 
   return (
-    <Animated.View aria-live="assertive" entering={FadeInUp} style={[styles.banner, { top: insets.top + spacing.sm }]}>
+    <TopBanner aria-live="assertive" style={styles.banner}>
       <Avatar user={call.peer} size={BUTTON_SIZE} />
       <View style={styles.texts}>
         <UserName user={call.peer} variant="heading" />
@@ -53,23 +51,11 @@ export function IncomingCallBanner({ call }: { call: Call }): ReactNode {
         isDisabled={answer.isPending}
         onPress={answer.mutate}
       />
-    </Animated.View>
+    </TopBanner>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.track,
-    borderRadius: radii.lg,
-    backgroundColor: colors.surfaceRaised,
-  },
+  banner: { alignItems: 'center', gap: spacing.sm, padding: spacing.md },
   texts: { flex: 1 },
 });

@@ -2,11 +2,9 @@ import { type Notification, notificationEvents } from '@short-video/contract/not
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRealtimeEvent } from '../../realtime/use-realtime-event';
 import { IconButton } from '../../ui/IconButton';
-import { colors, radii, spacing } from '../../ui/theme';
+import { TopBanner } from '../../ui/TopBanner';
 import { NotificationRow } from './NotificationRow';
 
 const BANNER_DURATION_MS = 4000;
@@ -21,7 +19,6 @@ function isBannerShown({ type, targetPath }: Notification, pathname: string): bo
 
 /** Shows a notification that arrives while the app is in the foreground. */
 export function NotificationBanner(): ReactNode {
-  const insets = useSafeAreaInsets();
   const pathname = usePathname();
   const [notification, setNotification] = useState<Notification | null>(null);
 
@@ -41,12 +38,7 @@ export function NotificationBanner(): ReactNode {
     router.push(notification.targetPath);
   };
   return (
-    <Animated.View
-      aria-live="polite"
-      entering={FadeInUp}
-      exiting={FadeOutUp}
-      style={[styles.banner, { top: insets.top + spacing.xs }]}
-    >
+    <TopBanner aria-live="polite">
       <View style={styles.content}>
         <NotificationRow notification={notification} onPress={openTarget} />
       </View>
@@ -57,18 +49,8 @@ export function NotificationBanner(): ReactNode {
         color="textMuted"
         onPress={() => setNotification(null)}
       />
-    </Animated.View>
+    </TopBanner>
   );
 }
 
-const styles = StyleSheet.create({
-  banner: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    flexDirection: 'row',
-    borderRadius: radii.lg,
-    backgroundColor: colors.surfaceRaised,
-  },
-  content: { flex: 1 },
-});
+const styles = StyleSheet.create({ content: { flex: 1 } });
