@@ -14,7 +14,7 @@ import { notifyMentionedUsers } from '../users/mentions.service';
 import { findStoredVideo, type StoredVideo, updateStoredVideo } from './videos.repository';
 
 /** Spares the work for a video that its author deletes at once. */
-const OPTIMIZATION_DELAY_MS = 60 * SECOND_MS;
+export const OPTIMIZATION_DELAY_MS = 60 * SECOND_MS;
 /** Phones keep playing the URL that they have loaded. */
 const REPLACED_RENDITION_LIFETIME_MS = DAY_MS;
 
