@@ -62,8 +62,10 @@ export async function getForYouFeed(
     videoIds = await chooseVideoIds(context, { ...pageParams, servedVideoIds });
   }
 
-  await saveServedVideoIds(context, { sessionId, servedVideoIds: [...servedVideoIds, ...videoIds] });
-  const items = await listFeedVideos(context, { viewerId, videoIds });
+  const [items] = await Promise.all([
+    listFeedVideos(context, { viewerId, videoIds }),
+    saveServedVideoIds(context, { sessionId, servedVideoIds: [...servedVideoIds, ...videoIds] }),
+  ]);
   const lastItem = items.at(-1);
   const servedCount = servedVideoIds.length + videoIds.length;
   const nextCursor = lastItem ? encodeCursor({ servedCount, previousAuthorId: lastItem.author.id }) : null;
