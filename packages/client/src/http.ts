@@ -25,7 +25,8 @@ export async function fetchText(
     const response = await fetch(url, { ...init, signal: controller.signal });
     return { response, text: await response.text() };
   } catch (cause) {
-    throw new NetworkError(`method=${init.method} received no response within timeoutMs=${timeoutMs}`, { cause });
+    const reason = controller.signal.aborted ? `timeoutMs=${timeoutMs} elapsed` : 'the connection failed';
+    throw new NetworkError(`method=${init.method} received no response: ${reason}`, { cause });
   } finally {
     clearTimeout(timer);
   }
