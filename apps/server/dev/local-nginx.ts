@@ -2,7 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { userInfo } from 'node:os';
 import path from 'node:path';
 import { checkPort, type LocalService, startLocalService } from './local-service';
-import { findFreePort } from './temporary-server';
+import { findFreePort } from './free-port';
 
 const SITE_CONFIG_URL = new URL('../../../deploy/nginx/short-video.conf', import.meta.url);
 const TEMPORARY_PATH_KINDS = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'];

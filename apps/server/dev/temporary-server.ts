@@ -1,16 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
 import { type Environment, parseConfig } from '../src/config';
 import type { Adapters } from '../src/context';
 import { createRandomToken } from '../src/infra/crypto';
 import { createDatabaseIfAbsent, createDatabaseName, dropDatabase, getDatabaseUrl } from './databases';
 import { type ServerWithFakes, startServerWithFakes } from './fake-server';
+import { findFreePort } from './free-port';
 import { createLocalEnvironment } from './local-environment';
-
-/** Below the ephemeral range, so that no outgoing connection takes the port before the server listens on it. */
-const PORT_RANGE = { start: 10_000, count: 10_000 };
 
 export interface TemporaryEnvironment {
   environment: Environment & { DATABASE_URL: string; PUBLIC_URL: string; MEDIA_DIRECTORY: string };
@@ -21,14 +18,6 @@ export interface TemporaryServerOptions {
   templateName?: string;
   environment?: Environment;
   adapters?: Partial<Adapters>;
-}
-
-export function findFreePort(): Promise<number> {
-  const candidatePorts = Array.from(
-    { length: 20 },
-    () => PORT_RANGE.start + Math.floor(Math.random() * PORT_RANGE.count),
-  );
-  return getPort({ host: '127.0.0.1', port: candidatePorts });
 }
 
 /** The settings of a server on loopback with a new database and a new media directory. */

@@ -8,7 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
 import { StartupError } from '../../src/infra/startup-error';
-import { findFreePort } from '../temporary-server';
+import { findFreePort } from '../free-port';
 
 const DEPLOY_DIRECTORY = fileURLToPath(new URL('../../../../deploy', import.meta.url));
 const LOOPBACK_ADDRESS = '127.0.0.1';

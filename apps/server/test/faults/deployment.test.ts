@@ -7,7 +7,8 @@ import { execa } from 'execa';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { PROXY_SETTINGS } from '../../dev/local-nginx';
 import { createApi, postClip, signUpUser } from '../../dev/signed-in-user';
-import { createTemporaryEnvironment, findFreePort } from '../../dev/temporary-server';
+import { findFreePort } from '../../dev/free-port';
+import { createTemporaryEnvironment } from '../../dev/temporary-server';
 import { createClip } from '../factories/clips';
 import { connectSocket } from '../test-server';
 import {

@@ -4,7 +4,7 @@ import { createServer, request as createHttpRequest } from 'node:http';
 import { pipeline } from 'node:stream';
 import { S3 } from '@aws-sdk/client-s3';
 import { startLocalService } from '../../dev/local-service';
-import { findFreePort } from '../../dev/temporary-server';
+import { findFreePort } from '../../dev/free-port';
 import { createRandomToken } from '../../src/infra/crypto';
 import { createS3ClientConfig } from '../../src/infra/storage/s3-storage';
 import { addCleanup, createWorkDirectory, stopAfterAll } from './services';

@@ -6,7 +6,7 @@ import { execa } from 'execa';
 import { afterAll } from 'vitest';
 import { startLocalNginx } from '../../dev/local-nginx';
 import { checkPort, type LocalService, startLocalService } from '../../dev/local-service';
-import { findFreePort } from '../../dev/temporary-server';
+import { findFreePort } from '../../dev/free-port';
 import { createProductionAdapters } from '../../src/adapters';
 import { parseConfig } from '../../src/config';
 import { createContext } from '../../src/create-context';

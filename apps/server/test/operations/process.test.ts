@@ -8,7 +8,7 @@ import { execa } from 'execa';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createApi, postClip } from '../../dev/signed-in-user';
-import { findFreePort } from '../../dev/temporary-server';
+import { findFreePort } from '../../dev/free-port';
 import { createClip } from '../factories/clips';
 import { createUser } from '../factories/users';
 import { connectSocket, server, setUpTestServer } from '../test-server';

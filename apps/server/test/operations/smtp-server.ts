@@ -1,6 +1,6 @@
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { findFreePort } from '../../dev/temporary-server';
+import { findFreePort } from '../../dev/free-port';
 
 /** A real SMTP server on loopback. After `stop`, `start` listens on the same port again. */
 export async function startSmtpServer() {

@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startServerWithFakes } from '../../dev/fake-server';
 import { createApi, postClip, uploadBytes } from '../../dev/signed-in-user';
-import { findFreePort } from '../../dev/temporary-server';
+import { findFreePort } from '../../dev/free-port';
 import { DAY_MS } from '../../src/infra/clock';
 import { runInTemporaryDirectory } from '../../src/infra/temporary-directory';
 import { getUploadKey } from '../../src/modules/uploads/uploads.service';

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished } from 'vitest';
 import { startServerWithFakes } from '../../dev/fake-server';
 import { createApi, type SignedInUser } from '../../dev/signed-in-user';
-import { findFreePort } from '../../dev/temporary-server';
+import { findFreePort } from '../../dev/free-port';
 import {
   type BrowserParticipant,
   type JoinOptions,
