@@ -1,5 +1,5 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState';
 import { colors, radii } from '../../ui/theme';
@@ -7,6 +7,7 @@ import { colors, radii } from '../../ui/theme';
 /** Holds the camera only while `isActive`. */
 export function ScannerView({ isActive, onScan }: { isActive: boolean; onScan: (text: string) => void }): ReactNode {
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+  const [hasFailed, setHasFailed] = useState(false);
   const isRefused = permission?.granted === false;
   // The user may have returned from the system settings.
   useEffect(() => {
@@ -23,12 +24,23 @@ export function ScannerView({ isActive, onScan }: { isActive: boolean; onScan: (
       />
     );
   }
+  if (hasFailed) {
+    return (
+      <EmptyState
+        icon="videocam-off-outline"
+        title="The camera didn’t start"
+        message="Another app may be using it."
+        action={{ label: 'Try again', onPress: () => setHasFailed(false) }}
+      />
+    );
+  }
   return (
     <View style={styles.preview}>
       {permission?.granted && isActive && (
         <CameraView
           barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
           onBarcodeScanned={({ data }) => onScan(data)}
+          onMountError={() => setHasFailed(true)}
           style={StyleSheet.absoluteFill}
         />
       )}

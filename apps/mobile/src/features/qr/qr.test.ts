@@ -109,6 +109,15 @@ describe('the scanner', () => {
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 
+  it('starts the camera again after a failure', async () => {
+    await openScreen('/scan', me);
+    await fireEvent(await screen.findByTestId('camera'), 'mountError');
+
+    await pressControl('Try again');
+
+    expect(screen.getByTestId('camera')).toBeOnTheScreen();
+  });
+
   it('releases the camera in the background', async () => {
     await openScreen('/scan', me);
     await screen.findByTestId('camera');
