@@ -59,7 +59,7 @@ const config: ExpoConfig = {
           },
         ]
       : undefined,
-    permissions: ['android.permission.FOREGROUND_SERVICE_MICROPHONE'],
+    permissions: ['android.permission.BLUETOOTH_CONNECT', 'android.permission.FOREGROUND_SERVICE_MICROPHONE'],
     blockedPermissions: [
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -71,6 +71,8 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-video',
+    // react-native-incall-manager looks its ringback tone up by this file name.
+    ['expo-asset', { assets: [`${__dirname}/assets/incallmanager_ringback.mp3`] }],
     // Android draws only the alpha channel of this icon. The opaque app icon would be a white square.
     ['expo-notifications', { icon: `${__dirname}/assets/notification-icon.png` }],
     ['expo-splash-screen', { image: `${__dirname}/assets/logo.png`, imageWidth: 200, backgroundColor: '#000000' }],

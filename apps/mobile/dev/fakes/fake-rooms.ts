@@ -10,6 +10,8 @@ export interface FakeRooms extends Rooms {
   playingTones: Set<string>;
   isSpeakerOn: boolean;
   isCallServiceRunning: boolean;
+  hasRequestedHeadsetAccess: boolean;
+  ringtoneMuteCount: number;
   /** A test replaces it to refuse the permissions, or to delay the capture. */
   requestPermissions: () => Promise<boolean>;
 }
@@ -45,6 +47,10 @@ export function createFakeRooms({ api, realtime }: Pick<FakeDeviceOptions, 'api'
       rooms.setSpeakerOn(media === 'video');
       return () => rooms.setSpeakerOn(false);
     },
+    requestHeadsetAccess: () => {
+      rooms.hasRequestedHeadsetAccess = true;
+      return Promise.resolve();
+    },
     startCallService: () => {
       // Android 14 crashes an app that starts this service without the microphone permission.
       if (rooms.captures.size === 0) throw new Error('the call service was started without a capture');
@@ -60,11 +66,19 @@ export function createFakeRooms({ api, realtime }: Pick<FakeDeviceOptions, 'api'
       rooms.playingTones.add(tone);
       return () => void rooms.playingTones.delete(tone);
     },
+    muteRingtone: () => {
+      rooms.ringtoneMuteCount += 1;
+      return () => {
+        rooms.ringtoneMuteCount -= 1;
+      };
+    },
 
     captures: new Set(),
     playingTones: new Set(),
     isSpeakerOn: false,
     isCallServiceRunning: false,
+    hasRequestedHeadsetAccess: false,
+    ringtoneMuteCount: 0,
     requestPermissions: () => Promise.resolve(true),
   };
   return rooms;

@@ -27,9 +27,14 @@ export interface Rooms {
   VideoView: ComponentType<RoomVideoProps>;
   /** Without a headset, `audio` uses the earpiece and `video` the speaker. Returns the function that ends it. */
   startAudioSession: (media: 'audio' | 'video') => () => void;
+  /** Asks once per launch for the permission that Bluetooth headsets need on Android 12 and later. Never rejects. */
+  requestHeadsetAccess: () => Promise<void>;
   /** Keeps a started capture's microphone on in the background. Call it in the foreground. Returns the function that ends it. */
   startCallService: () => () => void;
+  /** `false` selects a connected headset, or else the earpiece. */
   setSpeakerOn: (isOn: boolean) => void;
   /** Returns the function that stops the tone. */
   playTone: (tone: 'ringtone' | 'ringback') => () => void;
+  /** Stops a ringtone, and makes later calls only vibrate. Returns the function that ends this. */
+  muteRingtone: () => () => void;
 }

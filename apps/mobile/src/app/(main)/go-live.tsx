@@ -1,1 +1,11 @@
-export { GoLiveScreen as default } from '../../features/live/GoLiveScreen';
+import type { ReactNode } from 'react';
+import { CallGuard } from '../../features/calls/CallGuard';
+import { GoLiveScreen } from '../../features/live/GoLiveScreen';
+
+export default function GoLiveRoute(): ReactNode {
+  return (
+    <CallGuard message="End your call to go LIVE.">
+      <GoLiveScreen />
+    </CallGuard>
+  );
+}

@@ -1,15 +1,18 @@
 import { callUpdateEvent } from '@short-video/contract/calls';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { useDependencies } from '../../dependencies/app-dependencies';
 import { useRealtimeConnect, useRealtimeEvent } from '../../realtime/use-realtime-event';
 import { callQueryKeys, storeCall } from './call-queries';
+import { CallStateContext } from './call-state';
 import { IncomingCallBanner } from './IncomingCallBanner';
 
 /** Keeps calls up to date, and rings over any screen. */
 export function CallsProvider({ children }: PropsWithChildren): ReactNode {
   const { api } = useDependencies();
   const queryClient = useQueryClient();
+  const [isInCall, setIsInCall] = useState(false);
+  const callState = useMemo(() => ({ isInCall, setIsInCall }), [isInCall]);
   const { data: incomingCall } = useQuery({
     queryKey: callQueryKeys.incoming,
     queryFn: async () => (await api.getIncomingCall()).call,
@@ -23,9 +26,9 @@ export function CallsProvider({ children }: PropsWithChildren): ReactNode {
   useRealtimeConnect(() => void queryClient.invalidateQueries({ queryKey: callQueryKeys.all }));
 
   return (
-    <>
+    <CallStateContext value={callState}>
       {children}
       {incomingCall && <IncomingCallBanner key={incomingCall.id} call={incomingCall} />}
-    </>
+    </CallStateContext>
   );
 }

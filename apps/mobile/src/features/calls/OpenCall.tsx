@@ -19,6 +19,7 @@ import { useLocalMedia } from '../rooms/use-local-media';
 import { type Room, useRoom } from '../rooms/use-room';
 import { useAudioSession, useTone } from '../rooms/use-room-audio';
 import { useEndCall } from './call-queries';
+import { useCallState } from './call-state';
 import { CallLayout } from './CallLayout';
 import { HangUpButton } from './HangUpButton';
 import { useCallService } from './use-call-service';
@@ -48,6 +49,7 @@ function SpeakerButton({ isInitiallyOn }: { isInitiallyOn: boolean }): ReactNode
 /** A call that is ringing or connected. Unmounting releases its capture and leaves its room. */
 export function OpenCall({ call, hasVideo }: { call: Call; hasVideo: boolean }): ReactNode {
   const me = useMe();
+  const { setIsInCall } = useCallState();
   const isConnected = call.status === 'connected';
   const localMedia = useLocalMedia({ isEnabled: true, hasVideo });
   const room = useRoom(isConnected ? call.id : null, localMedia);
@@ -60,6 +62,11 @@ export function OpenCall({ call, hasVideo }: { call: Call; hasVideo: boolean }):
   usePreventRemove(true, () =>
     confirmAction({ title: 'End this call?', confirmLabel: 'End call', onConfirm: endCall }),
   );
+
+  useEffect(() => {
+    setIsInCall(true);
+    return () => setIsInCall(false);
+  }, [setIsInCall]);
 
   useEffect(() => {
     if (!localMedia.failure) return;

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { type Call, callRoutes, callUpdateEvent } from '@short-video/contract/calls';
+import { messagingRoutes } from '@short-video/contract/messaging';
 import { roomClientEvents, roomServerEvents } from '@short-video/contract/rooms';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Alert } from 'react-native';
 import { launchApp, pressControl, setAppState, setConnected } from '../../../test/app-driver';
 import { buildUser } from '../../../test/builders';
-import { createMockedPhone, mockRoute } from '../../../test/mock-server';
+import { buildConversation } from '../../../test/messaging-builders';
+import { createMockedPhone, mockList, mockRoute } from '../../../test/mock-server';
 import { listSentPayloads, mockRoom, waitForCaptureCount } from '../../../test/room-driver';
+import { recordSegment } from '../../../test/studio-driver';
 
 const me = buildUser();
 const peer = buildUser({ name: 'Leo' });
@@ -106,6 +110,79 @@ it('ends the call and explains when the permissions are refused', async () => {
 
   await waitFor(() => expect(endCall).toHaveBeenCalled());
   expect(jest.mocked(Alert.alert).mock.lastCall[0]).toBe('Allow camera and microphone');
+});
+
+it('asks for headset access only after the prompts of the capture', async () => {
+  const { phone, openCallScreen } = await preparePhone({ status: 'connected' });
+  let grantPermissions;
+  phone.rooms.requestPermissions = () => new Promise((resolve) => (grantPermissions = () => resolve(true)));
+  await openCallScreen();
+  await waitFor(() => expect(grantPermissions).toBeDefined());
+  const hasRequestedBeforeGrant = phone.rooms.hasRequestedHeadsetAccess;
+
+  await act(grantPermissions);
+
+  expect([hasRequestedBeforeGrant, phone.rooms.hasRequestedHeadsetAccess]).toEqual([false, true]);
+});
+
+describe('a call that arrives in the Studio', () => {
+  async function receiveCallAfterClip() {
+    const prepared = await preparePhone({ status: 'ended' });
+    await launchApp(prepared.phone, '/create');
+    await recordSegment();
+    await prepared.emitStatus('ringing');
+    return prepared;
+  }
+
+  it('has its ringtone muted', async () => {
+    const { phone } = await receiveCallAfterClip();
+
+    expect(phone.rooms.ringtoneMuteCount).toBe(1);
+  });
+
+  it('leaves the clip in the Studio', async () => {
+    await receiveCallAfterClip();
+
+    for (const name of ['Answer', 'End call', 'Done']) await pressControl(name);
+
+    expect(await screen.findByLabelText(/^1 clip,/)).toBeOnTheScreen();
+  });
+});
+
+describe('a screen that opens over a call', () => {
+  it.each([
+    ['/create', 'End your call to use the camera.'],
+    ['/go-live', 'End your call to go LIVE.'],
+    ['/live/stream-id', 'End your call to join this LIVE.'],
+  ])('is replaced by a message at %s', async (path, expectedMessage) => {
+    await openConnectedCall();
+
+    await act(() => router.push(path));
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('starts the camera when the call ends', async () => {
+    const { emitStatus } = await openConnectedCall();
+    await act(() => router.push('/create'));
+    await screen.findByText('You’re on a call');
+
+    await emitStatus('ended');
+
+    expect(await screen.findByRole('button', { name: 'Record', disabled: false })).toBeOnTheScreen();
+  });
+
+  it('refuses to record a voice message', async () => {
+    const { phone } = await openConnectedCall();
+    mockRoute(messagingRoutes.getChat, () => ({ peer, conversation: buildConversation(), permission: 'any' }));
+    mockList(messagingRoutes.listChatMessages, []);
+    await act(() => router.push(`/chats/${peer.id}`));
+
+    await fireEvent(await screen.findByRole('button', { name: 'Record voice message' }), 'accessibilityAction');
+
+    expect(await screen.findByText('End your call to record a voice message.')).toBeOnTheScreen();
+    expect(phone.audio.isRecording).toBe(false);
+  });
 });
 
 describe('a connected call', () => {

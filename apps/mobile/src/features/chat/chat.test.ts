@@ -251,6 +251,14 @@ describe('a voice message', () => {
     });
   });
 
+  it('mutes the ringtone while it is recorded', async () => {
+    const phone = await openChat();
+
+    await startRecording(phone, 2);
+
+    expect(phone.rooms.ringtoneMuteCount).toBe(1);
+  });
+
   it('releases the microphone in the background', async () => {
     const phone = await openChat();
     await startRecording(phone, 2);

@@ -5,6 +5,8 @@ import { useIsScreenVisible } from '../../hooks/use-is-screen-visible';
 import { showPermissionAlert } from '../../ui/confirm-action';
 import { playHaptic } from '../../ui/haptics';
 import { showToast } from '../../ui/Toast';
+import { useCallState } from '../calls/call-state';
+import { useMutedRingtone } from '../rooms/use-room-audio';
 import { type CaptureProgress, startVoiceCapture, type StopCapture, type VoiceClip } from './voice-capture';
 
 /** A shorter recording was a tap, not a hold. */
@@ -25,10 +27,12 @@ function showRecordingError(): null {
 
 export function useVoiceRecorder(onRecorded: (clip: VoiceClip) => void): VoiceRecorder {
   const { audio } = useDependencies();
+  const { isInCall } = useCallState();
   const isVisible = useIsScreenVisible();
   const [progress, setProgress] = useState<CaptureProgress | null>(null);
   // A promise, because the finger can lift before the microphone has started.
   const captureRef = useRef<Promise<StopCapture | null> | null>(null);
+  useMutedRingtone(progress !== null);
 
   async function stopRecording(): Promise<VoiceClip | null> {
     const capture = captureRef.current;
@@ -56,6 +60,8 @@ export function useVoiceRecorder(onRecorded: (clip: VoiceClip) => void): VoiceRe
 
   function startRecording(): void {
     if (captureRef.current) return;
+    // On iOS, the recorder would replace the call's audio session.
+    if (isInCall) return showToast('End your call to record a voice message.');
     playHaptic();
     setProgress({ durationSec: 0, levels: [] });
     captureRef.current = startCapture().catch(showRecordingError);

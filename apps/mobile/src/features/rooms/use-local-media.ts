@@ -46,6 +46,8 @@ export function useLocalMedia({ isEnabled, hasVideo }: { isEnabled: boolean; has
         if (isCancelled) return result.release();
         startedCapture = result;
         setCapture(result);
+        // Android shows one permission prompt at a time, so this one follows those of the capture.
+        void rooms.requestHeadsetAccess();
       },
       () => setFailure('unavailable'),
     );
@@ -54,7 +56,7 @@ export function useLocalMedia({ isEnabled, hasVideo }: { isEnabled: boolean; has
       startedCapture?.release();
       setCapture(null);
     };
-  }, [shouldCapture]);
+  }, [rooms, shouldCapture]);
 
   useEffect(() => {
     if (capture) enableTracks(capture.stream, { isMicrophoneOn, isCameraOn });

@@ -8,6 +8,7 @@ import { useDependencies } from '../../../dependencies/app-dependencies';
 import type { CameraPermissions } from '../../../dependencies/camera';
 import { useIsScreenVisible } from '../../../hooks/use-is-screen-visible';
 import { EmptyState, type EmptyStateProps } from '../../../ui/EmptyState';
+import { useMutedRingtone } from '../../rooms/use-room-audio';
 import type { Recorder } from './recorder';
 
 /** The share of the zoom range that a doubling of the fingers' distance covers. */
@@ -27,6 +28,7 @@ function ActiveCamera({ recorder, onError }: { recorder: Recorder; onError: () =
   const { camera } = useDependencies();
   const { sessionId, facing, mediaType, isTorchOn, zoom } = useSnapshot(recorder.state);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useMutedRingtone(true);
   useEffect(() => () => recorder.setSession(null), [recorder]);
   const pinch = usePinchGesture({
     testID: 'zoom',
