@@ -8,6 +8,8 @@ interface ItemRowProps extends PropsWithChildren {
   picture: ReactNode;
   title: ReactNode;
   subtitle: string;
+  /** Defaults to 1 in a row with `onPress`. */
+  subtitleLineCount?: number;
   /** A button or a value at the trailing edge. */
   accessory?: ReactNode;
   /** Read by a screen reader instead of the texts. */
@@ -20,6 +22,7 @@ export function ItemRow({
   picture,
   title,
   subtitle,
+  subtitleLineCount,
   accessory,
   accessibilityLabel,
   onPress,
@@ -38,7 +41,7 @@ export function ItemRow({
         ) : (
           title
         )}
-        <Text variant="caption" color="textMuted" numberOfLines={numberOfLines}>
+        <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount ?? numberOfLines}>
           {subtitle}
         </Text>
         {children}

@@ -19,10 +19,11 @@ export interface ScreenProps extends PropsWithChildren {
 /** Safe areas, the header and the offline banner. */
 export function Screen({ title, isTabRoot, headerLeft, headerRight, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const sideStyle = [styles.headerSide, Boolean(headerRight) && styles.wideHeaderSide];
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTabRoot ? 0 : insets.bottom }]}>
       <View style={styles.header}>
-        <View style={styles.headerSide}>
+        <View style={sideStyle}>
           {headerLeft ?? (!isTabRoot && <IconButton icon="chevron-back" label="Back" onPress={goBack} />)}
         </View>
         <View style={styles.title}>
@@ -34,7 +35,7 @@ export function Screen({ title, isTabRoot, headerLeft, headerRight, children }: 
             title
           )}
         </View>
-        <View style={[styles.headerSide, styles.headerRight]}>{headerRight}</View>
+        <View style={[sideStyle, styles.headerRight]}>{headerRight}</View>
       </View>
       <OfflineBanner />
       {children}
@@ -45,7 +46,9 @@ export function Screen({ title, isTabRoot, headerLeft, headerRight, children }: 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  headerSide: { flexGrow: 1, flexBasis: 0, minWidth: 2 * MIN_TARGET_SIZE, flexDirection: 'row' },
+  headerSide: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TARGET_SIZE, flexDirection: 'row' },
+  // Fits two icons or a text button. Both sides have this width, which keeps the title centred.
+  wideHeaderSide: { minWidth: 2 * MIN_TARGET_SIZE },
   headerRight: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

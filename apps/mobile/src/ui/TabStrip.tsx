@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { colors, radii, spacing } from './theme';
@@ -7,7 +8,7 @@ import { Touchable } from './Touchable';
 
 interface TabStripProps<Value extends string> {
   /** A tab with an icon shows the icon instead of its label. */
-  tabs: readonly { value: Value; label: string; icon?: IconName }[];
+  tabs: readonly { value: Value; label: string; icon?: IconName; unreadCount?: number }[];
   value: Value;
   onChange: (value: Value) => void;
   isOverVideo?: boolean;
@@ -28,7 +29,7 @@ export function TabStrip<Value extends string>({
           <Touchable
             key={tab.value}
             role="tab"
-            aria-label={tab.label}
+            aria-label={tab.unreadCount ? `${tab.label} (${tab.unreadCount})` : tab.label}
             aria-selected={isSelected}
             onPress={() => onChange(tab.value)}
             style={[styles.tab, !isOverVideo && styles.stretchedTab]}
@@ -41,11 +42,12 @@ export function TabStrip<Value extends string>({
                 color={color}
                 isOverVideo={isOverVideo}
                 numberOfLines={1}
-                style={isOverVideo && !isSelected && styles.dimmedLabel}
+                style={[styles.label, isOverVideo && !isSelected && styles.dimmedLabel]}
               >
                 {tab.label}
               </Text>
             )}
+            <CountBadge count={tab.unreadCount ?? 0} />
             {isSelected && <View style={styles.indicator} />}
           </Touchable>
         );
@@ -57,8 +59,15 @@ export function TabStrip<Value extends string>({
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', justifyContent: 'center' },
   dividedStrip: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
-  tab: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm },
+  tab: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
   stretchedTab: { flexGrow: 1, flexShrink: 1 },
+  label: { flexShrink: 1 },
   dimmedLabel: { opacity: 0.8 },
   indicator: {
     position: 'absolute',

@@ -9,6 +9,7 @@ interface UserRowProps {
   user: UserSummary;
   /** Defaults to the handle. */
   subtitle?: string;
+  subtitleLineCount?: number;
   /** Defaults to opening the profile. With null, the row is not a button. */
   onPress?: (() => void) | null;
   accessory?: ReactNode;
@@ -17,6 +18,7 @@ interface UserRowProps {
 export function UserRow({
   user,
   subtitle = `@${user.handle}`,
+  subtitleLineCount,
   onPress = () => router.push(`/users/${user.id}`),
   accessory,
 }: UserRowProps): ReactNode {
@@ -25,6 +27,7 @@ export function UserRow({
       picture={<Avatar user={user} size={48} />}
       title={<UserName user={user} />}
       subtitle={subtitle}
+      subtitleLineCount={subtitleLineCount}
       accessory={accessory}
       accessibilityLabel={`${user.name}, ${subtitle}`}
       onPress={onPress ?? undefined}

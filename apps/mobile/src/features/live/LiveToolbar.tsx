@@ -35,7 +35,7 @@ export function LiveToolbar({ stream, onLike }: { stream: LiveStreamDetail; onLi
     <View style={styles.toolbar}>
       <ComposerField
         aria-label="Comment"
-        placeholder={stream.isMuted ? 'You’re muted' : 'Comment…'}
+        placeholder={stream.isMuted ? 'Muted' : 'Comment'}
         editable={!stream.isMuted}
         value={stream.isMuted ? '' : draft}
         onChangeText={setDraft}

@@ -1,7 +1,6 @@
 import type { Conversation } from '@short-video/contract/messaging';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { formatBadgeCount } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
@@ -11,10 +10,6 @@ import { usePushPrompt } from '../notifications/use-push-permission';
 import { ConversationRow } from './ConversationRow';
 import { useConversationsQuery, useUnreadCounts } from './messaging-queries';
 import { RequestActions } from './RequestActions';
-
-function formatTabLabel(label: string, unreadCount: number): string {
-  return unreadCount === 0 ? label : `${label} (${formatBadgeCount(unreadCount)})`;
-}
 
 function openNewChat(): void {
   router.push('/new-chat');
@@ -81,9 +76,9 @@ export function InboxScreen(): ReactNode {
         value={tab}
         onChange={setTab}
         tabs={[
-          { value: 'chats', label: formatTabLabel('Chats', unreadCounts.messages) },
-          { value: 'requests', label: formatTabLabel('Requests', unreadCounts.requests) },
-          { value: 'activity', label: formatTabLabel('Activity', unreadCounts.activity) },
+          { value: 'chats', label: 'Chats', unreadCount: unreadCounts.messages },
+          { value: 'requests', label: 'Requests', unreadCount: unreadCounts.requests },
+          { value: 'activity', label: 'Activity', unreadCount: unreadCounts.activity },
         ]}
       />
       {tab === 'chats' && <ChatList />}

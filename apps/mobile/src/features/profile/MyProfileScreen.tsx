@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ME_QUERY_KEY, useMe } from '../../session/MeProvider';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
@@ -43,8 +44,19 @@ export function MyProfileScreen({ isTabRoot = true }: { isTabRoot?: boolean }): 
         header={
           <>
             <ProfileHeader profile={me}>
-              <Button label="Edit profile" variant="secondary" onPress={() => router.push('/edit-profile')} />
-              <Button label="Drafts" icon="albums-outline" variant="secondary" onPress={() => router.push('/drafts')} />
+              <Button
+                label="Edit profile"
+                variant="secondary"
+                onPress={() => router.push('/edit-profile')}
+                style={styles.button}
+              />
+              <Button
+                label="Drafts"
+                icon="albums-outline"
+                variant="secondary"
+                onPress={() => router.push('/drafts')}
+                style={styles.button}
+              />
             </ProfileHeader>
             <SellerListings sellerId={me.id} />
             <FollowRequestsRow />
@@ -55,3 +67,5 @@ export function MyProfileScreen({ isTabRoot = true }: { isTabRoot?: boolean }): 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: 150 } });

@@ -21,6 +21,7 @@ export function SubscriptionsScreen(): ReactNode {
           <UserRow
             user={subscription.creator}
             subtitle={describeRenewal(subscription)}
+            subtitleLineCount={2}
             accessory={
               <IconButton
                 icon="ellipsis-horizontal"

@@ -18,7 +18,7 @@ export function VideoDetails({ video, maxCaptionHeight }: { video: Video; maxCap
         role="link"
         aria-label={video.author.name}
         onPress={() => router.push(`/users/${video.authorId}`)}
-        style={styles.author}
+        style={[styles.author, isExpanded && styles.expandedAuthor]}
       >
         <UserName user={video.author} variant="heading" isOverVideo />
         <Text variant="caption" isOverVideo>
@@ -56,6 +56,17 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: spacing.md,
   },
-  expandedCaption: { borderRadius: radii.md, backgroundColor: colors.scrimStrong },
-  expandedText: { padding: spacing.md },
+  expandedAuthor: {
+    alignSelf: 'stretch',
+    paddingHorizontal: spacing.md,
+    borderTopLeftRadius: radii.md,
+    borderTopRightRadius: radii.md,
+    backgroundColor: colors.scrimStrong,
+  },
+  expandedCaption: {
+    borderBottomLeftRadius: radii.md,
+    borderBottomRightRadius: radii.md,
+    backgroundColor: colors.scrimStrong,
+  },
+  expandedText: { padding: spacing.md, paddingTop: 0 },
 });
