@@ -59,7 +59,7 @@ export async function publishVideo(author, fields = {}) {
 }
 
 export async function sendMessage({ sessionToken }, recipient, body: string) {
-  const socket = io(server.url, { auth: { sessionToken }, transports: ['websocket'], forceNew: true });
+  const socket = io(server.url, { auth: { sessionToken }, forceNew: true });
   const message = { id: randomUUID(), recipientId: recipient.id, type: 'text', body };
   return socket.emitWithAck('message:send', message).finally(() => socket.disconnect());
 }

@@ -92,7 +92,12 @@ export async function startServerProcess(environment, PROCESS_ROLES: string) {
     env: { ...environment, PROCESS_ROLES, PORT: port, METRICS_PORT: metricsPort, TMPDIR: await createWorkDirectory() },
     checkReady: () => checkPort(PROCESS_ROLES.includes('api') ? port : metricsPort),
   });
-  return { ...stopAfterAll(service), port, url: `http://127.0.0.1:${port}` };
+  return {
+    ...stopAfterAll(service),
+    port,
+    url: `http://127.0.0.1:${port}`,
+    metricsUrl: `http://127.0.0.1:${metricsPort}/metrics`,
+  };
 }
 
 /** Gives the test direct access to the database and the storage. */

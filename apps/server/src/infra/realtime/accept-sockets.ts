@@ -1,10 +1,11 @@
-import type { Server as HttpServer } from 'node:http';
+import type { Server as HttpServer, IncomingMessage } from 'node:http';
 import proxyAddr from '@fastify/proxy-addr';
 import { ApiError } from '@short-video/contract/errors';
 import { MAX_EVENT_BYTE_COUNT, MAX_EVENTS_PER_10_SEC_PER_SOCKET } from '@short-video/contract/limits';
+import helmet from 'helmet';
 import type { Context } from '../../context';
 import type { ServerModule } from '../../server-module';
-import { authenticateWithinQuota } from '../http/request-limits';
+import { authenticateWithinQuota, consumeAddressQuota } from '../http/request-limits';
 import type { Authenticate } from '../http/route-handler';
 import { toApiError } from '../to-api-error';
 import type { EventHandler } from './event-handler';
@@ -46,6 +47,17 @@ async function runEventHandler(
   }
 }
 
+function getClientAddress({ config }: Context, request: IncomingMessage): string {
+  return proxyAddr(request, config.TRUST_PROXY ?? []);
+}
+
+/** A polling session occupies memory before it sends a token and, unlike a WebSocket, without an open connection. */
+async function consumePollingQuota(context: Context, request: IncomingMessage): Promise<void> {
+  const { searchParams } = new URL(request.url ?? '', context.config.PUBLIC_URL);
+  if (!searchParams.has('transport', 'polling')) return;
+  await consumeAddressQuota(context, { scope: 'polling-session', clientAddress: getClientAddress(context, request) });
+}
+
 /** Serves the modules' events on `httpServer`, and returns the function that closes this server's sockets. */
 export function acceptSockets(
   context: Context,
@@ -58,6 +70,7 @@ export function acceptSockets(
     modules.flatMap((module) => module.events ?? []).map((handler) => [handler.event.name, handler]),
   );
   const runningHandlers = new Set<Promise<unknown>>();
+  let isAccepting = true;
 
   function trackHandler(promise: Promise<unknown>): void {
     runningHandlers.add(promise);
@@ -67,7 +80,7 @@ export function acceptSockets(
   }
 
   io.use((socket, next) => {
-    const clientAddress = proxyAddr(socket.request, context.config.TRUST_PROXY ?? []);
+    const clientAddress = getClientAddress(context, socket.request);
     const sessionToken: unknown = socket.handshake.auth.sessionToken;
     authenticateWithinQuota(context, authenticate, { scope: 'handshake', clientAddress, sessionToken }).then(
       ({ viewerId, sessionId }) => {
@@ -95,8 +108,20 @@ export function acceptSockets(
     });
   });
 
-  io.attach(httpServer);
+  io.attach(httpServer, {
+    allowRequest: (request, respond) => {
+      consumePollingQuota(context, request).then(
+        () => respond(null, isAccepting),
+        (error: unknown) => respond(toApiError(error, logger).code, false),
+      );
+    },
+  });
+  // Socket.IO answers its requests before Fastify's hooks run.
+  io.engine.use(helmet());
+
   return async () => {
+    // The pending poll of a session that opened from now on would delay the shutdown.
+    isAccepting = false;
     // Closing the transport, unlike socket.disconnect(), makes each client reconnect with a randomized backoff.
     io.engine.close();
     await Promise.allSettled(runningHandlers);

@@ -19,7 +19,6 @@ export interface RealtimeBroker {
 
 export function createRealtimeServer({ adapter, addReconnectListener }: RealtimeBroker): RealtimeServer {
   const io: RealtimeServer = new Server({
-    transports: ['websocket'],
     serveClient: false,
     // A larger packet closes the socket. Up to this size, an oversized event gets an error acknowledgement.
     maxHttpBufferSize: 16 * MAX_EVENT_BYTE_COUNT,
