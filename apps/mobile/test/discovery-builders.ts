@@ -26,6 +26,7 @@ export function buildStory(fields: Partial<Story> = {}): Story {
     ...buildVideo(fields),
     isSeen: false,
     viewCount: null,
+    viewerIds: null,
     expiresAt: dayjs().add(24, 'hour').toISOString(),
     ...fields,
   };

@@ -4,11 +4,13 @@ import { createPageSchema, MAX_PAGE_SIZE, pageQuerySchema } from './pagination';
 import { defineRoute, idParamsSchema, idSchema, timestampSchema } from './route';
 import { audienceSchema, userSummarySchema } from './users';
 
+export const MAX_STORY_DURATION_SEC = 60;
 export const STORY_LIFETIME_HOURS = 24;
 /** Counted from `expiresAt`. */
 export const STORY_INSIGHTS_LIFETIME_HOURS = 48;
 /** One page holds all of a user's unexpired stories. */
 export const MAX_ACTIVE_STORY_COUNT = MAX_PAGE_SIZE;
+export const MAX_STORY_VIEWER_ID_COUNT = 20;
 
 const storySchema = z.object({
   id: z.string(),
@@ -26,6 +28,8 @@ const storySchema = z.object({
   isSeen: z.boolean(),
   /** Returned to the author only. */
   viewCount: z.number().nullable(),
+  /** Returned to the author only: the first MAX_STORY_VIEWER_ID_COUNT users of `listStoryViewers`, latest first. */
+  viewerIds: z.array(z.string()).nullable(),
   createdAt: timestampSchema,
   expiresAt: timestampSchema,
 });

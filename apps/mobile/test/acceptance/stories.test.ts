@@ -4,13 +4,17 @@ import { callFactory, createUser, openAppAs } from '../real-server';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-async function postStory(owner) {
+async function submitStory(owner, clipOptions = {}) {
   const phone = await openAppAs(owner);
-  phone.mediaLibrary.setNextPick(await callFactory('createClip'));
+  phone.mediaLibrary.setNextPick(await callFactory('createClip', clipOptions));
   await pressControl('Following', 'tab');
   await pressControl('Add story');
   await pressControl('Choose from gallery');
   await pressControl('Post to story');
+}
+
+async function postStory(owner) {
+  await submitStory(owner);
   await screen.findByText('Your story is posted');
   await screen.unmount();
 }
@@ -48,4 +52,13 @@ describe('check 6: 24 hours after a story is posted and watched', () => {
 
     expect(await screen.findByRole('button', { name: '1 view, Expired' })).toBeOnTheScreen();
   });
+});
+
+it('keeps the draft of a story that the server measures as too long, and names the cause', async () => {
+  // The fake gallery reports durationSec=1, so the app sends no trim.
+  await submitStory(await createUser(), { durationSec: 61, size: '16x16', hasAudio: false });
+
+  await pressControl('Open drafts');
+
+  expect(await screen.findByText(/That’s too long/)).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ import type { VideoFile } from '../uploads/uploaded-media.service';
 
 export const FRAME_RATE = 30;
 /** A phone and ffprobe measure the same clip slightly differently. */
-const DURATION_TOLERANCE_SEC = 0.5;
+export const DURATION_TOLERANCE_SEC = 0.5;
 
 export interface SourceSegment extends VideoFile {
   speedFactor: number;

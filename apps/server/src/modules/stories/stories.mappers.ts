@@ -25,6 +25,7 @@ export function toStory(context: Context, viewerId: string, row: StoryRow): Stor
     height: row.height,
     isSeen: row.isSeen,
     viewCount: row.author.id === viewerId ? row.viewCount : null,
+    viewerIds: row.viewerIds,
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),
   };

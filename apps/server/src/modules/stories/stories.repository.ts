@@ -1,12 +1,12 @@
 import { ApiError } from '@short-video/contract/errors';
 import type { Page, PageQuery } from '@short-video/contract/pagination';
-import { STORY_INSIGHTS_LIFETIME_HOURS } from '@short-video/contract/stories';
+import { MAX_STORY_VIEWER_ID_COUNT, STORY_INSIGHTS_LIFETIME_HOURS } from '@short-video/contract/stories';
 import { type InferResult, type Insertable, type RawBuilder, type Selectable, sql } from 'kysely';
 import { addMs, HOUR_MS } from '../../infra/clock';
 import type { QueryContext } from '../../infra/database/database';
 import { fetchPage } from '../../infra/database/pagination';
 import type { Stories } from '../../infra/database/schema.generated';
-import { isInAudience, isVisibleContent } from '../access/access.predicates';
+import { isInAudience, isVisibleContent, isVisibleUser } from '../access/access.predicates';
 import { selectUserSummary, type UserSummaryRow } from '../access/access.selections';
 
 export type StoredStory = Selectable<Stories>;
@@ -55,11 +55,20 @@ function isSeenStory(viewerId: string): RawBuilder<boolean> {
   )`;
 }
 
-function selectStories({ db }: QueryContext, viewerId: string) {
-  return db
+/** Null unless the viewer is the author. */
+function selectLatestViewerIds(context: QueryContext, viewerId: string): RawBuilder<string[] | null> {
+  return sql`case when stories.author_id = ${viewerId} then array(
+    select viewer_id from story_views
+    where story_id = stories.id and ${isVisibleUser(context, viewerId, 'storyViews.viewerId')}
+    order by story_views.created_at desc, viewer_id desc limit ${sql.lit(MAX_STORY_VIEWER_ID_COUNT)}
+  ) end`;
+}
+
+function selectStories(context: QueryContext, viewerId: string) {
+  return context.db
     .selectFrom('stories')
     .select(['id', 'status', 'audience', 'durationSec', 'width', 'height', 'mediaKey', 'coverKey', 'viewCount'])
-    .select(['removedAt', 'createdAt', 'expiresAt'])
+    .select(['removedAt', 'createdAt', 'expiresAt', selectLatestViewerIds(context, viewerId).as('viewerIds')])
     .select([selectUserSummary(viewerId, 'stories.authorId').as('author'), isSeenStory(viewerId).as('isSeen')]);
 }
 

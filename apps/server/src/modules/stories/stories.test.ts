@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_ACTIVE_STORY_COUNT } from '@short-video/contract/stories';
+import { MAX_ACTIVE_STORY_COUNT, MAX_STORY_VIEWER_ID_COUNT } from '@short-video/contract/stories';
 import { describe, expect, it } from 'vitest';
 import { uploadBytes } from '../../../dev/signed-in-user';
 import { createClip, createImage } from '../../../test/factories/clips';
@@ -9,10 +9,12 @@ import { createTeen, createUser, insertBlock } from '../../../test/factories/use
 import { server, setUpTestServer } from '../../../test/test-server';
 import { HOUR_MS, MINUTE_MS } from '../../infra/clock';
 
+const LONG_CLIP = { durationSec: 61, size: '16x16', hasAudio: false };
+
 setUpTestServer();
 
-async function createStoryRequest({ api }, editFields = {}) {
-  const uploadId = await uploadBytes(api, 'video', await createClip());
+async function createStoryRequest({ api }, editFields = {}, clipOptions = {}) {
+  const uploadId = await uploadBytes(api, 'video', await createClip(clipOptions));
   return { id: randomUUID(), editSpec: { segments: [{ uploadId, speedFactor: 1 }], ...editFields } };
 }
 
@@ -80,6 +82,23 @@ describe('posting a story', () => {
     const request = await createStoryRequest(author, { trim: { startSec: 0, endSec: 9 } });
 
     await expect(author.api.createStory(request)).rejects.toMatchObject({ code: 'trim_out_of_range' });
+  });
+
+  it('refuses a story of more than 60 s, and names its duration', async () => {
+    const author = await createUser();
+    const request = await createStoryRequest(author, {}, LONG_CLIP);
+
+    await expect(author.api.createStory(request)).rejects.toMatchObject({
+      code: 'duration_too_long',
+      message: 'durationSec=61 exceeds 60, the limit of a story',
+    });
+  });
+
+  it.each([60, 60.4])('accepts a longer clip that is trimmed to %d s', async (endSec) => {
+    const author = await createUser();
+    const request = await createStoryRequest(author, { trim: { startSec: 0, endSec } }, LONG_CLIP);
+
+    expect((await author.api.createStory(request)).durationSec).toBe(endSec);
   });
 
   it('refuses a story past the limit of unexpired stories', async () => {
@@ -158,6 +177,41 @@ describe('views', () => {
     const { viewer, story } = await setUpStory();
 
     expect((await viewer.api.getStory(story.id)).viewCount).toBeNull();
+  });
+
+  it('gives the author the ids of the latest viewers, latest first', async () => {
+    const { author, story } = await setUpStory();
+    const viewers = await Promise.all(Array.from({ length: MAX_STORY_VIEWER_ID_COUNT + 1 }, () => createUser()));
+    for (const { api } of viewers) {
+      await api.recordStoryView(story.id);
+      advanceClock(MINUTE_MS);
+    }
+
+    const { viewerIds } = await author.api.getStory(story.id);
+
+    expect(viewerIds).toEqual(
+      viewers
+        .slice(1)
+        .map(({ id }) => id)
+        .reverse(),
+    );
+  });
+
+  it('withholds viewerIds from a viewer', async () => {
+    const { viewer, story } = await setUpStory();
+
+    await viewer.api.recordStoryView(story.id);
+
+    expect((await viewer.api.getStory(story.id)).viewerIds).toBeNull();
+  });
+
+  it('leaves a blocked user out of viewerIds', async () => {
+    const { author, viewer, story } = await setUpStory();
+    await viewer.api.recordStoryView(story.id);
+
+    await insertBlock(author, viewer);
+
+    expect((await author.api.getStory(story.id)).viewerIds).toEqual([]);
   });
 
   it('leaves a blocked user out of the viewer list', async () => {
