@@ -70,6 +70,11 @@ export async function syncVideoSound({ db, clock }: QueryContext, videoId: strin
     update videos set sound_id = new_sound.id from new_sound where videos.id = ${videoId}`.execute(db);
 }
 
+/** The foreign key clears `videos.sound_id`. */
+export async function deleteVideoSound({ db }: QueryContext, videoId: string): Promise<void> {
+  await db.deleteFrom('sounds').where('sourceVideoId', '=', videoId).execute();
+}
+
 export async function insertSound({ db }: QueryContext, sound: Insertable<Sounds>): Promise<void> {
   await db.insertInto('sounds').values(sound).execute();
 }

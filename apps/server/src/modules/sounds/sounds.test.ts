@@ -43,6 +43,31 @@ describe('the audio of a video', () => {
     expect(await countRows('sounds', { sourceVideoId: video.id })).toBe(0);
   });
 
+  it.each([
+    ['is digital silence', 'volume=0', 0],
+    ['is too quiet to hear', 'volume=-55dB', 0],
+    ['is quiet', 'volume=-30dB', 1],
+    ['starts with silence', 'adelay=700', 1],
+    ['has one silent channel', 'pan=stereo|c1=c0', 1],
+  ])('that %s (%s) leaves %i Sounds', async (_title, audioFilter, expectedCount) => {
+    const { api } = await createUser();
+
+    const video = await postClip(api, await createClip({ outputOptions: `-af ${audioFilter}` }));
+    await waitForJobs();
+
+    expect(await countRows('sounds', { sourceVideoId: video.id })).toBe(expectedCount);
+  });
+
+  it('is no Sound when a silent private video is made public', async () => {
+    const { api } = await createUser();
+    const video = await postClip(api, await createClip({ outputOptions: '-af volume=0' }), { audience: 'only_me' });
+    await waitForJobs();
+
+    const updatedVideo = await api.updateVideo(video.id, { audience: 'everyone' });
+
+    expect(updatedVideo.sound).toBeNull();
+  });
+
   it('can be used in another user’s video', async () => {
     const { viewer, video } = await setUpVideoSound();
 

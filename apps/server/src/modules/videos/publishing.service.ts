@@ -58,6 +58,8 @@ export async function publishVideo(
     await syncVideoSound(transaction, videoId);
     await syncVideoTopics(transaction, videoId);
     await notifyMentionedUsers(transaction, { actorId: video.authorId, text: currentVideo.caption, videoId });
+    // A job measures the audio, so that publishing does not wait for another run of ffmpeg.
+    if (video.hasOriginalAudio) await enqueueJob(transaction, 'deleteSilentSound', { videoId });
     await enqueueJob(
       transaction,
       'optimizeVideo',
