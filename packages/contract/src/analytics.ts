@@ -2,16 +2,15 @@ import { z } from 'zod';
 import { defineRoute } from './route';
 import { videoSchema } from './videos';
 
-/** Top videos are chosen among this many of the caller's latest posts. */
-export const TOP_VIDEO_CANDIDATE_COUNT = 200;
+export const MAX_PERIOD_DAYS = 28;
 
-const periodDaysSchema = z.literal([7, 28]);
+const periodDaysSchema = z.literal([7, MAX_PERIOD_DAYS]);
 export type PeriodDays = z.infer<typeof periodDaysSchema>;
 
 const metricsSchema = z.object({ views: z.number(), likes: z.number(), followersGained: z.number() });
 export type Metrics = z.infer<typeof metricsSchema>;
 
-const dailyStatSchema = metricsSchema.extend({ date: z.string().meta({ format: 'date' }) });
+const dailyStatSchema = metricsSchema.extend({ userId: z.string(), date: z.string().meta({ format: 'date' }) });
 export type DailyStat = z.infer<typeof dailyStatSchema>;
 
 const analyticsSchema = z.object({
@@ -20,8 +19,8 @@ const analyticsSchema = z.object({
   totals: metricsSchema,
   /** The totals of the preceding period of the same length. */
   previousTotals: metricsSchema,
-  /** By views since publication. `averageCompletion` is the mean fraction watched, from 0 to 1. */
-  topVideos: z.array(z.object({ video: videoSchema, averageCompletion: z.number() })),
+  /** By `views` in the period. `averageCompletion` is the mean fraction that those views covered, from 0 to 1. */
+  topVideos: z.array(z.object({ video: videoSchema, views: z.number(), averageCompletion: z.number() })),
 });
 export type Analytics = z.infer<typeof analyticsSchema>;
 

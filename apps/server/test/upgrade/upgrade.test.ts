@@ -61,6 +61,16 @@ describe.each(await readdir(FIXTURES_DIRECTORY))('the data of version %s', (name
     expect(await (await fetch(items[0].mediaUrl, { headers: { Range: 'bytes=4-7' } })).text()).toBe('ftyp');
   });
 
+  it('has the daily statistics of a viewed video', async () => {
+    const rows = await server.context.db
+      .selectFrom('dailyVideoStats')
+      .selectAll()
+      .where('authorId', '=', user.id)
+      .execute();
+
+    expect(rows).toMatchObject([{ views: 1, completionSum: 1 }]);
+  });
+
   it('keeps a conversation', async () => {
     const [conversation] = (await user.api.listConversations()).items;
 

@@ -1,4 +1,4 @@
-import { type PeriodDays, TOP_VIDEO_CANDIDATE_COUNT } from '@short-video/contract/analytics';
+import type { PeriodDays } from '@short-video/contract/analytics';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -46,17 +46,14 @@ export function AnalyticsScreen(): ReactNode {
                 >{`Compared with the ${periodDays} days before. Days are in UTC.`}</Text>
                 <DailyChart days={analytics.dailyStats} metricName={metricName} />
               </View>
-              <Section
-                title="Top videos"
-                description={`All-time views of your last ${TOP_VIDEO_CANDIDATE_COUNT} posts`}
-              >
+              <Section title="Top videos" description={`Most viewed in the last ${periodDays} days`}>
                 {analytics.topVideos.map((topVideo) => (
                   <TopVideoRow key={topVideo.video.id} {...topVideo} />
                 ))}
                 {analytics.topVideos.length === 0 && (
                   <EmptyState
                     icon="stats-chart-outline"
-                    title="No views yet"
+                    title="No views in this period"
                     message="Post a video to see how it does."
                     action={{ label: 'Create a video', onPress: () => router.push('/create') }}
                   />

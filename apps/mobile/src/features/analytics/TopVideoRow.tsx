@@ -9,12 +9,12 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/theme';
 
-export function TopVideoRow({ video, averageCompletion }: Analytics['topVideos'][number]): ReactNode {
+export function TopVideoRow({ video, views, averageCompletion }: Analytics['topVideos'][number]): ReactNode {
   return (
     <ItemRow
       picture={<Image source={video.coverUrl} style={styles.cover} />}
       title={video.caption || 'No caption'}
-      subtitle={`${formatQuantity(video.counts.views, 'view')} · ${formatQuantity(video.counts.likes, 'like')}`}
+      subtitle={formatQuantity(views, 'view')}
       onPress={() => router.push(`/videos/${video.id}`)}
     >
       <Text variant="caption" color="textMuted">{`${Math.round(100 * averageCompletion)}% watched on average`}</Text>

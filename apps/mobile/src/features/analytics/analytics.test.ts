@@ -11,14 +11,15 @@ describe('the Analytics screen', () => {
   afterAll(() => jest.useRealTimers());
 
   function openAnalytics() {
+    const video = buildVideo();
     mockRoute(analyticsRoutes.getAnalytics, ({ query }) => ({
       dailyStats: [
-        { date: '2030-03-01', views: 30, likes: 1, followersGained: 0 },
-        { date: '2030-03-02', views: 40, likes: 2, followersGained: 0 },
+        { userId: video.authorId, date: '2030-03-01', views: 30, likes: 1, followersGained: 0 },
+        { userId: video.authorId, date: '2030-03-02', views: 40, likes: 2, followersGained: 0 },
       ],
       totals: { views: 10 * query.periodDays, likes: 3, followersGained: 0 },
       previousTotals: { views: 140, likes: 0, followersGained: 0 },
-      topVideos: [{ video: buildVideo(), averageCompletion: 0.754 }],
+      topVideos: [{ video, views: 2 * query.periodDays, averageCompletion: 0.754 }],
     }));
     return openScreen('/analytics');
   }
@@ -37,6 +38,14 @@ describe('the Analytics screen', () => {
     await pressControl(/^Likes/, 'tab');
 
     expect(screen.getByRole('img', { name: 'Mar 1: 1; Mar 2: 2' })).toBeOnTheScreen();
+  });
+
+  it("shows a top video's views in the chosen period", async () => {
+    await openAnalytics();
+
+    await pressControl('Last 28 days');
+
+    expect(await screen.findByText('56 views')).toBeOnTheScreen();
   });
 
   it("shows a top video's average completion", async () => {

@@ -86,6 +86,7 @@ export function createExportQueries(context: QueryContext, userId: string): Reco
     'viewing-settings': selectOwnRows('viewingSettings', 'userId', ['historyClearedAt', 'reminderMinutes']),
     'story-views': selectOwnRows('storyViews', 'viewerId', ['storyId', 'createdAt']),
     'daily-stats': selectOwnRows('dailyStats', 'userId', ['date', 'views', 'likes', 'followersGained']),
+    'daily-video-stats': selectOwnRows('dailyVideoStats', 'authorId', ['videoId', 'date', 'views', 'completionSum']),
 
     'sent-messages': messages.select(['mediaKey', 'removedAt']).where('senderId', '=', userId),
     'received-messages': messages

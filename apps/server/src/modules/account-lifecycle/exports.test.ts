@@ -38,6 +38,7 @@ describe('the archive of a user who has used every feature', () => {
     expect(json).toMatchObject({
       'profile.json': [{ name: 'Zoë 山田 🎬' }],
       'account.json': [{ email: user.email }],
+      'daily-video-stats.json': [{ videoId: content.video.id, views: 1 }],
       'following.json': [{ handle: peer.handle }],
       'sent-messages.json': expect.arrayContaining([expect.objectContaining({ body: 'See you at noon' })]),
     });

@@ -14,7 +14,7 @@ export async function getAnalytics(
 ): Promise<Analytics> {
   const [days, videoRows] = await Promise.all([
     listDailyStats(context, viewerId, 2 * periodDays),
-    listTopVideos(context, viewerId),
+    listTopVideos(context, viewerId, periodDays),
   ]);
   const dailyStats = days.slice(periodDays);
   return {
@@ -23,7 +23,8 @@ export async function getAnalytics(
     previousTotals: sumMetrics(days.slice(0, periodDays)),
     topVideos: videoRows.map((row) => ({
       video: toVideo(context, viewerId, row),
-      averageCompletion: row.completionSum / row.viewCount,
+      views: row.views,
+      averageCompletion: row.completionSum / row.views,
     })),
   };
 }

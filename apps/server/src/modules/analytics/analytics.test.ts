@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
-import { advanceClock } from '../../../test/factories/server-state';
+import { advanceClock, countRows, runJob } from '../../../test/factories/server-state';
 import { createUser } from '../../../test/factories/users';
 import { createPublishedVideo } from '../../../test/factories/videos';
 import { server, setUpTestServer } from '../../../test/test-server';
 import { DAY_MS, formatUtcDate } from '../../infra/clock';
+import { updateStoredVideo } from '../videos/videos.repository';
 
 setUpTestServer();
 
@@ -33,6 +34,7 @@ it("ends with today's views, likes and new followers", async () => {
   const { dailyStats } = await creator.api.getAnalytics(7);
 
   expect(dailyStats.at(-1)).toEqual({
+    userId: creator.id,
     date: formatUtcDate(server.clock.now()),
     views: 1,
     likes: 1,
@@ -65,7 +67,65 @@ it('orders the top videos by views, each with its average completion', async () 
   await (await createUser()).api.recordView(video.id, 10_000);
 
   expect((await creator.api.getAnalytics(7)).topVideos).toMatchObject([
-    { video: { id: video.id }, averageCompletion: 0.75 },
-    { video: { id: otherVideo.id }, averageCompletion: 0.25 },
+    { video: { id: video.id }, views: 2, averageCompletion: 0.75 },
+    { video: { id: otherVideo.id }, views: 1, averageCompletion: 0.25 },
   ]);
+});
+
+it.each([
+  { periodDays: 7, ageDays: 6, views: 2, averageCompletion: 0.75 },
+  { periodDays: 7, ageDays: 7, views: 1, averageCompletion: 0.5 },
+  { periodDays: 28, ageDays: 27, views: 2, averageCompletion: 0.75 },
+  { periodDays: 28, ageDays: 28, views: 1, averageCompletion: 0.5 },
+])(
+  'gives a video that was watched today and $ageDays days ago $views views in $periodDays days',
+  async ({ periodDays, ageDays, ...expected }) => {
+    const { creator, fan, video } = await createCreatorWithFan();
+    await fan.api.recordView(video.id, 10_000);
+    advanceClock(ageDays * DAY_MS);
+
+    await fan.api.recordView(video.id, 5000);
+
+    expect((await creator.api.getAnalytics(periodDays)).topVideos).toMatchObject([expected]);
+  },
+);
+
+it('ranks the top videos by the views of the period only', async () => {
+  const { creator, fan, video } = await createCreatorWithFan();
+  const [otherFan, otherVideo] = await Promise.all([createUser(), createPublishedVideo({ author: creator })]);
+  await Promise.all([fan, otherFan].map(({ api }) => api.recordView(video.id, 3000)));
+  advanceClock(7 * DAY_MS);
+  await fan.api.recordView(video.id, 3000);
+  await Promise.all([fan, otherFan].map(({ api }) => api.recordView(otherVideo.id, 3000)));
+
+  const { topVideos } = await creator.api.getAnalytics(7);
+
+  expect(topVideos.map((topVideo) => topVideo.video.id)).toEqual([otherVideo.id, video.id]);
+});
+
+it.each([
+  ['deleted', ({ creator, video }) => creator.api.deleteVideo(video.id)],
+  ['removed', ({ video }) => updateStoredVideo(server.context, video.id, { removedAt: server.clock.now() })],
+])('returns five other videos when the most viewed one is %s', async (_title, withdrawVideo) => {
+  const { creator, fan, video } = await createCreatorWithFan();
+  const otherVideos = await Promise.all(Array.from({ length: 6 }, () => createPublishedVideo({ author: creator })));
+  for (const { id } of [video, ...otherVideos]) await fan.api.recordView(id, 3000);
+  await (await createUser()).api.recordView(video.id, 3000);
+
+  await withdrawVideo({ creator, video });
+
+  expect((await creator.api.getAnalytics(7)).topVideos.map(({ views }) => views)).toEqual([1, 1, 1, 1, 1]);
+});
+
+it.each([
+  { ageDays: 27, rowCount: 1 },
+  { ageDays: 28, rowCount: 0 },
+])("keeps $rowCount rows of a video's views from $ageDays days ago", async ({ ageDays, rowCount }) => {
+  const { fan, video } = await createCreatorWithFan();
+  await fan.api.recordView(video.id, 3000);
+  advanceClock(ageDays * DAY_MS);
+
+  await runJob('deleteOutdatedVideoStats');
+
+  expect(await countRows('dailyVideoStats', { videoId: video.id })).toBe(rowCount);
 });

@@ -1,4 +1,5 @@
 import type { ServerModule } from '../../server-module';
+import { analyticsJobs } from './analytics.jobs';
 import { analyticsHandlers } from './analytics.routes';
 
-export const analyticsModule: ServerModule = { routes: analyticsHandlers };
+export const analyticsModule: ServerModule = { routes: analyticsHandlers, jobs: analyticsJobs };
