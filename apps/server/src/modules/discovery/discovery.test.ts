@@ -86,6 +86,12 @@ describe('a hashtag', () => {
     expect(await api.getHashtag('CAFÉ')).toEqual({ name: 'café', videoCount: 1, coverUrl });
   });
 
+  it('has its full count above 100 videos', async () => {
+    await createVideos(101, { author: await createUser(), caption: '#popular' });
+
+    expect((await api.getHashtag('popular')).videoCount).toBe(101);
+  });
+
   it('exists before its first video', async () => {
     expect(await api.getHashtag('unused')).toEqual({ name: 'unused', videoCount: 0, coverUrl: null });
   });

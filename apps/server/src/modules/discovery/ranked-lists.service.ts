@@ -4,8 +4,10 @@ import type { Sound } from '@short-video/contract/sounds';
 import type { Context } from '../../context';
 import { mapPage } from '../../infra/database/pagination';
 import { getMediaUrl } from '../media/media-urls';
+import { getHashtagTopic } from '../ranking/topics';
 import { toSoundPage } from '../sounds/sounds.mappers';
 import { toUserSummary } from '../users/users.mappers';
+import { countTopicVideos } from '../videos/video-lists.repository';
 import {
   type Candidates,
   fetchRankedHashtags,
@@ -14,6 +16,9 @@ import {
   type ListParams,
   selectOneCandidate,
 } from './ranked-lists.repository';
+
+/** Bounds the cost of a hashtag's page. From this many videos, it shows the stored count. */
+const MAX_COUNTED_VIDEO_COUNT = 100;
 
 export async function listRankedUsers(
   context: Context,
@@ -49,6 +54,11 @@ export async function getHashtag(
   context: Context,
   { viewerId, name }: { viewerId: string; name: string },
 ): Promise<HashtagDetails> {
-  const { items } = await listRankedHashtags(context, { viewerId, query: { limit: 1 } }, selectOneCandidate(name));
-  return items[0] ?? { name, videoCount: 0, coverUrl: null };
+  const [{ items }, visibleCount] = await Promise.all([
+    listRankedHashtags(context, { viewerId, query: { limit: 1 } }, selectOneCandidate(name)),
+    countTopicVideos(context, { viewerId, topic: getHashtagTopic(name), maxCount: MAX_COUNTED_VIDEO_COUNT }),
+  ]);
+  const storedCount = items[0]?.videoCount ?? 0;
+  const videoCount = visibleCount < MAX_COUNTED_VIDEO_COUNT ? visibleCount : Math.max(visibleCount, storedCount);
+  return { name, videoCount, coverUrl: items[0]?.coverUrl ?? null };
 }

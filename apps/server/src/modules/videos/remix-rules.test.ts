@@ -24,7 +24,8 @@ function createSource(columns = {}) {
 async function createDuetScenario() {
   const [sourceAuthor, duetAuthor, viewer] = await Promise.all([createUser(), createUser(), createUser()]);
   const source = await createSource({ author: sourceAuthor });
-  const duet = await createPublishedVideo({ author: duetAuthor, remixType: 'duet', remixSourceId: source.id });
+  const caption = `#duet${randomUUID().slice(0, 8)}`;
+  const duet = await createPublishedVideo({ author: duetAuthor, caption, remixType: 'duet', remixSourceId: source.id });
   return { sourceAuthor, duetAuthor, viewer, source, duet };
 }
 
@@ -152,6 +153,14 @@ describe.each(Object.entries(sourceChanges))('when the source %s', (_description
 
   it('its remix is not listed', async () => {
     expect((await scenario.viewer.api.listUserVideos(scenario.duetAuthor.id)).items).toEqual([]);
+  });
+
+  it('its remix is not counted on the page of its hashtag', async () => {
+    const [hashtag] = scenario.duet.hashtags;
+
+    await createPublishedVideo({ caption: `#${hashtag}` });
+
+    expect((await scenario.viewer.api.getHashtag(hashtag)).videoCount).toBe(1);
   });
 
   it('a new remix is refused', async () => {

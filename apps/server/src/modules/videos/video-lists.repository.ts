@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
 import { hasPrefix } from '../../infra/database/has-prefix';
 import { fetchPage } from '../../infra/database/pagination';
-import type { ViewerId } from '../access/access.predicates';
+import { isVisibleVideo, type ViewerId } from '../access/access.predicates';
 import { selectVideos, selectVisibleVideos, type VideoRow } from '../access/access.selections';
 
 export interface VideoListParams {
@@ -61,6 +61,25 @@ export function fetchTopicVideos(
     sortType: 'float',
     idColumn: 'videoTopics.videoId',
   });
+}
+
+/** Counts the videos of `fetchTopicVideos`, up to `maxCount`. */
+export async function countTopicVideos(
+  context: QueryContext,
+  { viewerId, topic, maxCount }: { viewerId: ViewerId; topic: string; maxCount: number },
+): Promise<number> {
+  const videos = context.db
+    .selectFrom('videoTopics')
+    .innerJoin('videos', 'videos.id', 'videoTopics.videoId')
+    .select('videos.id')
+    .where('videoTopics.topic', '=', topic)
+    .where(isVisibleVideo(context, viewerId))
+    .limit(sql.lit(maxCount));
+  const { videoCount } = await context.db
+    .selectFrom(videos.as('visibleVideos'))
+    .select((eb) => eb.fn.countAll<number>().as('videoCount'))
+    .executeTakeFirstOrThrow();
+  return videoCount;
 }
 
 export function listHashtagsByPrefix({ db }: QueryContext, prefix: string, limit: number): Promise<Hashtag[]> {
