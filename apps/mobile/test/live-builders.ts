@@ -19,6 +19,7 @@ export function buildLiveStream({ host = buildUser(), ...fields }: Partial<LiveS
     totalViewers: 0,
     likes: 0,
     comments: 0,
+    coinsEarned: null,
     guestState: 'none',
     isMuted: false,
     battle: null,

@@ -27,6 +27,8 @@ const liveStreamSchema = z.object({
   totalViewers: z.number(),
   likes: z.number(),
   comments: z.number(),
+  /** The host's half of the gifts. Returned to the host only. */
+  coinsEarned: z.number().nullable(),
 });
 export type LiveStream = z.infer<typeof liveStreamSchema>;
 

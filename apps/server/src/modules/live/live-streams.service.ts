@@ -41,7 +41,7 @@ export async function getLiveStream(context: Context, params: StreamParams): Pro
   const battle = await findOpenBattle(context, stream.id);
   const isBattleVisible = battle && (battle.status === 'active' || stream.hostId === params.viewerId);
   return {
-    ...toLiveStream(context, stream),
+    ...toLiveStream(context, params.viewerId, stream),
     guestState: viewer?.guestState ?? 'none',
     isMuted: viewer?.isMuted ?? false,
     battle: isBattleVisible ? toBattle(context, battle) : null,
@@ -52,7 +52,7 @@ export async function listLiveStreams(
   context: Context,
   params: { viewerId: string; query: PageQuery; isStaff: boolean },
 ): Promise<Page<LiveStream>> {
-  return mapPage(await fetchLiveStreams(context, params), (row) => toLiveStream(context, row));
+  return mapPage(await fetchLiveStreams(context, params), (row) => toLiveStream(context, params.viewerId, row));
 }
 
 export async function getStreamSummary(context: Context, params: StreamParams): Promise<StreamSummary> {
@@ -60,7 +60,7 @@ export async function getStreamSummary(context: Context, params: StreamParams): 
   const topSenders = await listTopSenders(context, params);
   const durationMs = (stream.endedAt ?? context.clock.now()).getTime() - stream.startedAt.getTime();
   return {
-    ...toLiveStream(context, stream),
+    ...toLiveStream(context, params.viewerId, stream),
     durationSec: Math.round(durationMs / SECOND_MS),
     gifts: stream.giftCount,
     coinsEarned: stream.coinsEarned,

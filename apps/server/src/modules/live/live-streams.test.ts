@@ -166,6 +166,26 @@ describe('in the room', () => {
   });
 });
 
+describe('coinsEarned of a stream', () => {
+  async function createStreamWithGift() {
+    const [{ streamId, host }, fan] = await Promise.all([startBroadcast(), createUserWithCoins()]);
+    await sendGift(fan, host, { streamId, giftId: 'coffee' });
+    return { streamId, host, fan };
+  }
+
+  it('is returned to the host', async () => {
+    const { streamId, host } = await createStreamWithGift();
+
+    expect((await host.api.getLiveStream(streamId)).coinsEarned).toBe(25);
+  });
+
+  it('is withheld from a viewer', async () => {
+    const { streamId, fan } = await createStreamWithGift();
+
+    expect((await fan.api.getLiveStream(streamId)).coinsEarned).toBeNull();
+  });
+});
+
 describe('ending a stream', () => {
   it('gives a summary of the stored counts', async () => {
     const [{ streamId, host }, fan] = await Promise.all([startBroadcast(), createUserWithCoins()]);

@@ -7,7 +7,7 @@ import type { AuthorRow } from './live-comments.repository';
 import type { StreamRow } from './live-streams.repository';
 import type { ViewerRow } from './live-viewers.repository';
 
-export function toLiveStream(context: Context, row: StreamRow): LiveStream {
+export function toLiveStream(context: Context, viewerId: string, row: StreamRow): LiveStream {
   return {
     id: row.id,
     hostId: row.hostId,
@@ -23,6 +23,7 @@ export function toLiveStream(context: Context, row: StreamRow): LiveStream {
     totalViewers: row.totalViewerCount,
     likes: row.likeCount,
     comments: row.commentCount,
+    coinsEarned: row.hostId === viewerId ? row.coinsEarned : null,
   };
 }
 
