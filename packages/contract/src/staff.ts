@@ -21,6 +21,8 @@ const evidenceSchema = z.object({
   imageUrl: z.string().nullable(),
   videoUrl: z.string().nullable(),
   audioUrl: z.string().nullable(),
+  /** For an account or a stream: the texts of its author's recent live comments, latest first. */
+  liveComments: z.array(z.string()),
 });
 export type Evidence = z.infer<typeof evidenceSchema>;
 

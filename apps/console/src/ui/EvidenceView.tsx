@@ -1,4 +1,4 @@
-import { Box, Image, Stack } from '@mantine/core';
+import { Box, Image, Stack, Text } from '@mantine/core';
 import type { Evidence } from '@short-video/contract/staff';
 import type { ReactNode, Ref } from 'react';
 import { UserText } from './UserText';
@@ -10,7 +10,7 @@ interface EvidenceViewProps {
 }
 
 export function EvidenceView({ evidence, mediaHeight, videoRef }: EvidenceViewProps): ReactNode {
-  const { text, imageUrl, videoUrl, audioUrl } = evidence;
+  const { text, imageUrl, videoUrl, audioUrl, liveComments } = evidence;
   return (
     <Stack gap="sm">
       {videoUrl && (
@@ -36,6 +36,16 @@ export function EvidenceView({ evidence, mediaHeight, videoRef }: EvidenceViewPr
         <Box p="sm" bg="dark.5" bdrs="md">
           <UserText text={text} />
         </Box>
+      )}
+      {liveComments.length > 0 && (
+        <Stack gap="xs" p="sm" bg="dark.5" bdrs="md">
+          <Text size="xs" c="dimmed">
+            Their live comments, latest first
+          </Text>
+          {liveComments.map((comment, index) => (
+            <UserText key={index} text={comment} />
+          ))}
+        </Stack>
       )}
     </Stack>
   );

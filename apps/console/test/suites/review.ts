@@ -1,5 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createRemovalAppeal, createReportCase, sendReports } from '../../../server/test/factories/moderation';
+import { createLiveStream, visitStream } from '../../../server/test/factories/live';
+import {
+  createRemovalAppeal,
+  createReportCase,
+  createReportTarget,
+  sendReport,
+  sendReports,
+} from '../../../server/test/factories/moderation';
 import { server } from '../../../server/test/test-server';
 import {
   chooseOption,
@@ -32,6 +39,16 @@ describe('reviewing', () => {
     await page.keyboard.press('p');
 
     await expect.poll(() => video.evaluate((element) => element.played.length)).toBeGreaterThan(0);
+  });
+
+  it('shows the live comments of a reported account', async () => {
+    const { author, reporter, target } = await createReportTarget('user');
+    await visitStream(author, (await createLiveStream({ host: reporter })).id, { comments: ['Half price'] });
+    await sendReport(reporter, target);
+
+    await openConsole('/queue');
+
+    await expect.poll(() => page.getByRole('article').innerText()).toContain('Half price');
   });
 
   it('selects the next case with J and dismisses it with D', async () => {

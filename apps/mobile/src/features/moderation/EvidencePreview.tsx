@@ -3,12 +3,13 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsScreenVisible } from '../../hooks/use-is-screen-visible';
+import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { NativeControlsPlayer } from '../player/NativeControlsPlayer';
 import { QuotedText } from './QuotedText';
 
 export function EvidencePreview({
-  evidence: { text, imageUrl, videoUrl, audioUrl },
+  evidence: { text, imageUrl, videoUrl, audioUrl, liveComments },
 }: {
   evidence: Evidence;
 }): ReactNode {
@@ -32,6 +33,14 @@ export function EvidencePreview({
         </View>
       )}
       <QuotedText text={text} />
+      {liveComments.length > 0 && (
+        <Text variant="caption" color="textMuted">
+          Their live comments, latest first
+        </Text>
+      )}
+      {liveComments.map((comment, index) => (
+        <QuotedText key={index} text={comment} />
+      ))}
     </View>
   );
 }

@@ -105,7 +105,13 @@ describe('the Review Queue', () => {
     targetType: 'video',
     targetId: video.id,
     author,
-    evidence: { text: 'Buy followers', imageUrl: video.coverUrl, videoUrl: video.mediaUrl, audioUrl: null },
+    evidence: {
+      text: 'Buy followers',
+      imageUrl: video.coverUrl,
+      videoUrl: video.mediaUrl,
+      audioUrl: null,
+      liveComments: ['Half price'],
+    },
     status: 'open',
     reportCount: 1,
     reasons: ['spam'],
@@ -128,6 +134,10 @@ describe('the Review Queue', () => {
   it('shows the evidence and the reports of a case', async () => {
     expect(await screen.findByText('Posted daily')).toBeOnTheScreen();
     expect(screen.getByLabelText('Reported recording')).toBeOnTheScreen();
+  });
+
+  it('shows the live comments in the evidence', async () => {
+    expect(await screen.findByText('Half price')).toBeOnTheScreen();
   });
 
   it('dismisses a case', async () => {

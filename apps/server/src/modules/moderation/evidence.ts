@@ -10,6 +10,8 @@ export interface StoredEvidence {
   imageKey?: string | null;
   videoKey?: string | null;
   audioKey?: string | null;
+  /** Absent when there are none. */
+  liveComments?: string[];
 }
 
 interface CopyParams {
@@ -27,6 +29,7 @@ export async function copyEvidence(
 ): Promise<StoredEvidence> {
   const keyPrefix = getMediaKeyPrefix({ collection: 'reports', ownerId: authorId, resourceId: caseId });
   const copy: StoredEvidence = { text: original.text };
+  if (original.liveComments?.length) copy.liveComments = original.liveComments;
   for (const field of ['imageKey', 'videoKey', 'audioKey'] as const) {
     const sourceKey = original[field];
     if (!sourceKey) continue;
@@ -40,8 +43,8 @@ export async function copyEvidence(
 export function toEvidence(
   context: Context,
   viewerId: string,
-  { text, imageKey, videoKey, audioKey }: StoredEvidence,
+  { text, imageKey, videoKey, audioKey, liveComments = [] }: StoredEvidence,
 ): Evidence {
   const toUrl = (key: string | null | undefined): string | null => (key ? getMediaUrl(context, key, viewerId) : null);
-  return { text, imageUrl: toUrl(imageKey), videoUrl: toUrl(videoKey), audioUrl: toUrl(audioKey) };
+  return { text, imageUrl: toUrl(imageKey), videoUrl: toUrl(videoKey), audioUrl: toUrl(audioKey), liveComments };
 }

@@ -14,6 +14,7 @@ import { runTransaction } from '../../infra/database/database';
 import { assertSameRequest, hashRequest } from '../../infra/idempotency';
 import { findOpenCase, insertCase, lockTarget, updateCase } from './cases.repository';
 import { copyEvidence } from './evidence';
+import { listReportedLiveComments } from './live-evidence.repository';
 import { countReportsSince, findLatestReport, insertReport, type ReportRow } from './reports.repository';
 import { requireReportableTarget, updateContentVisibility } from './targets.repository';
 
@@ -53,10 +54,12 @@ async function hideAfterEnoughReports(transaction: Context, caseId: string, targ
 /** Adds the report to the open case of its target, or opens a case. */
 async function addReport(transaction: Context, { viewerId, body }: ReportParams): Promise<ReportRow> {
   const { id, reason, note = '', ...target } = body;
-  const { authorId, ...original } = await requireReportableTarget(transaction, { viewerId, ...target });
+  const { authorId, ...content } = await requireReportableTarget(transaction, { viewerId, ...target });
   if (authorId === viewerId)
     throw new ApiError('self_not_allowed', `targetId=${target.targetId} belongs to the caller`);
 
+  const liveComments = await listReportedLiveComments(transaction, { viewerId, authorId, ...target });
+  const original = { ...content, liveComments };
   const openCase = await findOpenCase(transaction, target);
   const caseId = openCase?.id ?? randomUUID();
   const copy = await copyEvidence(transaction, { caseId, authorId, original, existingCopy: openCase?.evidence });

@@ -3,6 +3,7 @@ import { reportTargetTypeSchema } from '@short-video/contract/moderation';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { uploadBytes } from '../../../dev/signed-in-user';
 import { createImage, generateMedia } from '../../../test/factories/clips';
+import { createLiveStream, visitStream } from '../../../test/factories/live';
 import { createChatPair, sendContent } from '../../../test/factories/messaging';
 import { createReportCase, createReportTarget, sendReport, sendReports } from '../../../test/factories/moderation';
 import { advanceClock, countRows, waitForJobs } from '../../../test/factories/server-state';
@@ -140,6 +141,64 @@ describe('hiding', () => {
     await Promise.all(reporters.map((user) => sendReport(user, target)));
 
     await expect(viewer.api.getVideo(target.targetId)).resolves.toMatchObject({ status: 'published' });
+  });
+});
+
+describe('the live comments in evidence', () => {
+  async function createCommentedStream() {
+    const [host, author] = await Promise.all([createUser(), createUser()]);
+    const { id: streamId } = await createLiveStream({ host });
+    await visitStream(author, streamId, { comments: ['Buy followers'] });
+    return { host, author, streamId };
+  }
+
+  async function listCopiedComments(author) {
+    const [{ evidence }] = (await moderator.api.listUserReportCases(author.id)).items;
+    return evidence.liveComments;
+  }
+
+  it('are those of the reported account, latest first', async () => {
+    const { author, streamId } = await createCommentedStream();
+    await visitStream(viewer, streamId, { comments: ['Stop it'] });
+    await visitStream(author, streamId, { comments: ['Half price'] });
+
+    await sendReport(viewer, { targetType: 'user', targetId: author.id });
+
+    expect(await listCopiedComments(author)).toEqual(['Half price', 'Buy followers']);
+  });
+
+  it('are copied when the host reports their author', async () => {
+    const { host, author } = await createCommentedStream();
+
+    await sendReport(host, { targetType: 'user', targetId: author.id });
+
+    expect(await listCopiedComments(author)).toEqual(['Buy followers']);
+  });
+
+  it('exclude a stream that the reporter has not joined', async () => {
+    const { author } = await createCommentedStream();
+
+    await sendReport(viewer, { targetType: 'user', targetId: author.id });
+
+    expect(await listCopiedComments(author)).toEqual([]);
+  });
+
+  it('exclude those from more than 24 hours ago', async () => {
+    const { host, author } = await createCommentedStream();
+    advanceClock(25 * HOUR_MS);
+
+    await sendReport(host, { targetType: 'user', targetId: author.id });
+
+    expect(await listCopiedComments(author)).toEqual([]);
+  });
+
+  it('are those of the host when the stream is reported', async () => {
+    const { host, streamId } = await createCommentedStream();
+    await visitStream(host, streamId, { comments: ['Send me your password'] });
+
+    await sendReport(viewer, { targetType: 'stream', targetId: streamId });
+
+    expect(await listCopiedComments(host)).toEqual(['Send me your password']);
   });
 });
 
