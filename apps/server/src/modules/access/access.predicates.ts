@@ -82,13 +82,14 @@ export function isVisibleContent(
   { table, authorIdColumn, targetType }: ReportableContent,
 ): Condition {
   const content = sql.table(table);
+  const isAvailable = sql`${content}.removed_at is null and ${isVisibleUser(context, viewerId, authorIdColumn)}`;
+  if (viewerId === null) return sql`(${isAvailable} and ${content}.hidden_at is null)`;
   return sql`(
-    ${content}.removed_at is null
+    ${isAvailable}
     and (${content}.hidden_at is null or ${sql.ref(authorIdColumn)} = ${viewerId})
     and ${content}.id not in (
       select target_id from reports where reporter_id = ${viewerId} and target_type = ${sql.lit(targetType)}
     )
-    and ${isVisibleUser(context, viewerId, authorIdColumn)}
   )`;
 }
 

@@ -2,7 +2,7 @@
 import type { FollowState, UserSummary } from '@short-video/contract/users';
 import type { RemixSource } from '@short-video/contract/videos';
 import { type InferResult, type RawBuilder, sql } from 'kysely';
-import type { QueryContext } from '../../infra/database/database';
+import type { Database, QueryContext } from '../../infra/database/database';
 import { selectSoundSummary } from '../sounds/sounds.selections';
 import { isFollowing, isVisibleVideo, selectFromRemixSource, type ViewerId } from './access.predicates';
 
@@ -37,9 +37,9 @@ function selectRemixSource(context: QueryContext, viewerId: ViewerId): RawBuilde
   return selectFromRemixSource(context, viewerId, { table: 'videos', selection });
 }
 
-/** The columns for `toVideo`. It applies no access check. */
-export function selectVideos(context: QueryContext, viewerId: ViewerId) {
-  return context.db
+/** The columns for `toVideo`. It applies no access check. `db` can carry a common table expression. */
+export function selectVideos(context: QueryContext, viewerId: ViewerId, db: Pick<Database, 'selectFrom'> = context.db) {
+  return db
     .selectFrom('videos')
     .innerJoin('videoStats', 'videoStats.videoId', 'videos.id')
     .select([

@@ -7,7 +7,7 @@ import type { VideoRow } from '../access/access.selections';
 import { toVideoPage } from '../videos/videos.mappers';
 import { arrangeFeed } from './arrange-feed';
 import { getCandidatePool, listLeastRecentlySeenIds } from './candidates.repository';
-import { getServedVideoIds, listFeedVideos, saveServedVideoIds } from './feed.repository';
+import { getServedVideoIds, listFeedVideos, serveVideos } from './feed.repository';
 import { fetchFollowedVideoIds } from './following.repository';
 
 /** A longer list starts again. By then its earlier videos are recorded as seen. */
@@ -22,7 +22,7 @@ interface PageParams {
   limit: number;
 }
 
-/** Unseen videos by score, then the least recently seen. */
+/** Unseen videos by score, then the least recently seen. The viewer may watch each. */
 async function chooseVideoIds(
   context: Context,
   { limit, previousAuthorId, ...eligibility }: PageParams,
@@ -62,12 +62,10 @@ export async function getForYouFeed(
     videoIds = await chooseVideoIds(context, { ...pageParams, servedVideoIds });
   }
 
-  const [items] = await Promise.all([
-    listFeedVideos(context, { viewerId, videoIds }),
-    saveServedVideoIds(context, { sessionId, servedVideoIds: [...servedVideoIds, ...videoIds] }),
-  ]);
+  servedVideoIds = [...servedVideoIds, ...videoIds];
+  const items = await serveVideos(context, { viewerId, sessionId, videoIds, servedVideoIds });
   const lastItem = items.at(-1);
-  const servedCount = servedVideoIds.length + videoIds.length;
+  const servedCount = servedVideoIds.length;
   const nextCursor = lastItem ? encodeCursor({ servedCount, previousAuthorId: lastItem.author.id }) : null;
   return toVideoPage(context, viewerId, { items, nextCursor });
 }
