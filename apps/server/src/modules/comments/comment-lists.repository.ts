@@ -6,8 +6,8 @@ import type { QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
 import { fetchPage, limitToPage } from '../../infra/database/pagination';
 import { isVisibleContent } from '../access/access.predicates';
-import { selectUserSummary } from '../access/access.selections';
 import type { CommentParams } from './comments.repository';
+import { getCommentColumns } from './comments.selections';
 
 const NEWEST_FIRST = { sortColumn: 'comments.createdAt', sortType: 'time', idColumn: 'comments.id' } as const;
 
@@ -20,18 +20,7 @@ interface VideoCommentsParams {
 function selectVisibleComments(context: QueryContext, viewerId: string) {
   return context.db
     .selectFrom('comments')
-    .select(['id', 'videoId', 'parentId', 'authorId', 'text', 'isPinned', 'likeCount', 'replyCount', 'createdAt'])
-    .select([
-      selectUserSummary(viewerId, 'comments.authorId').as('author'),
-      sql<boolean>`exists (select from comment_likes where comment_id = comments.id and user_id = ${viewerId})`.as(
-        'isLiked',
-      ),
-      sql<boolean>`exists (
-        select from subscriptions
-        where subscriber_id = comments.author_id and renews_at > ${context.clock.now()}
-          and creator_id = (select author_id from videos where videos.id = comments.video_id)
-      )`.as('isSubscriber'),
-    ])
+    .select(getCommentColumns(context, viewerId))
     .where(
       isVisibleContent(context, viewerId, {
         table: 'comments',

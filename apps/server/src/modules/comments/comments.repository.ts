@@ -1,7 +1,8 @@
 import type { Selectable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
-import { insertIfAbsent } from '../../infra/database/insert-if-absent';
+import { defineQuery } from '../../infra/database/define-query';
 import type { Comments } from '../../infra/database/schema.generated';
+import { getCommentColumns } from './comments.selections';
 
 export interface CommentParams {
   viewerId: string;
@@ -10,10 +11,15 @@ export interface CommentParams {
 
 type NewCommentRow = Pick<Selectable<Comments>, 'id' | 'videoId' | 'authorId' | 'parentId' | 'requestHash' | 'text'>;
 
-/** Returns false when the id exists. A trigger updates the counters. */
-export function insertComment({ db, clock }: QueryContext, comment: NewCommentRow): Promise<boolean> {
-  return insertIfAbsent(db.insertInto('comments').values({ ...comment, createdAt: clock.now() }));
-}
+/** Returns no row when the id exists. A trigger updates the counters. */
+export const insertComment = defineQuery(
+  (context, { id, videoId, authorId, parentId, requestHash, text }: NewCommentRow) =>
+    context.db
+      .insertInto('comments')
+      .values({ id, videoId, authorId, parentId, requestHash, text, createdAt: context.clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning(getCommentColumns(context, authorId)),
+);
 
 /** Applies no access check. */
 export function findStoredComment({ db }: QueryContext, commentId: string) {

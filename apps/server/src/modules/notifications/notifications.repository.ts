@@ -172,9 +172,9 @@ export async function markActivityRead({ db, clock }: QueryContext, recipientId:
     .execute();
 }
 
-export async function markDelivered({ db, clock }: QueryContext, notificationId: string): Promise<void> {
-  await db.updateTable('notifications').set({ deliveredAt: clock.now() }).where('id', '=', notificationId).execute();
-}
+export const markDelivered = defineQuery(({ db, clock }, { notificationId }: { notificationId: string }) =>
+  db.updateTable('notifications').set({ deliveredAt: clock.now() }).where('id', '=', notificationId),
+);
 
 export async function deleteMessageNotification({ db }: QueryContext, messageId: string): Promise<void> {
   await db.deleteFrom('notifications').where('messageId', '=', messageId).execute();

@@ -71,7 +71,7 @@ export async function deliverNotification(context: Context, params: DeliveryPara
   if (isSilent) return;
 
   await pushNotification(context, row.recipientId, notification);
-  await markDelivered(context, row.id);
+  await markDelivered(context, params);
 }
 
 export async function listNotifications(
