@@ -22,12 +22,16 @@ export function buildEnqueueExpression<Name extends JobName>(
   payload: Expression<JobPayloads[Name]>,
   { delayMs = 0, jobKey }: EnqueueOptions = {},
 ): RawBuilder<number> {
+  // Every mode but unsafe_dedupe first searches the queue, even without a key. That plan is cached while the queue is
+  // empty, and then reads a whole backlog for each new job. A random key never matches, so nothing is deduplicated.
+  const keyArguments = jobKey
+    ? sql`job_key => ${jobKey}, job_key_mode => 'preserve_run_at'`
+    : sql`job_key => gen_random_uuid()::text, job_key_mode => 'unsafe_dedupe'`;
   return sql`(graphile_worker.add_job(
     ${name},
     ${payload},
     run_at => now() + ${delayMs} * interval '1 millisecond',
-    job_key => ${jobKey ?? null},
-    job_key_mode => 'preserve_run_at'
+    ${keyArguments}
   )).id`;
 }
 

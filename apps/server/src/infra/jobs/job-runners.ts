@@ -32,6 +32,8 @@ function createBatchingPreset(batchSize: number): RunnerOptions['preset'] {
       // Without batch mode, a job that ends while the database is down causes an unhandled rejection.
       completeJobBatchDelay: BATCH_INTERVAL_MS,
       failJobBatchDelay: 0,
+      // A plan that is cached while the queue is empty reads a whole backlog for each batch.
+      preparedStatements: false,
     },
   };
 }
