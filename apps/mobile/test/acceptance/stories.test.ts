@@ -60,5 +60,5 @@ it('keeps the draft of a story that the server measures as too long, and names t
 
   await pressControl('Open drafts');
 
-  expect(await screen.findByText(/That’s too long/)).toBeOnTheScreen();
+  expect(await screen.findByText(/A story can run for 1 minute/)).toBeOnTheScreen();
 });

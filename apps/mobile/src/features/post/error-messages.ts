@@ -9,7 +9,7 @@ export const postErrorMessages = {
   heic_unsupported: 'HEIC photos aren’t supported. Choose a JPEG or PNG.',
   video_stream_missing: 'That file has sound but no picture.',
   audio_stream_missing: 'That file has no sound.',
-  duration_too_long: 'That’s too long. A post can run for 3 minutes, cut from a file of up to 10.',
+  duration_too_long: 'That’s too long. A story can run for 1 minute and a post for 3, cut from a file of up to 10.',
   resolution_too_large: 'That file’s resolution is too high. Videos can be up to 8K.',
   trim_out_of_range: 'That trim is longer than your clip.',
   overlay_too_large: 'Your text, stickers and drawing are too large to add.',

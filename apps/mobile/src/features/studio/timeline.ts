@@ -1,7 +1,11 @@
 import { getTimelineDurationSec, MAX_VIDEO_DURATION_SEC, type Trim } from '@short-video/contract/edit-spec';
+import { MAX_STORY_DURATION_SEC } from '@short-video/contract/stories';
 import type { Draft, DraftMode, DraftSegment } from '../post/draft';
 
-export const MAX_DURATIONS_SEC: Record<DraftMode, number> = { post: MAX_VIDEO_DURATION_SEC, story: 60 };
+export const MAX_DURATIONS_SEC: Record<DraftMode, number> = {
+  post: MAX_VIDEO_DURATION_SEC,
+  story: MAX_STORY_DURATION_SEC,
+};
 const MIN_TRIM_DURATION_SEC = 0.5;
 
 /** The part of a segment that a trim keeps. */
