@@ -46,6 +46,6 @@ export function MetricTabs({ analytics: { totals, previousTotals }, value, onCha
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tab: { flexGrow: 1, minWidth: '26%', paddingHorizontal: spacing.sm },
+  tabs: { flexDirection: 'row', gap: spacing.sm },
+  tab: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.sm },
 });

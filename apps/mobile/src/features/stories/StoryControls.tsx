@@ -74,10 +74,12 @@ export function StoryControls({ story, player, index, storyCount, onPrevious, on
             style={styles.author}
           >
             <Avatar user={author} size={34} />
-            <UserName user={author} isOverVideo />
-            <Text variant="caption" isOverVideo>
-              {formatAge(story.createdAt)}
-            </Text>
+            <View style={styles.authorText}>
+              <UserName user={author} isOverVideo />
+              <Text variant="caption" isOverVideo>
+                {formatAge(story.createdAt)}
+              </Text>
+            </View>
           </Touchable>
           <IconButton
             icon={isPaused ? 'play' : 'pause'}
@@ -106,6 +108,7 @@ const styles = StyleSheet.create({
   // The margin is for the close button of the screen.
   headerRow: { flexDirection: 'row', marginRight: MIN_TARGET_SIZE - spacing.xs },
   author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xs },
+  authorText: { flexShrink: 1 },
   footer: { position: 'absolute', left: spacing.md, bottom: spacing.md },
   hidden: { opacity: 0 },
 });

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   row: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.sm },
   ownButtons: { flexDirection: 'row' },
-  button: { width: 72, alignItems: 'center', gap: 2, paddingHorizontal: 2 },
+  button: { width: 76, alignItems: 'center', gap: 2, paddingHorizontal: spacing.xs },
   addCircle: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,
