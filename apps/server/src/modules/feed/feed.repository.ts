@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Database, QueryContext } from '../../infra/database/database';
 import { defineQuery } from '../../infra/database/define-query';
 import { filterByIds, selectVideos } from '../access/access.selections';
