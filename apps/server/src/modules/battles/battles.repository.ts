@@ -1,6 +1,7 @@
 import { ApiError } from '@short-video/contract/errors';
 import { type InferResult, type Insertable, sql, type Updateable } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import type { Battles } from '../../infra/database/schema.generated';
 import { isUnblockedUser } from '../access/access.predicates';
 
@@ -39,12 +40,16 @@ export function requireOwnBattle(context: QueryContext, { viewerId, battleId }: 
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `battleId=${battleId} not found`));
 }
 
-/** A stream has at most one battle that is invited or active. Its deadline may have passed. */
-export function findOpenBattle(context: QueryContext, streamId: string): Promise<BattleRow | undefined> {
-  return selectBattles(context)
+const selectOpenBattle = defineQuery((context, { streamId }: { streamId: string }) =>
+  selectBattles(context)
     .where(IS_OPEN)
-    .where((eb) => eb.or({ invitingStreamId: streamId, invitedStreamId: streamId }))
-    .executeTakeFirst();
+    .where((eb) => eb.or({ invitingStreamId: streamId, invitedStreamId: streamId })),
+);
+
+/** A stream has at most one battle that is invited or active. Its deadline may have passed. */
+export async function findOpenBattle(context: QueryContext, streamId: string): Promise<BattleRow | undefined> {
+  const [battle] = await selectOpenBattle(context, { streamId });
+  return battle;
 }
 
 export function listOverdueBattles(context: QueryContext): Promise<BattleRow[]> {
@@ -64,8 +69,8 @@ export async function updateBattle(
 }
 
 /** Does nothing unless the stream is in a battle whose deadline has not passed. */
-export async function addBattleScore({ db, clock }: QueryContext, streamId: string, coins: number): Promise<void> {
-  await db
+export const addBattleScore = defineQuery(({ db, clock }, { streamId, coins }: { streamId: string; coins: number }) =>
+  db
     .updateTable('battles')
     .set({
       invitingScore: sql`inviting_score + case inviting_stream_id when ${streamId} then ${coins} else 0 end`,
@@ -73,6 +78,5 @@ export async function addBattleScore({ db, clock }: QueryContext, streamId: stri
     })
     .where((eb) => eb.or({ invitingStreamId: streamId, invitedStreamId: streamId }))
     .where('status', '=', 'active')
-    .where('endsAt', '>', clock.now())
-    .execute();
-}
+    .where('endsAt', '>', clock.now()),
+);

@@ -1,5 +1,6 @@
 import { type Insertable, type Selectable, sql } from 'kysely';
 import type { QueryContext } from '../../infra/database/database';
+import { defineQuery } from '../../infra/database/define-query';
 import { insertIfAbsent } from '../../infra/database/insert-if-absent';
 import type { GiftSends } from '../../infra/database/schema.generated';
 import { isVisibleUser } from '../access/access.predicates';
@@ -12,8 +13,13 @@ export function insertGiftSend({ db }: QueryContext, giftSend: Insertable<GiftSe
   return insertIfAbsent(db.insertInto('giftSends').values(giftSend));
 }
 
-export function findGiftSend({ db }: QueryContext, id: string): Promise<Selectable<GiftSends> | undefined> {
-  return db.selectFrom('giftSends').selectAll().where('id', '=', id).executeTakeFirst();
+const selectGiftSend = defineQuery(({ db }, { id }: { id: string }) =>
+  db.selectFrom('giftSends').selectAll().where('id', '=', id),
+);
+
+export async function findGiftSend(context: QueryContext, id: string): Promise<Selectable<GiftSends> | undefined> {
+  const [giftSend] = await selectGiftSend(context, { id });
+  return giftSend;
 }
 
 /** The users who spent the most coins in a stream, among those whom the viewer may see. */

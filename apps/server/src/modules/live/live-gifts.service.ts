@@ -18,7 +18,7 @@ export async function recordStreamGift(
   if (toId !== hostId) throw new ApiError('validation_failed', `toId=${toId} is not the host of streamId=${streamId}`);
 
   await incrementStreamCounts(transaction, streamId, { giftCount: 1, coinsEarned: coins / 2 });
-  await addBattleScore(transaction, streamId, coins);
+  await addBattleScore(transaction, { streamId, coins });
 }
 
 export async function emitStreamGift(
