@@ -1,6 +1,7 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
+import { getCameraFailureProps } from '../../ui/camera-failure';
 import { EmptyState } from '../../ui/EmptyState';
 import { colors, radii } from '../../ui/theme';
 
@@ -25,14 +26,7 @@ export function ScannerView({ isActive, onScan }: { isActive: boolean; onScan: (
     );
   }
   if (hasFailed) {
-    return (
-      <EmptyState
-        icon="videocam-off-outline"
-        title="The camera didn’t start"
-        message="Another app may be using it."
-        action={{ label: 'Try again', onPress: () => setHasFailed(false) }}
-      />
-    );
+    return <EmptyState {...getCameraFailureProps(() => setHasFailed(false))} />;
   }
   return (
     <View style={styles.preview}>

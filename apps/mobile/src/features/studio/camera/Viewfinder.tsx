@@ -7,6 +7,7 @@ import { useSnapshot } from 'valtio';
 import { useDependencies } from '../../../dependencies/app-dependencies';
 import type { CameraPermissions } from '../../../dependencies/camera';
 import { useIsScreenVisible } from '../../../hooks/use-is-screen-visible';
+import { getCameraFailureProps } from '../../../ui/camera-failure';
 import { EmptyState, type EmptyStateProps } from '../../../ui/EmptyState';
 import { useMutedRingtone } from '../../rooms/use-room-audio';
 import type { Recorder } from './recorder';
@@ -81,14 +82,7 @@ export function Viewfinder({
     );
   }
   if (hasFailed) {
-    return (
-      <Notice
-        icon="videocam-off-outline"
-        title="The camera didn’t start"
-        message="Another app may be using it."
-        action={{ label: 'Try again', onPress: () => setHasFailed(false) }}
-      />
-    );
+    return <Notice {...getCameraFailureProps(() => setHasFailed(false))} />;
   }
   // Unmounting would discard a recording whose file is not finished.
   return (isVisible || phase !== 'idle') && <ActiveCamera recorder={recorder} onError={() => setHasFailed(true)} />;
