@@ -18,7 +18,7 @@ import type { VideoFile } from '../uploads/uploaded-media.service';
 
 export const FRAME_RATE = 30;
 /** A phone and ffprobe measure the same clip slightly differently. */
-export const DURATION_TOLERANCE_SEC = 0.5;
+const DURATION_TOLERANCE_SEC = 0.5;
 
 export interface SourceSegment extends VideoFile {
   speedFactor: number;
@@ -89,8 +89,12 @@ function planRemix({ remix }: RenderSources, trim: Trim): RenderPlan['remix'] {
   return { type: remix.type, source };
 }
 
+export function exceedsDurationLimit(durationSec: number, maxDurationSec: number): boolean {
+  return durationSec > maxDurationSec + DURATION_TOLERANCE_SEC;
+}
+
 function assertWithinLimits(segments: PlannedSegment[], durationSec: number): void {
-  if (durationSec > MAX_VIDEO_DURATION_SEC + DURATION_TOLERANCE_SEC) {
+  if (exceedsDurationLimit(durationSec, MAX_VIDEO_DURATION_SEC)) {
     throw new ApiError('duration_too_long', `durationSec=${durationSec} exceeds ${MAX_VIDEO_DURATION_SEC}`);
   }
   const pixelCount = segments.reduce((sum, { video }) => sum + video.width * video.height, 0);

@@ -14,7 +14,7 @@ import { hashRequest, isRepeatedRequest } from '../../infra/idempotency';
 import { enqueueJob } from '../../infra/jobs/job-queue';
 import { markRenderFailed } from '../rendering/render-jobs.repository';
 import { enqueueFileDeletion, renderStoredEdit } from '../rendering/render-jobs.service';
-import { DURATION_TOLERANCE_SEC } from '../rendering/render-plan';
+import { exceedsDurationLimit } from '../rendering/render-plan';
 import { validateEdit } from '../rendering/rendering.service';
 import { getUser } from '../users/users.repository';
 import { findStoredStory, insertStory, listActiveExpiries, markStoryPublished } from './stories.repository';
@@ -25,7 +25,7 @@ async function enqueuePublishJob(context: Context, storyId: string): Promise<voi
 }
 
 function assertStoryDuration(durationSec: number): void {
-  if (durationSec <= MAX_STORY_DURATION_SEC + DURATION_TOLERANCE_SEC) return;
+  if (!exceedsDurationLimit(durationSec, MAX_STORY_DURATION_SEC)) return;
   throw new ApiError(
     'duration_too_long',
     `durationSec=${durationSec} exceeds ${MAX_STORY_DURATION_SEC}, the limit of a story`,
